@@ -1,0 +1,85 @@
+const reactNative = require("@react-native/eslint-config/flat");
+const importSort = require("eslint-plugin-simple-import-sort");
+
+/** Top to bottom. A folder imports only from the rows below its own. */
+const LAYERS = [
+  ["app"],
+  ["navigation"],
+  ["alarms", "ringing", "codes", "settings", "welcome"].map(
+    (feature) => `features/${feature}`,
+  ),
+  ["features/quests"],
+  ["ui"],
+  ["hooks"],
+  ["atoms"],
+  ["core"],
+  ["models"],
+];
+
+const STAND_INS = {
+  regex: "^(\\.\\./)+(dev|test|bench|scripts)/",
+  message: "The app ships without stand-ins, fakes and tools.",
+};
+
+const NATIVE_ONLY = {
+  regex:
+    "/android(/|$)|async-storage|vision-camera|nitro|fast-tflite|quick-crypto|react-native-share",
+  message: "Only the Android adapters touch native code. Use the device.",
+};
+
+function forbid(files, patterns) {
+  return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
+function upwardFrom(folder) {
+  const row = LAYERS.findIndex((layer) => layer.includes(folder));
+  const names = LAYERS.slice(0, row + 1)
+    .flat()
+    .filter((other) => other !== folder)
+    .map((other) => other.replace("features/", "(features/)?"));
+  return {
+    regex: `^(\\.\\./)+(${names.join("|")})(/|$)`,
+    message: `${folder} imports only from the folders below it.`,
+  };
+}
+
+const DEVICE_CLOCK = "Hermes keeps a stale time zone. Use the device's clock.";
+
+module.exports = [
+  { ignores: ["android/", "build/", "test-results/"] },
+  // The Flow block does not run on ESLint 9, and there is no Flow here.
+  ...reactNative.filter((block) => !block.plugins?.["ft-flow"]),
+  {
+    plugins: { "simple-import-sort": importSort },
+    rules: {
+      "no-void": "off",
+      "simple-import-sort/imports": "error",
+      "simple-import-sort/exports": "error",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: ["test/**"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+    },
+  },
+  ...LAYERS.flat().map((folder) =>
+    forbid([`src/${folder}/**`], [upwardFrom(folder), STAND_INS, NATIVE_ONLY]),
+  ),
+  forbid(["src/core/device/android/**"], [upwardFrom("core"), STAND_INS]),
+  {
+    files: ["src/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...[
+          "MemberExpression[object.name='Date'][property.name='now']",
+          "NewExpression[callee.name='Date'][arguments.length=0]",
+          "MemberExpression[property.name=/^get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]",
+        ].map((selector) => ({ selector, message: DEVICE_CLOCK })),
+      ],
+    },
+  },
+];
