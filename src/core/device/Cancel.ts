@@ -1,0 +1,2 @@
+/** Ends a subscription or a timer. */
+export type Cancel = () => void;

@@ -1,0 +1,25 @@
+export type Permission =
+  | "exactAlarms"
+  | "notifications"
+  | "fullScreen"
+  | "camera"
+  /** Drawing over other apps, which lets the ringing screen come back. */
+  | "returnAfterHome"
+  /** Exemption from battery optimisation. */
+  | "battery"
+  /** Granted unless Do Not Disturb is blocking alarms. */
+  | "doNotDisturb";
+
+export type Grants = Record<Permission, boolean>;
+
+export interface Permissions {
+  /** Exact alarms are the scheduler's to report, with `canScheduleExact`. */
+  granted(): Omit<Grants, "exactAlarms">;
+  /** Shows the system's prompt, if it still will. Resolves to the answer. */
+  prompt(permission: "notifications" | "camera"): Promise<PromptAnswer>;
+  /** Opens the page of the system settings where this one is changed. */
+  openSettings(permission: Permission): void;
+}
+
+/** `blocked`: the system no longer asks, so only its settings can grant it. */
+export type PromptAnswer = "granted" | "denied" | "blocked";
