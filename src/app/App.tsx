@@ -1,0 +1,27 @@
+import { Provider } from "jotai";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ThemeProvider } from "react-native-paper";
+
+import { Root } from "../navigation/Root";
+import { paperTheme } from "../ui/theme";
+import { colors } from "../ui/tokens";
+import type { Store } from "./Store";
+
+/** Takes the store from `startRoust`. The entry point provides the safe area. */
+export function App({ store }: { store: Store }): ReactNode {
+  return (
+    <Provider store={store}>
+      <ThemeProvider theme={paperTheme}>
+        <GestureHandlerRootView style={styles.app}>
+          <Root />
+        </GestureHandlerRootView>
+      </ThemeProvider>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1, backgroundColor: colors.background },
+});

@@ -1,0 +1,36 @@
+import equal from "fast-deep-equal";
+import { atom } from "jotai";
+import { selectAtom } from "jotai/utils";
+
+import type { Grants, Permission } from "../core/device/Permissions";
+import { deviceAtom } from "./device";
+import { injected } from "./injected";
+
+const lastReadGrantsAtom = injected<Grants>("The permissions");
+
+export const grantsAtom = selectAtom(
+  lastReadGrantsAtom,
+  (grants) => grants,
+  equal,
+);
+
+export const readGrantsAtom = atom(null, (get, set) => {
+  const { permissions, scheduler } = get(deviceAtom);
+  set(lastReadGrantsAtom, {
+    ...permissions.granted(),
+    exactAlarms: scheduler.canScheduleExact(),
+  });
+});
+
+/** Asks in place where Android has a prompt, or else opens its settings. */
+export const fixPermissionAtom = atom(
+  null,
+  async (get, set, permission: Permission) => {
+    const { permissions } = get(deviceAtom);
+    const hasPrompt = permission === "notifications" || permission === "camera";
+    if (!hasPrompt || (await permissions.prompt(permission)) === "blocked") {
+      permissions.openSettings(permission);
+    }
+    set(readGrantsAtom);
+  },
+);

@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { t } from "../../../../core/i18n";
+import type { TimeOfDay } from "../../../../core/time/wallClock";
+import { Button } from "../../../../ui/components/Button";
+import { Sheet } from "../../../../ui/components/Sheet";
+import { Text } from "../../../../ui/components/Text";
+import { Touchable } from "../../../../ui/components/Touchable";
+import { colors, radius, spacing } from "../../../../ui/tokens";
+import { inPeriod, toTyped } from "../../services/typedTime";
+import { Dial } from "./Dial";
+import { PeriodChoice } from "./PeriodChoice";
+import type { TimePart } from "./TimeFields";
+
+interface Props {
+  time: TimeOfDay;
+  uses24Hours: boolean;
+  onChange(time: TimeOfDay): void;
+  onClose(): void;
+}
+
+export function DialSheet({
+  time,
+  uses24Hours,
+  onChange,
+  onClose,
+}: Props): ReactNode {
+  const [setting, setSetting] = useState<TimePart>("hour");
+  const { period, ...shown } = toTyped(time, uses24Hours);
+
+  const readout = (part: TimePart): ReactNode => (
+    <Touchable
+      aria-label={t(`editor.dial.${part}`, { value: shown[part] })}
+      onPress={() => setSetting(part)}
+      style={[styles.part, part === setting && styles.partInUse]}
+    >
+      <Text
+        variant="huge"
+        color={part === setting ? "onPrimaryContainer" : "text"}
+      >
+        {shown[part]}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Sheet title={t("editor.dial.title")} onClose={onClose}>
+      <View style={styles.content}>
+        <View style={styles.readout}>
+          {readout("hour")}
+          <Text aria-hidden variant="huge">
+            :
+          </Text>
+          {readout("minute")}
+          {period && (
+            <PeriodChoice
+              period={period}
+              onChange={(half) =>
+                onChange({ ...time, hour: inPeriod(time.hour, half) })
+              }
+            />
+          )}
+        </View>
+        {setting === "hour" ? (
+          <Dial
+            face={period ? "hours12" : "hours24"}
+            value={period ? time.hour % 12 : time.hour}
+            onChange={(hour) =>
+              onChange({
+                ...time,
+                hour: period ? inPeriod(hour, period) : hour,
+              })
+            }
+            onRelease={() => setSetting("minute")}
+          />
+        ) : (
+          <Dial
+            face="minutes"
+            value={time.minute}
+            onChange={(minute) => onChange({ ...time, minute })}
+            onRelease={() => {}}
+          />
+        )}
+        <Button label={t("common.ok")} onPress={onClose} style={styles.ok} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: "center",
+    gap: spacing.base,
+    paddingHorizontal: spacing.base,
+  },
+  readout: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "stretch",
+    gap: 6,
+  },
+  part: {
+    flex: 1,
+    alignSelf: "stretch",
+    minHeight: 80,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.medium,
+    backgroundColor: colors.card,
+  },
+  partInUse: { backgroundColor: colors.primaryContainer },
+  ok: { alignSelf: "stretch" },
+});

@@ -1,0 +1,103 @@
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+
+import { t } from "../../../../core/i18n";
+import { Text } from "../../../../ui/components/Text";
+import { colors, radius, spacing } from "../../../../ui/tokens";
+import { typography } from "../../../../ui/typography";
+import type { DraftErrors } from "../../services/alarmDraft";
+import { tidied, type TypedTime } from "../../services/typedTime";
+import { PeriodChoice } from "./PeriodChoice";
+
+export type TimePart = "hour" | "minute";
+
+interface Props {
+  time: TypedTime;
+  errors: DraftErrors;
+  focused: TimePart | null;
+  onFocus(part: TimePart | null): void;
+  onChange(time: TypedTime): void;
+}
+
+export function TimeFields({
+  time,
+  errors,
+  focused,
+  onFocus,
+  onChange,
+}: Props): ReactNode {
+  const minuteField = useRef<TextInput>(null);
+
+  const field = (part: TimePart): TextInputProps => ({
+    "aria-label": t(`editor.${part}`),
+    value: time[part],
+    inputMode: "numeric",
+    selectTextOnFocus: true,
+    allowFontScaling: false,
+    cursorColor: colors.primary,
+    onChangeText: (text) => onChange({ ...time, [part]: text }),
+    onFocus: () => onFocus(part),
+    onBlur: () => {
+      onFocus(null);
+      onChange(tidied(time));
+    },
+    style: [
+      styles.field,
+      focused === part && styles.focused,
+      errors[part] !== undefined && styles.wrong,
+    ],
+  });
+
+  return (
+    <View style={styles.row}>
+      <TextInput
+        {...field("hour")}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => minuteField.current?.focus()}
+      />
+      <Text aria-hidden variant="huge">
+        :
+      </Text>
+      <TextInput ref={minuteField} {...field("minute")} />
+      {time.period && (
+        <PeriodChoice
+          period={time.period}
+          onChange={(period) => onChange({ ...tidied(time), period })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: spacing.base,
+  },
+  field: {
+    ...typography.huge,
+    flex: 1,
+    minWidth: 0,
+    maxWidth: 120,
+    height: 99,
+    padding: 0,
+    textAlign: "center",
+    color: colors.text,
+    borderWidth: 2,
+    borderRadius: radius.medium,
+    borderColor: colors.raised,
+    backgroundColor: colors.raised,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  focused: {
+    color: colors.onPrimaryContainer,
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryContainer,
+  },
+  wrong: { borderColor: colors.error },
+});

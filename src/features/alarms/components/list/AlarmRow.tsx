@@ -1,0 +1,66 @@
+import { type Atom, useAtomValue, useSetAtom } from "jotai";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
+
+import { uses24HoursAtom } from "../../../../atoms/clock";
+import { t } from "../../../../core/i18n";
+import { alarmName } from "../../../../core/text/alarmText";
+import type { Alarm } from "../../../../models/Alarm";
+import { Card } from "../../../../ui/components/Card";
+import { Switch } from "../../../../ui/components/Switch";
+import { colors, radius, spacing } from "../../../../ui/tokens";
+import { deleteAlarmAtom, switchAlarmAtom } from "../../services/alarmActions";
+import { AlarmSummary } from "./AlarmSummary";
+import { SwipeToDelete } from "./SwipeToDelete";
+
+interface Props {
+  alarmAtom: Atom<Alarm>;
+  onOpen(alarmId: string): void;
+}
+
+function AlarmRowView({ alarmAtom, onOpen }: Props): ReactNode {
+  const alarm = useAtomValue(alarmAtom);
+  const name = alarmName(alarm, useAtomValue(uses24HoursAtom));
+  const switchAlarm = useSetAtom(switchAlarmAtom);
+  const deleteAlarm = useSetAtom(deleteAlarmAtom);
+  const remove = (): Promise<boolean> => deleteAlarm(alarm.id);
+
+  return (
+    <SwipeToDelete onDelete={remove}>
+      <Card>
+        {/* Gesture handler's Pressable gives way to the swipe. */}
+        <Pressable
+          role="button"
+          accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === "delete") void remove();
+          }}
+          onPress={() => onOpen(alarm.id)}
+          style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+        >
+          <AlarmSummary alarm={alarm} />
+        </Pressable>
+        <View style={styles.switch}>
+          <Switch
+            label={name}
+            on={alarm.enabled}
+            onChange={(on) => switchAlarm(alarm.id, on)}
+          />
+        </View>
+      </Card>
+    </SwipeToDelete>
+  );
+}
+
+export const AlarmRow = memo(AlarmRowView);
+
+const styles = StyleSheet.create({
+  summary: {
+    padding: spacing.base,
+    paddingTop: spacing.md,
+    borderRadius: radius.card,
+  },
+  pressed: { backgroundColor: colors.raised },
+  switch: { position: "absolute", top: spacing.base, right: spacing.md },
+});

@@ -1,0 +1,13 @@
+import type { QrCode } from "../../models/QrCode";
+import type { QuestStep } from "../../models/QuestStep";
+import { kindOf } from "./questKinds";
+
+/** Why the chain cannot be saved. The builder keeps its length and ranges. */
+export function chainError(
+  chain: QuestStep[],
+  codes: QrCode[],
+): string | undefined {
+  return chain
+    .map((step) => kindOf(step).missingTarget?.(step, codes))
+    .find(Boolean);
+}

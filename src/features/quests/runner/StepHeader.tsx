@@ -1,0 +1,65 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from "react-native-reanimated";
+
+import { clockReadingAtom } from "../../../atoms/clock";
+import { t } from "../../../core/i18n";
+import { timeText } from "../../../core/time/timeText";
+import { Text } from "../../../ui/components/Text";
+import { colors, radius, spacing } from "../../../ui/tokens";
+
+interface Props {
+  index: number;
+  total: number;
+  progress: SharedValue<number>;
+}
+
+export function StepHeader({ index, total, progress }: Props): ReactNode {
+  const { local, uses24Hours } = useAtomValue(clockReadingAtom);
+  const filling = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${(progress.get() - 1) * 100}%` }],
+  }));
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.words}>
+        <Text variant="strong" maxFontSizeMultiplier={1.5}>
+          {t("quests.step", { number: index + 1, total })}
+        </Text>
+        <Text color="muted" maxFontSizeMultiplier={1.5}>
+          {timeText(local, uses24Hours)}
+        </Text>
+      </View>
+      <View style={styles.bars}>
+        {Array.from({ length: total }, (_, bar) => (
+          <View key={bar} style={styles.bar}>
+            {bar < index && <View style={styles.fill} />}
+            {bar === index && <Animated.View style={[styles.fill, filling]} />}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  words: { flexDirection: "row", justifyContent: "space-between" },
+  bars: { flexDirection: "row", gap: 6 },
+  bar: {
+    flex: 1,
+    height: 6,
+    overflow: "hidden",
+    borderRadius: radius.round,
+    backgroundColor: colors.track,
+  },
+  fill: {
+    flex: 1,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { interpolate, useDerivedValue } from "react-native-reanimated";
+
+import { t } from "../../../core/i18n";
+import { useIsCompact } from "../../../hooks/useIsCompact";
+import type { StepOf } from "../../../models/QuestStep";
+import { ProgressRing } from "../../../ui/components/ProgressRing";
+import { Text } from "../../../ui/components/Text";
+import { DAYLIGHT } from "../../../ui/sky/daylight";
+import { Sky } from "../../../ui/sky/Sky";
+import { QuestPrompt } from "../components/QuestPrompt";
+import type { QuestProps } from "../QuestKind";
+import { HoldTarget } from "./HoldTarget";
+import { useHold } from "./useHold";
+
+/** At rest a sliver of sun shows, which invites the press. */
+const FIRST_LIGHT = 0.26;
+
+export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
+  const { step, progress } = props;
+  const [{ phase, secondsLeft }, hold] = useHold(props);
+  const isCompact = useIsCompact();
+  const size = isCompact ? 216 : 300;
+  const daylight = useDerivedValue(() =>
+    interpolate(progress.get(), [0, 0.2, 1], [FIRST_LIGHT, DAYLIGHT.dawn, 1]),
+  );
+
+  return (
+    <>
+      <QuestPrompt
+        title={t(`simple.${phase}.title`)}
+        detail={t(`simple.${phase}.detail`)}
+      />
+      <View style={styles.countdown}>
+        <Text role="timer" variant={isCompact ? "huge" : "giant"} tabular>
+          {secondsLeft}
+          <Text variant="lead" color="muted" maxFontSizeMultiplier={1.2}>
+            {` ${t("simple.unit")}`}
+          </Text>
+        </Text>
+      </View>
+      {/* Fixed to the bottom, so that no change of words moves it under the thumb. */}
+      <View style={[styles.ring, isCompact && styles.ringLow]}>
+        <HoldTarget hold={hold} seconds={step.holdSeconds} size={size}>
+          <ProgressRing size={size} progress={progress}>
+            <Sky
+              progress={daylight}
+              sunSize={size / 3}
+              ground="card"
+              groundHeight={size / 5}
+            />
+          </ProgressRing>
+        </HoldTarget>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { flex: 1, alignItems: "center", justifyContent: "center" },
+  ring: { alignItems: "center", marginBottom: 88 },
+  ringLow: { marginBottom: 8 },
+});

@@ -1,0 +1,27 @@
+import { useAtomValue } from "jotai";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard } from "react-native";
+
+import { ringSessionAtom } from "../../atoms/ring";
+import { useBackButton } from "../../hooks/useBackButton";
+import { GoodMorningScreen } from "./screens/GoodMorningScreen";
+import { QuestScreen } from "./screens/QuestScreen";
+import { RingingScreen } from "./screens/RingingScreen";
+
+/** The screen follows the session. Nothing navigates into this flow or out. */
+export function RingFlow(): ReactNode {
+  const session = useAtomValue(ringSessionAtom);
+  useBackButton(() => true);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  switch (session?.state) {
+    case "ringing":
+      return <RingingScreen session={session} />;
+    case "questing":
+      return <QuestScreen key={session.id} session={session} />;
+    case "dismissed":
+      return <GoodMorningScreen session={session} />;
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,67 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { savedCodesAtom } from "../../../atoms/saved";
+import { t } from "../../../core/i18n";
+import type { QuestStep } from "../../../models/QuestStep";
+import { Icon } from "../../../ui/components/Icon";
+import { Text } from "../../../ui/components/Text";
+import { colors, radius, spacing } from "../../../ui/tokens";
+import { kindOf } from "../../quests/questKinds";
+
+interface Props {
+  chain: QuestStep[];
+  stepsDone: number;
+}
+
+export function ChainTags({ chain, stepsDone }: Props): ReactNode {
+  const codes = useAtomValue(savedCodesAtom);
+  return (
+    <View role="list" style={styles.tags}>
+      {chain.map((step, index) => {
+        const { icon, tag } = kindOf(step);
+        const name = tag(step, codes);
+        const isDone = index < stepsDone;
+        return (
+          <View
+            key={index}
+            role="listitem"
+            aria-label={isDone ? t("ringing.stepDone", { name }) : undefined}
+            style={styles.tag}
+          >
+            <Icon
+              size={18}
+              name={isDone ? "check" : icon}
+              color={isDone ? "success" : "text"}
+            />
+            <Text variant="caption" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: 6,
+    marginTop: spacing.lg,
+  },
+  tag: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    maxWidth: "100%",
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderRadius: radius.round,
+    backgroundColor: colors.scrim,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useIsCompact } from "../../../hooks/useIsCompact";
+import { Sky } from "../../../ui/sky/Sky";
+import { spacing } from "../../../ui/tokens";
+
+interface Props {
+  daylight: number;
+  sunSize: number;
+  /** How many suns of height the words leave free above the horizon. */
+  sunRoom: number;
+  inSky: ReactNode;
+  onGround?: ReactNode;
+  /** Stays in reach at the bottom, while the rest scrolls if it must. */
+  footer: ReactNode;
+}
+
+/** The layout of the ringing flow's full-screen skies. */
+export function Landscape({
+  daylight,
+  sunSize,
+  sunRoom,
+  inSky,
+  onGround,
+  footer,
+}: Props): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const sun = useIsCompact() ? sunSize * 0.6 : sunSize;
+  return (
+    <View style={styles.screen}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.grow}>
+        <View style={styles.grow}>
+          <Sky progress={daylight} sunSize={sun} />
+          <View
+            style={[
+              styles.words,
+              { marginTop: top, marginBottom: sun * sunRoom },
+            ]}
+          >
+            {inSky}
+          </View>
+        </View>
+        {onGround}
+      </ScrollView>
+      <View style={[styles.footer, { marginBottom: bottom }]}>{footer}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  grow: { flexGrow: 1 },
+  words: { flexGrow: 1, justifyContent: "center", padding: spacing.base },
+  footer: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.base,
+  },
+});

@@ -1,0 +1,59 @@
+import type { RingStatus } from "../../../core/device/AlarmScheduler";
+import type { Zone } from "../../../core/device/Clock";
+import { localTime } from "../../../core/time/wallClock";
+import { newAlarm } from "../../../models/Alarm";
+import {
+  isSounding,
+  type RingSession,
+  type StoredRingSession,
+} from "../../../models/RingSession";
+import { joinRing, openSession, snapshot, soundingAlarms } from "./ringQueue";
+import { applyVolume, restartTimeout } from "./ringRules";
+import type { Moment, RingEffect, Transition } from "./ringTypes";
+
+/** Gives a stored session an alarm and a step that exist, so it can be finished. */
+export function reviveSession(
+  stored: StoredRingSession,
+  { alarms, settings }: Moment,
+  zone: Zone,
+): RingSession {
+  const { alarmId: id, startedAt: createdAt } = stored;
+  const { hour, minute } = localTime(Date.parse(createdAt), zone);
+  const alarm =
+    stored.alarm ??
+    alarms.find((saved) => saved.id === id) ??
+    newAlarm({ id, hour, minute, createdAt }, settings);
+  const currentStep = Math.min(stored.currentStep, alarm.quests.length - 1);
+  return { ...stored, alarm, currentStep };
+}
+
+/** At a start, an alarm rings if either the session or the phone says so. */
+export function resumeRing(
+  stored: RingSession | null,
+  { sounding, sunrise }: Omit<RingStatus, "events">,
+  moment: Moment,
+): Transition {
+  let session = stored;
+  const effects: RingEffect[] = [];
+  for (const due of sounding) {
+    const joined = joinRing(session, due, due.atMillis, moment);
+    session = joined.session;
+    effects.push(...joined.effects);
+  }
+
+  if (!session || !isSounding(session)) {
+    const alarm = sunrise && snapshot(sunrise, moment);
+    return { session: alarm && openSession(alarm, "pre", moment.now), effects };
+  }
+
+  for (const { id } of soundingAlarms(session)) {
+    effects.push({ type: "startRinging", alarmId: id });
+  }
+  effects.push(applyVolume(session));
+  if (session.state === "questing") effects.push(restartTimeout);
+
+  // Only the wall clock knows how long it rang while the app was gone.
+  const sinceStart = moment.now - Date.parse(session.startedAt);
+  const ringMs = Math.max(session.ringMs, sinceStart);
+  return { session: { ...session, state: "ringing", ringMs }, effects };
+}

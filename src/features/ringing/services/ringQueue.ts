@@ -1,0 +1,106 @@
+import type { DueAlarm } from "../../../core/device/AlarmScheduler";
+import { fromMirror } from "../../../core/scheduling/mirror";
+import type { Outcome } from "../../../core/scheduling/outcomes";
+import { toIso } from "../../../core/time/units";
+import type { Alarm } from "../../../models/Alarm";
+import { isSounding, type RingSession } from "../../../models/RingSession";
+import { closeGoodMorning } from "./ringRules";
+import type { Moment, RingEffect, Transition } from "./ringTypes";
+
+/** The alarm that is heard, then those that wait behind it. */
+export function soundingAlarms(session: RingSession | null): Alarm[] {
+  return session && isSounding(session)
+    ? [session.alarm, ...session.waiting]
+    : [];
+}
+
+export function snapshot(due: DueAlarm, moment: Moment): Alarm {
+  const saved = moment.alarms.find(({ id }) => id === due.alarm.id);
+  return {
+    ...(saved ?? fromMirror(due, moment.settings)),
+    nextTriggerAt: toIso(due.atMillis),
+  };
+}
+
+export function openSession(
+  alarm: Alarm,
+  state: "pre" | "ringing",
+  startedAt: number,
+): RingSession {
+  return {
+    id: `${alarm.id}@${alarm.nextTriggerAt}`,
+    alarmId: alarm.id,
+    startedAt: toIso(startedAt),
+    state,
+    currentStep: 0,
+    volumeLowerAttempts: 0,
+    alarm,
+    waiting: [],
+    wentIdle: false,
+    swap: null,
+    ringMs: 0,
+    stepMs: 0,
+  };
+}
+
+/** Records the outcome, after bringing a stranded alarm back to the list. */
+export function recordDue(
+  due: DueAlarm,
+  outcome: Outcome,
+  moment: Moment,
+): RingEffect[] {
+  const outcomes: Outcome[] = due.alarm.stranded
+    ? [{ type: "recovered", alarm: snapshot(due, moment) }, outcome]
+    : [outcome];
+  return outcomes.map((each) => ({ type: "record", outcome: each }));
+}
+
+/** An alarm fired. It rings now, or waits for the one that is ringing. */
+export function joinRing(
+  session: RingSession | null,
+  due: DueAlarm,
+  firedAt: number,
+  moment: Moment,
+): Transition {
+  const { id: alarmId, occurrence } = due.alarm;
+  const effects = recordDue(due, { type: "rang", alarmId, occurrence }, moment);
+  const alarm = snapshot(due, moment);
+  if (!session || !isSounding(session)) {
+    return { session: openSession(alarm, "ringing", firedAt), effects };
+  }
+  if (soundingAlarms(session).some(({ id }) => id === alarmId)) {
+    return { session, effects };
+  }
+  const waiting = [...session.waiting, alarm];
+  return { session: { ...session, waiting }, effects };
+}
+
+/** An alarm's ring is over. The first one that was waiting takes its place. */
+export function leaveRing(
+  session: RingSession | null,
+  alarmId: string,
+  state: "dismissed" | "timedOut",
+  { now }: Moment,
+): Transition {
+  const sounding = soundingAlarms(session);
+  const leaving = sounding.find(({ id }) => id === alarmId);
+  if (!session || !leaving) return { session, effects: [] };
+
+  const outcome: Outcome =
+    state === "dismissed"
+      ? { type: "dismissed", alarmId }
+      : { type: "missed", alarmId, dueAt: leaving.nextTriggerAt ?? toIso(now) };
+  const effects: RingEffect[] = [{ type: "record", outcome }];
+
+  const [next, ...waiting] = sounding.filter((alarm) => alarm !== leaving);
+  if (next) {
+    const heard =
+      next === session.alarm ? session : openSession(next, "ringing", now);
+    return { session: { ...heard, waiting }, effects };
+  }
+  if (state === "timedOut") return { session: { ...session, state }, effects };
+  return {
+    session: { ...session, state, completedAt: toIso(now) },
+    effects: [...effects, closeGoodMorning(session)],
+  };
+}

@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, type IconName } from "../ui/components/Icon";
+import { Text } from "../ui/components/Text";
+import { Touchable } from "../ui/components/Touchable";
+import { colors, radius, spacing } from "../ui/tokens";
+import type { TabRoutes } from "./routes";
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Alarms: "alarm",
+};
+
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const isOpen = index === state.index;
+        const ink = isOpen ? "text" : "muted";
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isOpen}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isOpen && styles.pillOpen]}>
+              <Icon name={ICONS[name as keyof TabRoutes]} color={ink} />
+            </View>
+            <Text variant="label" color={ink} maxFontSizeMultiplier={1.4}>
+              {descriptors[key]?.options.title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", backgroundColor: colors.card },
+  tab: {
+    flex: 1,
+    alignItems: "center",
+    gap: 2,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    borderRadius: radius.medium,
+  },
+  pill: {
+    width: 64,
+    height: 32,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.medium,
+  },
+  pillOpen: { backgroundColor: colors.secondaryContainer },
+});

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+
+import { t } from "../core/i18n";
+import { AlarmsScreen } from "../features/alarms/screens/AlarmsScreen";
+import type { TabRoutes } from "./routes";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator tabBar={TabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen
+        name="Alarms"
+        component={AlarmsScreen}
+        options={{ title: t("alarms.title") }}
+      />
+    </Tab.Navigator>
+  );
+}

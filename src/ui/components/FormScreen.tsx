@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { t } from "../../core/i18n";
+import type { LeaveGuard } from "../../hooks/useLeaveGuard";
+import { spacing } from "../tokens";
+import { Button } from "./Button";
+import { Notice } from "./Notice";
+import { Question } from "./Question";
+import { Screen } from "./Screen";
+
+interface Props {
+  title: string;
+  guard: LeaveGuard;
+  /** Resolves to false if the form is not valid. Rejects if the write fails. */
+  onSave(): Promise<boolean>;
+  children: ReactNode;
+}
+
+/** A screen with a draft, which neither a failed write nor a slip can lose. */
+export function FormScreen({
+  title,
+  guard,
+  onSave,
+  children,
+}: Props): ReactNode {
+  const navigation = useNavigation();
+  const [writeFailed, setWriteFailed] = useState(false);
+
+  async function save(): Promise<void> {
+    try {
+      if (await onSave()) guard.leave();
+    } catch {
+      setWriteFailed(true);
+    }
+  }
+
+  return (
+    <Screen
+      title={title}
+      exit={{ kind: "close", onPress: navigation.goBack }}
+      headerActions={<Button label={t("common.save")} onPress={save} />}
+    >
+      {writeFailed && (
+        <View style={styles.failure}>
+          <Notice
+            tone="danger"
+            icon="alert-outline"
+            title={t("common.notSaved")}
+            detail={t("common.notSavedAdvice")}
+          />
+        </View>
+      )}
+      {children}
+      {guard.asking && (
+        <Question
+          title={t("common.discard.title")}
+          detail={t("common.discard.detail")}
+          answers={[
+            {
+              label: t("common.discard.confirm"),
+              tone: "danger",
+              onPress: guard.leave,
+            },
+            { label: t("common.discard.keep"), onPress: guard.stay },
+          ]}
+          onClose={guard.stay}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { marginHorizontal: spacing.base, marginBottom: spacing.md },
+});

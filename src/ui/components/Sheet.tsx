@@ -1,0 +1,122 @@
+import { atom, useAtom, useAtomValue } from "jotai";
+import { type ReactNode, useEffect, useId } from "react";
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { t } from "../../core/i18n";
+import { useBackButton } from "../../hooks/useBackButton";
+import { colors, radius, spacing } from "../tokens";
+import { Appear } from "./Appear";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+const openSheetsAtom = atom<string[]>([]);
+
+/** Draws sheets over its children, which cannot be reached while one is open. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const covered = useAtomValue(openSheetsAtom).length > 0;
+  return (
+    <Portal.Host>
+      <View inert={covered} aria-hidden={covered} style={styles.fill}>
+        {children}
+      </View>
+    </Portal.Host>
+  );
+}
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** Edge to edge, and outside the navigator: pass callbacks in. */
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: Props): ReactNode {
+  const id = useId();
+  const insets = useSafeAreaInsets();
+  const [openSheets, setOpenSheets] = useAtom(openSheetsAtom);
+  const covered = openSheets.slice(0, -1).includes(id);
+
+  useEffect(() => {
+    setOpenSheets((ids) => [...ids, id]);
+    return () => setOpenSheets((ids) => ids.filter((other) => other !== id));
+  }, [id, setOpenSheets]);
+
+  useBackButton(() => {
+    onClose();
+    return true;
+  });
+
+  return (
+    <Portal>
+      <Appear rise={0} style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.fill}
+        />
+      </Appear>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, { paddingTop: insets.top + spacing.base }]}
+      >
+        <Appear
+          rise={64}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          inert={covered}
+          aria-hidden={covered}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t("common.close")}
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        </Appear>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.raised,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.base },
+});

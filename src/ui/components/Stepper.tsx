@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { t } from "../../core/i18n";
+import type { Range } from "../../models/fields";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+interface Props {
+  label: string;
+  value: number;
+  range: Range;
+  onChange(value: number): void;
+}
+
+export function Stepper({ label, value, range, onChange }: Props): ReactNode {
+  const amount = label.toLowerCase();
+  return (
+    <View style={styles.row}>
+      <Text style={styles.label}>{label}</Text>
+      <View style={styles.controls}>
+        <IconButton
+          icon="minus-circle-outline"
+          color="muted"
+          label={t("common.fewer", { amount })}
+          disabled={value <= range.min}
+          onPress={() => onChange(value - 1)}
+        />
+        <Text
+          variant="action"
+          centered
+          tabular
+          aria-live="polite"
+          style={styles.value}
+        >
+          {value}
+        </Text>
+        <IconButton
+          icon="plus-circle-outline"
+          color="muted"
+          label={t("common.more", { amount })}
+          disabled={value >= range.max}
+          onPress={() => onChange(value + 1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  label: { flexGrow: 1 },
+  controls: { flexDirection: "row", alignItems: "center" },
+  value: { minWidth: 28 },
+});

@@ -1,0 +1,30 @@
+import { DarkTheme, type Theme } from "@react-navigation/native";
+import {
+  configureFonts,
+  MD3DarkTheme,
+  type MD3Theme,
+} from "react-native-paper";
+
+import { colors } from "./tokens";
+import { fonts } from "./typography";
+
+export const paperTheme: MD3Theme = {
+  ...MD3DarkTheme,
+  fonts: configureFonts({
+    config: { fontFamily: fonts.regular, fontWeight: "400", letterSpacing: 0 },
+  }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    ...colors,
+    surface: colors.card,
+    surfaceVariant: colors.raised,
+    onBackground: colors.text,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+  },
+};
+
+export const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, ...colors, border: colors.track },
+};
