@@ -1,0 +1,76 @@
+import { Handset } from "../phone/Handset";
+import { freshMemory, type PhoneMemory } from "../phone/memory";
+import type { Crystal } from "../phone/PhoneClock";
+
+const MEMORY_KEY = "devPhone";
+
+interface Saved {
+  memory: Partial<PhoneMemory>;
+  /** The query that last set the clock. A reload must not set it again. */
+  query: string;
+}
+
+let wakeUp: number | undefined;
+
+const crystal: Crystal = {
+  read: () => performance.timeOrigin + performance.now(),
+  wakeAfter(delayMs, callback) {
+    window.clearTimeout(wakeUp);
+    wakeUp = window.setTimeout(callback, Math.ceil(delayMs));
+  },
+};
+
+/** The phone as the last page load left it, or a new one. */
+export function loadHandset(): Handset {
+  const saved: Saved | null = JSON.parse(
+    localStorage.getItem(MEMORY_KEY) ?? "null",
+  );
+  const query = location.search || (saved?.query ?? "");
+  const memory = freshMemory({
+    ...browserSettings(),
+    ...saved?.memory,
+    ...(query === saved?.query ? {} : settingsIn(new URLSearchParams(query))),
+  });
+
+  const handset = new Handset(memory, crystal);
+  const save = (): void =>
+    localStorage.setItem(MEMORY_KEY, JSON.stringify({ memory, query }));
+  let saving: Promise<void> | null = null;
+  handset.changed.listen(() => {
+    saving ??= Promise.resolve().then(() => {
+      saving = null;
+      save();
+    });
+  });
+  handset.scheduler.update();
+  return handset;
+}
+
+function browserSettings(): Partial<PhoneMemory> {
+  const format = new Intl.DateTimeFormat(undefined, { hour: "numeric" });
+  const { timeZone, hour12 } = format.resolvedOptions();
+  return {
+    zone: timeZone,
+    uses24Hours: !hour12,
+    monotonicOffset: -crystal.read(),
+  };
+}
+
+function settingsIn(query: URLSearchParams): Partial<PhoneMemory> {
+  const [now, zone, hours] = ["now", "zone", "hours"].map((name) =>
+    query.get(name),
+  );
+  // An unescaped "+01:00" arrives with a space for its plus.
+  const atMillis = now && Date.parse(now.replace(/(T.+) /, "$1+"));
+  if (Number.isNaN(atMillis)) throw new Error(`?now=${now} is not an ISO time`);
+  return {
+    ...(atMillis && { wallOffset: atMillis - crystal.read() }),
+    ...(zone && { zone: checkedZone(zone) }),
+    ...(hours && { uses24Hours: hours === "24" }),
+  };
+}
+
+/** Throws a RangeError that names the zone, if there is no such zone. */
+export function checkedZone(timeZone: string): string {
+  return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
+}

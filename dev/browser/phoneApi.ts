@@ -1,0 +1,60 @@
+import type { RequestKind } from "../../src/core/device/AlarmScheduler";
+import type { Permission } from "../../src/core/device/Permissions";
+import type { Handset, PhoneButton } from "../phone/Handset";
+import { checkedZone } from "./loadHandset";
+
+export interface PhoneState {
+  now: number;
+  sound: { kind: RequestKind; volume: number } | null;
+  requests: { id: string; atMillis: number; kind: RequestKind }[];
+  notifications: string[];
+  locked: boolean;
+}
+
+/** `window.phone`: what the panel and the browser tests do to the phone. */
+export interface PhoneApi {
+  state(): PhoneState;
+  advance(ms: number): void;
+  setTime(ms: number): void;
+  setTimeZone(zone: string): void;
+  press(button: PhoneButton): void;
+  lock(): void;
+  unlock(): void;
+  reboot(): void;
+  setPermission(permission: Permission, granted: boolean): void;
+  failWrites(on: boolean): void;
+}
+
+export function phoneApi(handset: Handset): PhoneApi {
+  const { clock, display, memory, scheduler } = handset;
+  return {
+    state() {
+      const sound = scheduler.ringer.sound();
+      return {
+        now: clock.now(),
+        sound: sound && { kind: sound.kind, volume: sound.volume },
+        requests: scheduler.mirror
+          .requests()
+          .map(({ id, atMillis, kind }) => ({ id, atMillis, kind })),
+        notifications: handset.notifications(),
+        locked: memory.locked,
+      };
+    },
+    advance(ms) {
+      clock.advance(ms);
+      handset.changed.emit();
+    },
+    setTime: (ms) => handset.setTime(ms),
+    setTimeZone: (zone) => handset.changeClock({ zone: checkedZone(zone) }),
+    press: (button) => handset.press(button),
+    lock: () => display.setLocked(true),
+    unlock: () => display.setLocked(false),
+    reboot() {
+      handset.powerCycle();
+      location.reload();
+    },
+    setPermission: (permission, granted) =>
+      handset.setPermission(permission, granted),
+    failWrites: (on) => handset.failWrites(on),
+  };
+}

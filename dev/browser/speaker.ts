@@ -1,0 +1,51 @@
+import type { Feedback } from "../../src/core/device/Feedback";
+import { SECOND_MS } from "../../src/core/time/units";
+import type { Handset } from "../phone/Handset";
+import type { Sound } from "../phone/Ringer";
+
+const FOLDER = "../../android/app/src/main/res/raw";
+const URLS = import.meta.glob<string>(
+  "../../android/app/src/main/res/raw/*.wav",
+  {
+    eager: true,
+    import: "default",
+  },
+);
+
+/** Plays what the phone is sounding, from the files that Android ships. */
+export function connectSpeaker(handset: Handset): Feedback {
+  const player = document.body.appendChild(new Audio());
+  player.loop = true;
+  let auditioned: Omit<Sound, "kind"> | null = null;
+  let loaded: string | undefined;
+
+  function follow(): void {
+    const sound = handset.scheduler.ringer.sound() ?? auditioned;
+    if (sound?.file !== loaded) player.pause();
+    if (sound && sound.file !== loaded) {
+      player.src = URLS[`${FOLDER}/${sound.file}.wav`] ?? "";
+    }
+    loaded = sound?.file;
+    if (!sound) return;
+    player.volume = sound.volume / 100;
+    // A browser stays silent until the page is touched. The next try succeeds.
+    if (player.paused) player.play().catch(() => {});
+  }
+
+  handset.changed.listen(follow);
+  setInterval(follow, SECOND_MS);
+  follow();
+
+  return {
+    // A desk has nothing to vibrate.
+    haptic() {},
+    audition(file, volume) {
+      auditioned = { file, volume };
+      follow();
+      return () => {
+        auditioned = null;
+        follow();
+      };
+    },
+  };
+}

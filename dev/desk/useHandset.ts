@@ -1,0 +1,17 @@
+import { useEffect, useReducer } from "react";
+
+import { SECOND_MS } from "../../src/core/time/units";
+import type { Handset } from "../phone/Handset";
+
+/** Renders again when the phone changes, and as its clock runs. */
+export function useHandset(handset: Handset): void {
+  const [, refresh] = useReducer((renders: number) => renders + 1, 0);
+  useEffect(() => {
+    const stopListening = handset.changed.listen(refresh);
+    const ticking = setInterval(refresh, SECOND_MS);
+    return () => {
+      stopListening();
+      clearInterval(ticking);
+    };
+  }, [handset]);
+}

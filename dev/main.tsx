@@ -1,0 +1,75 @@
+import "./desk/fonts.css";
+import "./desk/desk.css";
+import "./panel/panel.css";
+
+import type { ReactNode } from "react";
+import { createRoot } from "react-dom/client";
+
+import { App } from "../src/app/App";
+import { startRoust } from "../src/app/startRoust";
+import { loadHandset } from "./browser/loadHandset";
+import { phoneApi } from "./browser/phoneApi";
+import { connectSpeaker } from "./browser/speaker";
+import { PhoneSafeArea } from "./desk/PhoneSafeArea";
+import { SystemLayer } from "./desk/SystemLayer";
+import { ButtonControls } from "./panel/ButtonControls";
+import { DataControls } from "./panel/DataControls";
+import { Panel } from "./panel/Panel";
+import { PermissionControls } from "./panel/PermissionControls";
+import { Readout } from "./panel/Readout";
+import { TimeControls } from "./panel/TimeControls";
+
+declare global {
+  interface Window {
+    phone: typeof phone;
+  }
+}
+
+function element(id: string): HTMLElement {
+  return document.getElementById(id) as HTMLElement;
+}
+
+function mount(id: string, content: ReactNode): void {
+  createRoot(element(id), { identifierPrefix: id }).render(content);
+}
+
+const handset = loadHandset();
+const phone = phoneApi(handset);
+window.phone = phone;
+
+// Android treats a keyboard's Escape as Back.
+addEventListener(
+  "keydown",
+  ({ key }) => key === "Escape" && handset.display.pressBack(),
+  true,
+);
+
+const store = await startRoust({
+  scheduler: handset.scheduler,
+  clock: handset.clock,
+  permissions: handset.permissions,
+  display: handset.display,
+  feedback: connectSpeaker(handset),
+  storage: handset.storageOver({
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+  }),
+});
+
+mount(
+  "app",
+  <PhoneSafeArea screen={element("screen")}>
+    <App store={store} />
+  </PhoneSafeArea>,
+);
+mount("system", <SystemLayer handset={handset} />);
+mount(
+  "panel",
+  <Panel>
+    <Readout handset={handset} />
+    <DataControls handset={handset} store={store} />
+    <TimeControls handset={handset} />
+    <ButtonControls />
+    <PermissionControls handset={handset} />
+  </Panel>,
+);

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+
+import type { Store } from "../../src/app/Store";
+import { changeAlarmsAtom } from "../../src/atoms/alarms";
+import { useHandset } from "../desk/useHandset";
+import type { Handset } from "../phone/Handset";
+import { SAMPLE_ALARMS } from "../sampleData";
+import { Control, Group, Toggle } from "./controls";
+
+interface Props {
+  handset: Handset;
+  store: Store;
+}
+
+function adding<Item extends { id: string }>(samples: Item[]) {
+  return (items: Item[]): Item[] => [
+    ...items,
+    ...samples.filter((sample) => !items.some(({ id }) => id === sample.id)),
+  ];
+}
+
+export function DataControls({ handset, store }: Props): ReactNode {
+  useHandset(handset);
+  const { writesFail } = handset.memory;
+
+  async function addSamples(): Promise<void> {
+    await store.get(changeAlarmsAtom)(adding(SAMPLE_ALARMS));
+  }
+
+  function wipe(): void {
+    localStorage.clear();
+    location.reload();
+  }
+
+  return (
+    <Group title="Storage">
+      <Control
+        icon="playlist-plus"
+        label="Sample data"
+        disabled={writesFail}
+        onClick={addSamples}
+      />
+      <Toggle
+        label="Disk full"
+        on={writesFail}
+        onChange={window.phone.failWrites}
+      />
+      <Control
+        icon="delete-sweep-outline"
+        label="Fresh install"
+        onClick={wipe}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+
+import { timeText, weekdayName } from "../../src/core/time/timeText";
+import { localTime } from "../../src/core/time/wallClock";
+import { useHandset } from "../desk/useHandset";
+import type { Handset } from "../phone/Handset";
+
+export function Readout({ handset }: { handset: Handset }): ReactNode {
+  useHandset(handset);
+  const { clock, scheduler } = handset;
+  const sound = scheduler.ringer.sound();
+  const [next] = scheduler.mirror.requests();
+
+  function when(atMillis: number): string {
+    const time = localTime(atMillis, clock);
+    return `${weekdayName(time.weekday, "short")} ${timeText(time, clock.uses24Hours())}`;
+  }
+
+  const facts = {
+    Clock: when(clock.now()),
+    "Next request": next ? when(next.atMillis) : "None",
+    Speaker: sound ? `${sound.file} at ${sound.volume}` : "Silent",
+    Shade: handset.notifications()[0] ?? "Empty",
+  };
+  return (
+    <dl className="readout">
+      {Object.entries(facts).map(([name, value]) => (
+        <div key={name}>
+          <dt>{name}</dt>
+          <dd title={value}>{value}</dd>
+        </div>
+      ))}
+    </dl>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Cancel } from "../../src/core/device/Cancel";
+import type { Display } from "../../src/core/device/Display";
+import type { PhoneMemory } from "./memory";
+import { Signal } from "./Signal";
+
+export type Foreground = "app" | "lockScreen" | "launcher";
+
+/** Stands in for the window manager: what is in front, and how bright. */
+export class PhoneDisplay implements Display {
+  brightness: number | null = null;
+  private appIsOpen = true;
+  private overLockScreen = false;
+  private backListeners: (() => boolean)[] = [];
+  private visibility = new Signal<boolean>();
+  readonly onVisibilityChange = this.visibility.listen;
+
+  constructor(
+    private memory: PhoneMemory,
+    private changed: Signal,
+  ) {}
+
+  foreground(): Foreground {
+    const { locked } = this.memory;
+    if (this.appIsOpen && (!locked || this.overLockScreen)) return "app";
+    return locked ? "lockScreen" : "launcher";
+  }
+
+  setAppOpen(open: boolean): void {
+    this.rearrange(() => (this.appIsOpen = open));
+  }
+
+  /** Locking sends the app back, unless it shows over the lock screen. */
+  setLocked(locked: boolean): void {
+    this.rearrange(() => {
+      this.memory.locked = locked;
+      this.appIsOpen = !locked || this.overLockScreen;
+    });
+  }
+
+  /** As after a visit to the system settings. */
+  resumeApp(): void {
+    if (this.foreground() === "app") this.visibility.emit(true);
+    this.changed.emit();
+  }
+
+  pressBack(): boolean {
+    return this.backListeners.some((listener) => listener());
+  }
+
+  onBack(listener: () => boolean): Cancel {
+    this.backListeners = [listener, ...this.backListeners];
+    return () => {
+      this.backListeners = this.backListeners.filter(
+        (kept) => kept !== listener,
+      );
+    };
+  }
+
+  showOverLockScreen(on: boolean): void {
+    this.rearrange(() => {
+      if (this.overLockScreen && !on && this.memory.locked)
+        this.appIsOpen = false;
+      this.overLockScreen = on;
+    });
+  }
+
+  setBrightness(level: number | null): void {
+    this.brightness = level;
+    this.changed.emit();
+  }
+
+  private rearrange(change: () => void): void {
+    const wasVisible = this.foreground() === "app";
+    change();
+    const isVisible = this.foreground() === "app";
+    if (isVisible !== wasVisible) this.visibility.emit(isVisible);
+    this.changed.emit();
+  }
+}

@@ -1,0 +1,14 @@
+import type { Cancel } from "../../src/core/device/Cancel";
+
+export class Signal<Value = void> {
+  private listeners = new Set<(value: Value) => void>();
+
+  listen = (listener: (value: Value) => void): Cancel => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  emit(value: Value): void {
+    [...this.listeners].forEach((listener) => listener(value));
+  }
+}
