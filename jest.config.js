@@ -1,0 +1,20 @@
+const transformed = [
+  "@?react-native",
+  "@react-navigation",
+  "color",
+  "unicode-segmenter",
+];
+
+module.exports = {
+  preset: "@react-native/jest-preset",
+  roots: ["<rootDir>/test"],
+  testMatch: ["**/*.test.ts?(x)"],
+  testTimeout: 60_000,
+  resolver: "react-native-reanimated/jest/resolver",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  transform: {
+    "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js",
+  },
+  transformIgnorePatterns: [`node_modules/(?!${transformed.join("|")})`],
+};

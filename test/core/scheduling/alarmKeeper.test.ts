@@ -1,0 +1,208 @@
+import { refusedAlarmIdsAtom } from "../../../src/atoms/alarms";
+import { toastAtom } from "../../../src/atoms/toast";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../src/core/time/units";
+import {
+  claimRoomAtom,
+  deleteAlarmAtom,
+  saveAlarmAtom,
+  switchAlarmAtom,
+} from "../../../src/features/alarms/services/alarmActions";
+import { FakePhone, settled } from "../../fakes/FakePhone";
+import { anAlarm, DAILY } from "../../fakes/records";
+
+const schedulingCalls = (phone) =>
+  phone.process.calls
+    .splice(0)
+    .map(({ name }) => name)
+    .filter((name) => /scheduleExact|cancel|rearm/.test(name));
+
+describe("edits", () => {
+  test("a Monday alarm saved on a Wednesday is armed for Monday", async () => {
+    const phone = await FakePhone.started({ now: "2027-01-13T06:00Z" });
+    await phone.act(saveAlarmAtom, anAlarm({ id: "a", repeatDays: [1] }));
+    expect(phone.armed()).toEqual(["2027-01-18T07:00Z"]);
+    expect(phone.stored("alarms")).toMatchObject([
+      {
+        nextTriggerAt: "2027-01-18T07:00:00.000Z",
+        nativeRequestIds: ["a:main"],
+      },
+    ]);
+  });
+
+  test("an old disabled alarm is armed for its next occurrence when switched on", async () => {
+    const alarm = anAlarm({
+      enabled: false,
+      nextTriggerAt: "2026-03-01T07:00:00.000Z",
+    });
+    const phone = await FakePhone.started({ alarms: [alarm] });
+    await phone.act(switchAlarmAtom, alarm.id, true);
+    expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+    await phone.act(switchAlarmAtom, alarm.id, false);
+    expect(phone.armed()).toEqual([]);
+  });
+
+  test("07:15 with a sunrise, edited to 08:15, leaves nothing at the old times", async () => {
+    const alarm = anAlarm({ minute: 15, preAlarmMinutes: 10 });
+    const phone = await FakePhone.started({ alarms: [alarm] });
+    await phone.act(saveAlarmAtom, { ...alarm, hour: 8 });
+    expect(phone.armed("pre")).toEqual(["2027-01-11T08:05Z"]);
+    expect(phone.armed()).toEqual(["2027-01-11T08:15Z"]);
+  });
+
+  test("deleting cancels at once, and Undo restores the alarm whole", async () => {
+    const phone = await FakePhone.started({
+      alarms: [anAlarm({ id: "a", preAlarmMinutes: 20 })],
+    });
+    const before = phone.stored("alarms");
+    await phone.act(deleteAlarmAtom, "a");
+    expect([...phone.armed(), ...phone.armed("pre")]).toEqual([]);
+
+    phone.store.get(toastAtom).action.onPress();
+    await settled();
+    expect(phone.stored("alarms")).toEqual(before);
+    expect(phone.armed("pre")).toEqual(["2027-01-11T06:40Z"]);
+  });
+
+  test("a failed write schedules and shows nothing", async () => {
+    const phone = await FakePhone.started();
+    phone.handset.failWrites(true);
+    await expect(phone.act(saveAlarmAtom, anAlarm())).rejects.toThrow("full");
+    expect([phone.armed(), phone.alarms]).toEqual([[], []]);
+  });
+
+  test("a refused request marks its row, and is retried at the next start even if overdue", async () => {
+    const phone = await FakePhone.started();
+    jest
+      .spyOn(phone.handset.scheduler, "scheduleExact")
+      .mockRejectedValueOnce(new Error());
+    await phone.act(saveAlarmAtom, anAlarm({ id: "a" }));
+    expect(phone.store.get(refusedAlarmIdsAtom)).toEqual(["a"]);
+
+    phone.kill();
+    await phone.advanceTo("2027-01-11T07:10Z");
+    await phone.startApp();
+    expect(phone.store.get(refusedAlarmIdsAtom)).toEqual([]);
+    expect(phone.session.state).toBe("ringing");
+  });
+
+  test("the 201st alarm is refused with the reason", async () => {
+    const phone = await FakePhone.started({
+      alarms: Array.from({ length: 200 }, () => anAlarm()),
+    });
+    expect(phone.store.set(claimRoomAtom)).toBe(false);
+    expect(phone.store.get(toastAtom).text).toMatch("up to 200 alarms");
+  });
+
+  test("only the difference is sent, and a return to the app makes one call", async () => {
+    const phone = await FakePhone.started({
+      alarms: [anAlarm({ id: "a" }), anAlarm(), anAlarm()],
+    });
+    schedulingCalls(phone);
+    await phone.act(switchAlarmAtom, "a", false);
+    expect(schedulingCalls(phone)).toEqual(["scheduler.cancel"]);
+    phone.handset.display.resumeApp();
+    await settled();
+    expect(schedulingCalls(phone)).toEqual(["scheduler.rearm"]);
+  });
+
+  test("an unknown sound plays the default one", async () => {
+    const phone = await FakePhone.started({
+      alarms: [anAlarm({ soundId: "gong" })],
+    });
+    await phone.advance(HOUR_MS);
+    expect(phone.sound.file).toBe("pulse");
+  });
+});
+
+describe("time", () => {
+  const daily = (options) =>
+    FakePhone.started({ alarms: [anAlarm({ repeatDays: DAILY })], ...options });
+
+  test("a daily alarm dismissed at 07:00:04 is silent until tomorrow", async () => {
+    const phone = await daily();
+    await phone.advanceTo("2027-01-11T07:00:04Z");
+    await phone.finishChain();
+    await phone.advanceTo("2027-01-12T06:59:59Z");
+    expect(phone.sound).toBeNull();
+    await phone.advance(1000);
+    expect(phone.session.state).toBe("ringing");
+  });
+
+  test("07:00 set in Berlin rings once, at 07:00 in London", async () => {
+    const phone = await daily({
+      now: "2027-01-10T22:00Z",
+      zone: "Europe/Berlin",
+    });
+    phone.kill();
+    phone.handset.changeClock({ zone: "Europe/London" });
+    await phone.advanceTo("2027-01-11T06:30Z");
+    await phone.startApp();
+    expect(phone.sound).toBeNull();
+    expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+  });
+
+  test("an occurrence rings once though the clock moves back, but a later time is new", async () => {
+    const phone = await daily();
+    await phone.advance(HOUR_MS);
+    await phone.finishChain();
+    phone.handset.setTime(Date.parse("2027-01-11T06:30Z"));
+    await settled();
+    expect(phone.armed()).toEqual(["2027-01-12T07:00Z"]);
+    await phone.act(saveAlarmAtom, { ...phone.alarms[0], minute: 30 });
+    expect(phone.armed()).toEqual(["2027-01-11T07:30Z"]);
+  });
+
+  test("a clock set years ahead and put right again loses no morning", async () => {
+    const phone = await daily();
+    phone.handset.setTime(Date.parse("2031-05-05T12:00Z"));
+    await settled();
+    phone.handset.setTime(Date.parse("2027-01-11T06:05Z"));
+    await settled();
+    expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+  });
+
+  test.each([
+    [59, "ringing", 0],
+    [60, undefined, 1],
+  ])(
+    "a clock that jumps %d minutes past it",
+    async (minutes, state, missed) => {
+      const phone = await daily();
+      phone.handset.setTime(
+        Date.parse("2027-01-11T07:00Z") + minutes * MINUTE_MS,
+      );
+      await settled();
+      expect(phone.session?.state).toBe(state);
+      expect(phone.handset.memory.missed).toHaveLength(missed);
+      expect(phone.armed()).toEqual(["2027-01-12T07:00Z"]);
+    },
+  );
+
+  test("after days switched off, it reports the miss and rings this morning's", async () => {
+    const phone = await daily();
+    phone.reboot(3 * DAY_MS + 80 * MINUTE_MS);
+    await phone.startApp();
+    expect(phone.handset.notifications()).toEqual([
+      "Alarm · 07:00",
+      "Missed alarm · 07:00",
+    ]);
+    expect(phone.session.state).toBe("ringing");
+  });
+
+  test("a missed one-off turns off, and its row says when it was due", async () => {
+    const phone = await FakePhone.started({ alarms: [anAlarm()] });
+    phone.reboot(3 * HOUR_MS);
+    await phone.startApp();
+    expect(phone.alarms).toMatchObject([
+      { enabled: false, missedAt: "2027-01-11T07:00:00.000Z" },
+    ]);
+    expect(phone.armed()).toEqual([]);
+  });
+
+  test("it rings after a reboot though the app never starts", async () => {
+    const phone = await daily({ now: "2027-01-11T03:00Z" });
+    phone.reboot();
+    await phone.advanceTo("2027-01-11T07:00Z");
+    expect(phone.sound).toMatchObject({ kind: "main", volume: 80 });
+  });
+});

@@ -1,0 +1,88 @@
+import {
+  savedSettingsAtom,
+  storageDamagedAtom,
+} from "../../../src/atoms/saved";
+import { saveAlarmAtom } from "../../../src/features/alarms/services/alarmActions";
+import { FIRST_SETTINGS } from "../../../src/models/Settings";
+import { FakePhone } from "../../fakes/FakePhone";
+import { anAlarm, DAILY, hold } from "../../fakes/records";
+
+test.each(['[{"id":"a","hour"', "null", "{}", '[{"id":"a"}]', ""])(
+  "alarms holding '%s' starts empty, keeps a backup and says so",
+  async (alarms) => {
+    const phone = await FakePhone.started({ alarms });
+    expect(phone.alarms).toEqual([]);
+    expect(phone.disk.get("alarms_backup")).toBe(alarms);
+    expect(phone.store.get(storageDamagedAtom)).toBe(true);
+  },
+);
+
+test.each(["qrCodes", "settings", "ringSession"])(
+  "a damaged %s is backed up and reported once",
+  async (key) => {
+    const phone = await FakePhone.started({ [key]: "[1" });
+    expect(phone.store.get(storageDamagedAtom)).toBe(true);
+    await phone.startApp();
+    expect(phone.store.get(storageDamagedAtom)).toBe(false);
+    expect(phone.disk.get(`${key}_backup`)).toBe("[1");
+  },
+);
+
+test("one bad record or field does not cost the good ones", async () => {
+  const phone = await FakePhone.started({
+    alarms: [anAlarm({ hour: 25 }), anAlarm({ label: "Good" })],
+    settings: {
+      defaultQuests: [],
+      defaultSoundId: "siren",
+      onboardingDone: true,
+    },
+  });
+  expect(phone.alarms).toMatchObject([{ label: "Good" }]);
+  expect(phone.store.get(savedSettingsAtom)).toEqual({
+    ...FIRST_SETTINGS,
+    defaultSoundId: "siren",
+    onboardingDone: true,
+  });
+});
+
+test("an alarm lost to damage stays armed, rings the default chain and rejoins the list", async () => {
+  const alarm = anAlarm({
+    label: "Shift",
+    repeatDays: DAILY,
+    quests: [hold(9)],
+  });
+  const phone = await FakePhone.started({ alarms: [alarm] });
+  phone.disk.set("alarms", "[{");
+  await phone.startApp();
+  await phone.act(saveAlarmAtom, anAlarm({ hour: 9 }));
+  await phone.startApp();
+  expect(phone.armed()).toEqual(["2027-01-11T07:00Z", "2027-01-11T09:00Z"]);
+
+  await phone.advanceTo("2027-01-11T07:00Z");
+  expect(phone.session.alarm.quests).toEqual(FIRST_SETTINGS.defaultQuests);
+  await phone.finishChain();
+  expect(phone.sound).toBeNull();
+  expect(phone.alarms[1]).toMatchObject({
+    label: "Shift",
+    repeatDays: DAILY,
+    enabled: true,
+  });
+});
+
+test("a value that could not be read is not replaced until it is backed up", async () => {
+  const phone = await FakePhone.started({ alarms: [anAlarm()] });
+  const before = phone.disk.get("alarms");
+  const failing = jest.spyOn(phone.disk, "get").mockImplementation(() => {
+    throw new Error("I/O error");
+  });
+  await phone.startApp();
+  await expect(phone.act(saveAlarmAtom, anAlarm())).rejects.toThrow(
+    "I/O error",
+  );
+  failing.mockRestore();
+
+  expect(phone.disk.get("alarms")).toBe(before);
+  expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+  await phone.startApp();
+  expect(phone.alarms).toHaveLength(1);
+});

@@ -1,0 +1,107 @@
+import { expect, test } from "./phone";
+
+test("bad input gets a message at its field, and nothing is lost", async ({
+  phone,
+  page,
+}) => {
+  await phone.start();
+  await phone.tap("Add alarm");
+  await phone.field("Hour").fill("25");
+  await phone.field("Minute").fill("6a");
+  await phone.field("Label").fill("x".repeat(41));
+  await page.getByRole("slider", { name: "Volume" }).press("Home");
+  await page.getByRole("switch", { name: "Vibrate" }).click();
+  await phone.tap("Save");
+  await expect(page.getByRole("alert")).toHaveText([
+    /0 to 23/,
+    /0 to 59/,
+    /40 characters/,
+    /nothing would wake you/,
+  ]);
+  await expect(phone.text("0 to 23")).toBeInViewport();
+  await expect(phone.field("Hour")).toHaveValue("25");
+  expect(await phone.armed()).toEqual([]);
+});
+
+test("a failed write keeps the editor open and schedules nothing", async ({
+  phone,
+}) => {
+  await phone.start();
+  await phone.tap("Add alarm");
+  await phone.field("Label").fill(" <b>{{x}} $t(x) ");
+  await phone.call("failWrites", true);
+  await phone.tap("Save");
+  await expect(phone.text("Couldn’t save")).toBeVisible();
+  expect(await phone.armed()).toEqual([]);
+
+  await phone.call("failWrites", false);
+  await phone.button("Save").dblclick();
+  await expect(phone.text("<b>{{x}} $t(x)")).toBeVisible();
+  expect(await phone.armed()).toHaveLength(1);
+});
+
+for (const [period, hour] of [
+  ["AM", 0],
+  ["PM", 12],
+]) {
+  test(`12:30 ${period} is hour ${hour}, and reopens unchanged`, async ({
+    phone,
+    page,
+  }) => {
+    await phone.start({ hours: 12 });
+    await phone.tap("Add alarm");
+    await page.getByRole("radio", { name: period }).click();
+    await phone.field("Hour").fill("12");
+    await phone.field("Minute").fill("30");
+    await phone.tap("Save");
+    await page.getByRole("button", { name: `12:30 ${period}` }).click();
+    expect(await phone.stored("alarms")).toMatchObject([{ hour, minute: 30 }]);
+    await expect(phone.field("Hour")).toHaveValue("12");
+    await expect(page.getByRole("radio", { name: period })).toBeChecked();
+  });
+}
+
+test("leaving asks first only if something changed", async ({ phone }) => {
+  await phone.start();
+  await phone.tap("Add alarm");
+  await phone.tap("Close");
+  await phone.tap("Add alarm");
+  await phone.field("Label").fill("Gym");
+  await phone.call("press", "back");
+  await phone.tap("Keep editing");
+  await expect(phone.field("Label")).toHaveValue("Gym");
+  await phone.tap("Close");
+  await phone.tap("Discard");
+  await expect(phone.text("No alarms yet")).toBeVisible();
+});
+
+test("the dial sets the hour, then the minute", async ({ phone, page }) => {
+  await phone.start();
+  await phone.tap("Add alarm");
+  await phone.tap("Pick on a clock face");
+  await phone.button("OK").hover();
+  for (const mark of ["21", "45"]) {
+    const { x, y } = await phone.centreOf(
+      page.getByRole("dialog").getByText(mark),
+    );
+    await page.touchscreen.tap(x, y);
+  }
+  await phone.tap("OK");
+  await expect(phone.text("Rings in 15 h 45 min")).toBeVisible();
+});
+
+test("a sound can be heard before it is chosen", async ({ phone, page }) => {
+  await phone.start();
+  await phone.tap("Add alarm");
+  await phone.tap("Sound Pulse");
+  await phone.tap("Listen to Klaxon");
+  await expect(page.locator("audio")).toHaveAttribute("src", /klaxon/);
+  await expect(page.locator("audio")).toHaveJSProperty("paused", false);
+  await page.getByRole("radio", { name: /Klaxon/ }).click();
+  await expect(page.locator("audio")).toHaveJSProperty("paused", true);
+  await phone.tap("More seconds");
+  await phone.tap("Save");
+  await expect
+    .poll(() => phone.stored("alarms"))
+    .toMatchObject([{ soundId: "klaxon", quests: [{ holdSeconds: 4 }] }]);
+});

@@ -1,0 +1,55 @@
+/**
+ * One run of the app. It records the app's calls to the device, and once it is
+ * killed no call reaches the phone and no timer or event reaches the app.
+ */
+export class AppProcess {
+  alive = true;
+  calls = [];
+  /** Runs before each call, with a name such as "scheduler.cancel". */
+  beforeCall = () => {};
+  private subscriptions = new Set();
+
+  constructor(parts) {
+    this.device = Object.fromEntries(
+      Object.entries(parts).map(([name, part]) => [
+        name,
+        this.watched(name, part),
+      ]),
+    );
+  }
+
+  kill() {
+    this.alive = false;
+    this.subscriptions.forEach((cancel) => cancel());
+  }
+
+  private watched(partName, part) {
+    return new Proxy(part, {
+      get: (_, method) =>
+        // A capital marks a component, whose identity must not change.
+        typeof part[method] === "function" && /^[a-z]/.test(String(method))
+          ? (...args) =>
+              this.call(
+                `${partName}.${method}`,
+                () => part[method](...args),
+                args,
+              )
+          : part[method],
+    });
+  }
+
+  private call(name, perform, args) {
+    if (this.alive) this.beforeCall(name);
+    if (
+      !this.alive &&
+      !/^clock\.(?!after|onChange)|ringStatus|granted/.test(name)
+    ) {
+      // Serves both as a promise that never settles and as a way to cancel.
+      return Object.assign(() => {}, { then: () => new Promise(() => {}) });
+    }
+    if (!name.startsWith("clock.")) this.calls.push({ name, args });
+    const result = perform();
+    if (typeof result === "function") this.subscriptions.add(result);
+    return result;
+  }
+}

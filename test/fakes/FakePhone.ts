@@ -1,0 +1,129 @@
+import { Handset } from "../../dev/phone/Handset";
+import { freshMemory } from "../../dev/phone/memory";
+import { startRoust } from "../../src/app/startRoust";
+import { savedAlarmsAtom } from "../../src/atoms/alarms";
+import { ringSessionAtom } from "../../src/atoms/ring";
+import { sendRingEventAtom } from "../../src/features/ringing/atoms";
+import { FIRST_SETTINGS } from "../../src/models/Settings";
+import { AppProcess } from "./AppProcess";
+
+const frozenTime = { read: () => 0, wakeAfter() {} };
+
+export const settled = () => new Promise((resolve) => setImmediate(resolve));
+
+/** The real app, without its screens, on an in-memory phone whose time stands still. */
+export class FakePhone {
+  disk = new Map();
+  /** Device parts that a test adds, such as a scripted camera. */
+  extraParts = {};
+
+  constructor({
+    now = "2027-01-11T06:00:00Z",
+    zone = "UTC",
+    uses24Hours = true,
+    ...stored
+  } = {}) {
+    const memory = freshMemory({
+      wallOffset: Date.parse(now),
+      zone,
+      uses24Hours,
+    });
+    this.handset = new Handset(memory, frozenTime);
+    const settings = { ...FIRST_SETTINGS, onboardingDone: true };
+    for (const [key, value] of Object.entries({ settings, ...stored })) {
+      this.disk.set(
+        key,
+        typeof value === "string" ? value : JSON.stringify(value),
+      );
+    }
+  }
+
+  static async started(options) {
+    const phone = new FakePhone(options);
+    await phone.startApp();
+    return phone;
+  }
+
+  /** Starts a new process, in place of any that is running. */
+  async startApp() {
+    this.kill();
+    const { scheduler, clock, permissions, display } = this.handset;
+    this.process = new AppProcess({
+      scheduler,
+      clock,
+      permissions,
+      display,
+      feedback: { haptic() {}, audition: () => () => {} },
+      storage: this.handset.storageOver({
+        getItem: async (key) => this.disk.get(key) ?? null,
+        setItem: async (key, value) => void this.disk.set(key, value),
+      }),
+      ...this.extraParts,
+    });
+    this.store = await startRoust(this.process.device);
+    await settled();
+  }
+
+  kill() {
+    this.process?.kill();
+  }
+
+  reboot(offForMs = 0) {
+    this.kill();
+    this.handset.powerCycle(offForMs);
+  }
+
+  async advance(ms) {
+    this.handset.clock.advance(ms);
+    await settled();
+  }
+
+  advanceTo(iso) {
+    return this.advance(Date.parse(iso) - this.handset.clock.now());
+  }
+
+  async act(actionAtom, ...args) {
+    await this.store.set(actionAtom, ...args);
+    await settled();
+  }
+
+  async send(event) {
+    const { id: sessionId, currentStep: step } = this.session;
+    this.store.get(sendRingEventAtom)({ sessionId, step, ...event });
+    await settled();
+  }
+
+  async finishChain() {
+    const { alarm, currentStep } = this.session;
+    await this.send({ type: "questStarted" });
+    for (let step = currentStep; step < alarm.quests.length; step += 1) {
+      await this.send({ type: "stepCompleted" });
+    }
+  }
+
+  get session() {
+    return this.store.get(ringSessionAtom);
+  }
+
+  get alarms() {
+    return this.store.get(savedAlarmsAtom);
+  }
+
+  get sound() {
+    return this.handset.scheduler.ringer.sound();
+  }
+
+  /** The armed requests, as ISO times. */
+  armed(kind = "main") {
+    return this.handset.scheduler.mirror
+      .requests()
+      .filter((request) => request.kind === kind)
+      .map(({ atMillis }) =>
+        new Date(atMillis).toISOString().replace(":00.000", ""),
+      );
+  }
+
+  stored(key) {
+    return JSON.parse(this.disk.get(key));
+  }
+}
