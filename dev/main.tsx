@@ -7,13 +7,16 @@ import { createRoot } from "react-dom/client";
 
 import { App } from "../src/app/App";
 import { startRoust } from "../src/app/startRoust";
+import { connectInput } from "./browser/input";
 import { loadHandset } from "./browser/loadHandset";
 import { phoneApi } from "./browser/phoneApi";
+import { downloads } from "./browser/sharing";
 import { connectSpeaker } from "./browser/speaker";
 import { PhoneSafeArea } from "./desk/PhoneSafeArea";
 import { SystemLayer } from "./desk/SystemLayer";
 import { ButtonControls } from "./panel/ButtonControls";
 import { DataControls } from "./panel/DataControls";
+import { MotionControls } from "./panel/MotionControls";
 import { Panel } from "./panel/Panel";
 import { PermissionControls } from "./panel/PermissionControls";
 import { Readout } from "./panel/Readout";
@@ -37,12 +40,7 @@ const handset = loadHandset();
 const phone = phoneApi(handset);
 window.phone = phone;
 
-// Android treats a keyboard's Escape as Back.
-addEventListener(
-  "keydown",
-  ({ key }) => key === "Escape" && handset.display.pressBack(),
-  true,
-);
+connectInput(handset);
 
 const store = await startRoust({
   scheduler: handset.scheduler,
@@ -50,6 +48,12 @@ const store = await startRoust({
   permissions: handset.permissions,
   display: handset.display,
   feedback: connectSpeaker(handset),
+  motion: handset.motion,
+  camera: { CodeScanner: () => null, ObjectLabeller: () => null },
+  sharing: downloads,
+  randomness: {
+    secureBytes: async (count) => crypto.getRandomValues(new Uint8Array(count)),
+  },
   storage: handset.storageOver({
     getItem: async (key) => localStorage.getItem(key),
     setItem: async (key, value) => localStorage.setItem(key, value),
@@ -70,6 +74,7 @@ mount(
     <DataControls handset={handset} store={store} />
     <TimeControls handset={handset} />
     <ButtonControls />
+    <MotionControls handset={handset} />
     <PermissionControls handset={handset} />
   </Panel>,
 );

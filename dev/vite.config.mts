@@ -67,8 +67,12 @@ export default defineConfig(({ mode }) => {
       outDir: projectPath("build/web"),
       emptyOutDir: true,
       chunkSizeWarningLimit: 3000,
-      // The benchmarks count renders by component name.
-      rolldownOptions: { moduleTypes, output: { keepNames: true } },
+      rolldownOptions: {
+        moduleTypes,
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+        // The benchmarks count renders by component name.
+        output: { keepNames: true },
+      },
     },
   };
 });

@@ -22,6 +22,7 @@ export interface PhoneApi {
   unlock(): void;
   reboot(): void;
   setPermission(permission: Permission, granted: boolean): void;
+  accelerate(g: number): void;
   failWrites(on: boolean): void;
 }
 
@@ -55,6 +56,7 @@ export function phoneApi(handset: Handset): PhoneApi {
     },
     setPermission: (permission, granted) =>
       handset.setPermission(permission, granted),
+    accelerate: (g) => handset.motion.accelerate(g),
     failWrites: (on) => handset.failWrites(on),
   };
 }

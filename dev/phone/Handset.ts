@@ -5,6 +5,7 @@ import type {
   Permissions,
 } from "../../src/core/device/Permissions";
 import { timeText } from "../../src/core/time/timeText";
+import { Accelerometer } from "./Accelerometer";
 import type { PhoneMemory } from "./memory";
 import { type Crystal, PhoneClock } from "./PhoneClock";
 import { PhoneDisplay } from "./PhoneDisplay";
@@ -19,6 +20,7 @@ export class Handset {
   readonly clock: PhoneClock;
   readonly scheduler: PhoneScheduler;
   readonly display: PhoneDisplay;
+  readonly motion: Accelerometer;
 
   /** Its user says yes to every prompt, and turns on whatever is shown. */
   readonly permissions: Permissions = {
@@ -37,6 +39,7 @@ export class Handset {
     this.clock = new PhoneClock(memory, crystal);
     this.scheduler = new PhoneScheduler(memory, this.clock);
     this.display = new PhoneDisplay(memory, this.changed);
+    this.motion = new Accelerometer(this.clock);
     this.scheduler.changed.listen((events) => {
       const { notifications, fullScreen } = memory.grants;
       const beganToSound = events.some(

@@ -6,8 +6,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
 import { EditorScreen } from "../features/alarms/screens/EditorScreen";
+import { CodeScreen } from "../features/codes/screens/CodeScreen";
 import { useBackButton } from "../hooks/useBackButton";
-import { SheetHost } from "../ui/components/Sheet";
+import { LayerHost } from "../ui/components/layers";
 import { navigationTheme } from "../ui/theme";
 import type { StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
@@ -23,7 +24,7 @@ export function MainStack(): ReactNode {
   });
 
   return (
-    <SheetHost>
+    <LayerHost>
       <NavigationContainer
         ref={navigation}
         theme={navigationTheme}
@@ -32,8 +33,9 @@ export function MainStack(): ReactNode {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="Code" component={CodeScreen} />
         </Stack.Navigator>
       </NavigationContainer>
-    </SheetHost>
+    </LayerHost>
   );
 }

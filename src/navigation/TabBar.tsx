@@ -10,6 +10,7 @@ import type { TabRoutes } from "./routes";
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Alarms: "alarm",
+  Codes: "qrcode",
 };
 
 export function TabBar({

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { t } from "../core/i18n";
 import { AlarmsScreen } from "../features/alarms/screens/AlarmsScreen";
+import { CodesScreen } from "../features/codes/screens/CodesScreen";
 import type { TabRoutes } from "./routes";
 import { TabBar } from "./TabBar";
 
@@ -15,6 +16,11 @@ export function Tabs(): ReactNode {
         name="Alarms"
         component={AlarmsScreen}
         options={{ title: t("alarms.title") }}
+      />
+      <Tab.Screen
+        name="Codes"
+        component={CodesScreen}
+        options={{ title: t("codes.title") }}
       />
     </Tab.Navigator>
   );

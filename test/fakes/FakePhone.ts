@@ -47,12 +47,13 @@ export class FakePhone {
   /** Starts a new process, in place of any that is running. */
   async startApp() {
     this.kill();
-    const { scheduler, clock, permissions, display } = this.handset;
+    const { scheduler, clock, permissions, display, motion } = this.handset;
     this.process = new AppProcess({
       scheduler,
       clock,
       permissions,
       display,
+      motion,
       feedback: { haptic() {}, audition: () => () => {} },
       storage: this.handset.storageOver({
         getItem: async (key) => this.disk.get(key) ?? null,

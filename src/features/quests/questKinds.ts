@@ -1,7 +1,20 @@
-import type { QuestStep } from "../../models/QuestStep";
+import type { QuestStep, QuestType, StepOf } from "../../models/QuestStep";
+import { mathKind } from "./math";
+import { objectKind } from "./object";
+import { qrKind } from "./qr";
 import type { QuestKind } from "./QuestKind";
+import { shakeKind } from "./shake";
 import { simpleKind } from "./simple";
 
-export function kindOf<Step extends QuestStep>(_step: Step): QuestKind<Step> {
-  return simpleKind as unknown as QuestKind<Step>;
+export const QUEST_KINDS: { [Type in QuestType]: QuestKind<StepOf<Type>> } = {
+  simple: simpleKind,
+  math: mathKind,
+  shake: shakeKind,
+  qr: qrKind,
+  object: objectKind,
+};
+
+export function kindOf<Step extends QuestStep>(step: Step): QuestKind<Step> {
+  // TypeScript cannot see that a step's type picks the kind made for it.
+  return QUEST_KINDS[step.type] as unknown as QuestKind<Step>;
 }

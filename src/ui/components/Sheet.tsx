@@ -1,5 +1,4 @@
-import { atom, useAtom, useAtomValue } from "jotai";
-import { type ReactNode, useEffect, useId } from "react";
+import type { ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -11,25 +10,11 @@ import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../core/i18n";
-import { useBackButton } from "../../hooks/useBackButton";
 import { colors, radius, spacing } from "../tokens";
 import { Appear } from "./Appear";
 import { IconButton } from "./IconButton";
+import { useLayer } from "./layers";
 import { Text } from "./Text";
-
-const openSheetsAtom = atom<string[]>([]);
-
-/** Draws sheets over its children, which cannot be reached while one is open. */
-export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const covered = useAtomValue(openSheetsAtom).length > 0;
-  return (
-    <Portal.Host>
-      <View inert={covered} aria-hidden={covered} style={styles.fill}>
-        {children}
-      </View>
-    </Portal.Host>
-  );
-}
 
 interface Props {
   title: string;
@@ -40,20 +25,8 @@ interface Props {
 
 /** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
-  const id = useId();
   const insets = useSafeAreaInsets();
-  const [openSheets, setOpenSheets] = useAtom(openSheetsAtom);
-  const covered = openSheets.slice(0, -1).includes(id);
-
-  useEffect(() => {
-    setOpenSheets((ids) => [...ids, id]);
-    return () => setOpenSheets((ids) => ids.filter((other) => other !== id));
-  }, [id, setOpenSheets]);
-
-  useBackButton(() => {
-    onClose();
-    return true;
-  });
+  const dialog = useLayer(title, onClose);
 
   return (
     <Portal>
@@ -71,11 +44,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       >
         <Appear
           rise={64}
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          inert={covered}
-          aria-hidden={covered}
+          {...dialog}
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>

@@ -7,7 +7,7 @@ import type { RingSession } from "../../../models/RingSession";
 import { spacing } from "../../../ui/tokens";
 import { QuestRunner } from "../../quests/runner/QuestRunner";
 import { sendRingEventAtom } from "../atoms";
-import { IdleNotice } from "../components/IdleNotice";
+import { QuestNotices } from "../components/QuestNotices";
 
 export function QuestScreen({ session }: { session: RingSession }): ReactNode {
   const send = useAtomValue(sendRingEventAtom);
@@ -29,7 +29,7 @@ export function QuestScreen({ session }: { session: RingSession }): ReactNode {
         onSwap={(reason) => send({ type: "stepSwapped", reason, ...address })}
       />
       <View style={[styles.notices, { bottom }]}>
-        <IdleNotice />
+        <QuestNotices />
       </View>
     </View>
   );

@@ -1,0 +1,14 @@
+import type { Cancel } from "./Cancel";
+
+export interface MotionSample {
+  /** The magnitude with gravity in it, so a resting phone reads 1. */
+  g: number;
+  /** When the sensor took it, on the monotonic clock. */
+  atMs: number;
+}
+
+export interface Motion {
+  hasAccelerometer(): boolean;
+  /** The sensor runs, at 50 Hz or more, only while someone listens. */
+  onSample(listener: (sample: MotionSample) => void): Cancel;
+}

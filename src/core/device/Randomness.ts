@@ -1,0 +1,3 @@
+export interface Randomness {
+  secureBytes(count: number): Promise<Uint8Array>;
+}

@@ -1,0 +1,49 @@
+import { atom, useAtom, useAtomValue } from "jotai";
+import { type ReactNode, useEffect, useId } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { Portal } from "react-native-paper";
+
+import { useBackButton } from "../../hooks/useBackButton";
+
+const openLayersAtom = atom<string[]>([]);
+
+/** Draws sheets and overlays over its children, which they put out of reach. */
+export function LayerHost({ children }: { children: ReactNode }): ReactNode {
+  const covered = useAtomValue(openLayersAtom).length > 0;
+  return (
+    <Portal.Host>
+      <View inert={covered} aria-hidden={covered} style={styles.fill}>
+        {children}
+      </View>
+    </Portal.Host>
+  );
+}
+
+/** Puts the caller on top of the pile. Returns the props of its dialog. */
+export function useLayer(title: string, onClose: () => void): ViewProps {
+  const id = useId();
+  const [openLayers, setOpenLayers] = useAtom(openLayersAtom);
+  const covered = openLayers.slice(0, -1).includes(id);
+
+  useEffect(() => {
+    setOpenLayers((ids) => [...ids, id]);
+    return () => setOpenLayers((ids) => ids.filter((other) => other !== id));
+  }, [id, setOpenLayers]);
+
+  useBackButton(() => {
+    onClose();
+    return true;
+  });
+
+  return {
+    role: "dialog",
+    "aria-modal": true,
+    "aria-label": title,
+    "aria-hidden": covered,
+    inert: covered,
+  };
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
