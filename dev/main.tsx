@@ -12,6 +12,8 @@ import { loadHandset } from "./browser/loadHandset";
 import { phoneApi } from "./browser/phoneApi";
 import { downloads } from "./browser/sharing";
 import { connectSpeaker } from "./browser/speaker";
+import { browserCamera } from "./camera/browserCamera";
+import { Lens } from "./camera/Lens";
 import { PhoneSafeArea } from "./desk/PhoneSafeArea";
 import { SystemLayer } from "./desk/SystemLayer";
 import { ButtonControls } from "./panel/ButtonControls";
@@ -37,7 +39,8 @@ function mount(id: string, content: ReactNode): void {
 }
 
 const handset = loadHandset();
-const phone = phoneApi(handset);
+const lens = new Lens();
+const phone = phoneApi(handset, lens);
 window.phone = phone;
 
 connectInput(handset);
@@ -49,7 +52,7 @@ const store = await startRoust({
   display: handset.display,
   feedback: connectSpeaker(handset),
   motion: handset.motion,
-  camera: { CodeScanner: () => null, ObjectLabeller: () => null },
+  camera: browserCamera(lens),
   sharing: downloads,
   randomness: {
     secureBytes: async (count) => crypto.getRandomValues(new Uint8Array(count)),

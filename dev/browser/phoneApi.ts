@@ -1,5 +1,7 @@
 import type { RequestKind } from "../../src/core/device/AlarmScheduler";
+import type { FrameLabel } from "../../src/core/device/Camera";
 import type { Permission } from "../../src/core/device/Permissions";
+import type { Lens } from "../camera/Lens";
 import type { Handset, PhoneButton } from "../phone/Handset";
 import { checkedZone } from "./loadHandset";
 
@@ -23,10 +25,18 @@ export interface PhoneApi {
   reboot(): void;
   setPermission(permission: Permission, granted: boolean): void;
   accelerate(g: number): void;
+  /** One scan of a printout of this payload. */
+  showCode(payload: string): void;
+  /** One frame with these labels. */
+  showLabels(labels: FrameLabel[]): void;
+  /** The camera fails to open. */
+  breakCamera(): void;
+  /** The camera reports no error, and gives no frames. */
+  stallCamera(): void;
   failWrites(on: boolean): void;
 }
 
-export function phoneApi(handset: Handset): PhoneApi {
+export function phoneApi(handset: Handset, lens: Lens): PhoneApi {
   const { clock, display, memory, scheduler } = handset;
   return {
     state() {
@@ -57,6 +67,10 @@ export function phoneApi(handset: Handset): PhoneApi {
     setPermission: (permission, granted) =>
       handset.setPermission(permission, granted),
     accelerate: (g) => handset.motion.accelerate(g),
+    showCode: (payload) => lens.glimpsed.emit({ kind: "code", payload }),
+    showLabels: (labels) => lens.glimpsed.emit({ kind: "object", labels }),
+    breakCamera: () => lens.setCondition("broken"),
+    stallCamera: () => lens.setCondition("stalled"),
     failWrites: (on) => handset.failWrites(on),
   };
 }

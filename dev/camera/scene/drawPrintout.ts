@@ -1,0 +1,34 @@
+import type { BitMatrix } from "qrcode";
+
+import { apart, type Pen, SCENE_SIDE, shaded } from "./pen";
+
+const PAPER = 330;
+const CODE = 250;
+
+/** A code on a sheet of paper, taped up a little askew. */
+export function drawPrintout(pen: Pen, modules: BitMatrix): void {
+  const ink = new Path2D();
+  modules.data.forEach((dark, index) => {
+    if (dark)
+      ink.rect(index % modules.size, Math.floor(index / modules.size), 1, 1);
+  });
+
+  apart(pen, () => {
+    pen.translate(SCENE_SIDE / 2, SCENE_SIDE / 2 - 10);
+    pen.rotate(-0.04);
+    pen.fillStyle = "#0d0f1c50";
+    pen.fillRect(-PAPER / 2 + 8, -PAPER / 2 + 8, PAPER, PAPER);
+    pen.fillStyle = shaded(
+      pen.createLinearGradient(-PAPER / 2, 0, PAPER / 2, 0),
+      ["#ebe4de", "#cfccd8"],
+    );
+    pen.fillRect(-PAPER / 2, -PAPER / 2, PAPER, PAPER);
+    pen.fillStyle = "#d9b984c0";
+    pen.fillRect(-48, -PAPER / 2 - 18, 96, 32);
+
+    pen.translate(-CODE / 2, -CODE / 2);
+    pen.scale(CODE / modules.size, CODE / modules.size);
+    pen.fillStyle = "#14141e";
+    pen.fill(ink);
+  });
+}

@@ -1,0 +1,29 @@
+import type { Subject } from "../Lens";
+import { drawObject } from "./drawObject";
+import { drawPicture, type Fit } from "./drawPicture";
+import { drawPrintout } from "./drawPrintout";
+import { drawRoom, drawWall } from "./drawRoom";
+import type { Pen } from "./pen";
+
+export async function drawSubject(
+  pen: Pen,
+  subject: Subject,
+  fit: Fit,
+): Promise<void> {
+  switch (subject.kind) {
+    case "room":
+      return drawRoom(pen);
+    case "object":
+      drawRoom(pen);
+      return drawObject(pen, subject.labels);
+    case "code": {
+      const { default: qrcode } = await import("qrcode");
+      drawWall(pen);
+      return drawPrintout(pen, qrcode.create(subject.payload).modules);
+    }
+    case "picture":
+    case "webcam":
+      drawWall(pen);
+      return drawPicture(pen, subject.image, fit);
+  }
+}
