@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { t } from "../../core/i18n";
 import type { Range } from "../../models/fields";
+import { spacing } from "../tokens";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -50,6 +51,11 @@ export function Stepper({ label, value, range, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   label: { flexGrow: 1 },
-  controls: { flexDirection: "row", alignItems: "center" },
+  // The last icon lines up with the edge, and its target reaches past it.
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginRight: -spacing.md,
+  },
   value: { minWidth: 28 },
 });

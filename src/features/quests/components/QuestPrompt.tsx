@@ -12,7 +12,7 @@ interface Props {
 
 /** What to do, at the top of a quest. Screen readers hear it change. */
 export function QuestPrompt({ title, detail }: Props): ReactNode {
-  const marginTop = useIsCompact() ? spacing.md : spacing.xl;
+  const marginTop = useIsCompact() ? 0 : spacing.lg;
   return (
     <View aria-live="polite" style={{ marginTop }}>
       <Text role="heading" variant="headline" centered>

@@ -10,6 +10,7 @@ import { Text } from "../../../ui/components/Text";
 import { DAYLIGHT } from "../../../ui/sky/daylight";
 import { Sky } from "../../../ui/sky/Sky";
 import { QuestPrompt } from "../components/QuestPrompt";
+import { useRingSize } from "../components/useRingSize";
 import type { QuestProps } from "../QuestKind";
 import { HoldTarget } from "./HoldTarget";
 import { useHold } from "./useHold";
@@ -21,7 +22,7 @@ export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
   const { step, progress } = props;
   const [{ phase, secondsLeft }, hold] = useHold(props);
   const isCompact = useIsCompact();
-  const size = isCompact ? 216 : 300;
+  const size = useRingSize();
   const daylight = useDerivedValue(() =>
     interpolate(progress.get(), [0, 0.2, 1], [FIRST_LIGHT, DAYLIGHT.dawn, 1]),
   );
