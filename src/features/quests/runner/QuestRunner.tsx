@@ -1,65 +1,67 @@
-import type { ReactNode } from "react";
+import { useStore } from "jotai";
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { savedCodesAtom } from "../../../atoms/saved";
 import { useDevice } from "../../../hooks/useDevice";
-import type { QuestStep, SwapReason } from "../../../models/QuestStep";
+import type { QuestStep } from "../../../models/QuestStep";
 import { DAYLIGHT } from "../../../ui/sky/daylight";
 import { SkyWash } from "../../../ui/sky/SkyWash";
 import { spacing } from "../../../ui/tokens";
-import { kindOf } from "../questKinds";
-import { StepHeader } from "./StepHeader";
+import { RunningStep, type RunningStepProps } from "./RunningStep";
+import { hardMathFor, obstacleTo } from "./swap";
 
-interface Props {
+interface Props extends Omit<RunningStepProps, "step" | "total"> {
   chain: QuestStep[];
-  index: number;
-  onInput(): void;
-  onComplete(): void;
-  onSwap(reason: SwapReason): void;
 }
 
 /** Shows one step of a chain. Whoever mounts it keeps the place in the chain. */
-export function QuestRunner(props: Props): ReactNode {
+export function QuestRunner({ chain, ...props }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const step = props.chain[props.index];
+  const step = chain[props.index];
 
   return (
     <View style={styles.runner}>
       <SkyWash progress={DAYLIGHT.night} />
       <View style={[styles.content, { marginTop: top, marginBottom: bottom }]}>
-        {step && <RunningStep key={props.index} step={step} {...props} />}
+        {step && (
+          <StepOrHardMath
+            key={props.index}
+            {...props}
+            step={step}
+            total={chain.length}
+          />
+        )}
       </View>
     </View>
   );
 }
 
-function RunningStep({
-  step,
-  chain,
-  index,
-  onInput,
-  onComplete,
-  onSwap,
-}: Props & { step: QuestStep }): ReactNode {
-  const { feedback } = useDevice();
-  const progress = useSharedValue(0);
-  const { Quest } = kindOf(step);
-  return (
-    <>
-      <StepHeader index={index} total={chain.length} progress={progress} />
-      <Quest
-        step={step}
-        progress={progress}
-        onInput={onInput}
-        onComplete={() => {
-          feedback.haptic("success");
-          onComplete();
-        }}
-        onUnavailable={onSwap}
-      />
-    </>
+/** A step that cannot begin is swapped in its first render, so it never shows. */
+function StepOrHardMath({ step, ...props }: RunningStepProps): ReactNode {
+  const device = useDevice();
+  const store = useStore();
+  const [obstacle] = useState(() =>
+    obstacleTo(step, store.get(savedCodesAtom), device),
   );
+  const reportSwap = useEffectEvent(props.onSwap);
+  useEffect(() => {
+    if (obstacle) reportSwap(obstacle);
+  }, [obstacle]);
+
+  const swap = props.swap ?? obstacle;
+  const shown = useMemo(
+    () => (swap ? hardMathFor(step, swap) : step),
+    [step, swap],
+  );
+  return <RunningStep key={swap} {...props} step={shown} swap={swap} />;
 }
 
 const styles = StyleSheet.create({

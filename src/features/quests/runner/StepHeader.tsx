@@ -9,6 +9,7 @@ import Animated, {
 import { clockReadingAtom } from "../../../atoms/clock";
 import { t } from "../../../core/i18n";
 import { timeText } from "../../../core/time/timeText";
+import { IconButton } from "../../../ui/components/IconButton";
 import { Text } from "../../../ui/components/Text";
 import { colors, radius, spacing } from "../../../ui/tokens";
 
@@ -16,9 +17,15 @@ interface Props {
   index: number;
   total: number;
   progress: SharedValue<number>;
+  onClose?(): void;
 }
 
-export function StepHeader({ index, total, progress }: Props): ReactNode {
+export function StepHeader({
+  index,
+  total,
+  progress,
+  onClose,
+}: Props): ReactNode {
   const { local, uses24Hours } = useAtomValue(clockReadingAtom);
   const filling = useAnimatedStyle(() => ({
     transform: [{ translateX: `${(progress.get() - 1) * 100}%` }],
@@ -27,12 +34,20 @@ export function StepHeader({ index, total, progress }: Props): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.words}>
-        <Text variant="strong" maxFontSizeMultiplier={1.5}>
+        <Text variant="strong" maxFontSizeMultiplier={1.5} style={styles.step}>
           {t("quests.step", { number: index + 1, total })}
         </Text>
         <Text color="muted" maxFontSizeMultiplier={1.5}>
-          {timeText(local, uses24Hours)}
+          {onClose ? t("quests.preview") : timeText(local, uses24Hours)}
         </Text>
+        {onClose && (
+          <IconButton
+            icon="close"
+            label={t("common.close")}
+            onPress={onClose}
+            style={styles.close}
+          />
+        )}
       </View>
       <View style={styles.bars}>
         {Array.from({ length: total }, (_, bar) => (
@@ -48,7 +63,13 @@ export function StepHeader({ index, total, progress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.sm },
-  words: { flexDirection: "row", justifyContent: "space-between" },
+  words: { flexDirection: "row", alignItems: "center" },
+  step: { flex: 1 },
+  close: {
+    marginTop: -spacing.md,
+    marginRight: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
   bars: { flexDirection: "row", gap: 6 },
   bar: {
     flex: 1,

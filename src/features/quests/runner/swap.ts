@@ -1,0 +1,34 @@
+import type { Device } from "../../../core/device/Device";
+import { MINUTE_MS } from "../../../core/time/units";
+import type { QrCode } from "../../../models/QrCode";
+import type { QuestStep, StepOf, SwapReason } from "../../../models/QuestStep";
+import { kindOf } from "../questKinds";
+
+const FALLBACK_PROBLEMS = 5;
+
+// Giving up has to cost more than getting up.
+export const WAY_OUT_PROBLEMS = 10;
+export const WAY_OUT_AFTER_MS = 3 * MINUTE_MS;
+
+/** Why this phone cannot even begin the step, if it cannot. */
+export function obstacleTo(
+  step: QuestStep,
+  codes: QrCode[],
+  { permissions, motion }: Pick<Device, "permissions" | "motion">,
+): SwapReason | null {
+  const { needs, missingTarget } = kindOf(step);
+  if (needs === "camera" && !permissions.granted().camera)
+    return "cameraDenied";
+  if (needs === "accelerometer" && !motion.hasAccelerometer())
+    return "noAccelerometer";
+  return missingTarget?.(step, codes) ? "targetGone" : null;
+}
+
+export function hardMathFor(
+  { id }: QuestStep,
+  reason: SwapReason,
+): StepOf<"math"> {
+  const problemCount =
+    reason === "gaveUp" ? WAY_OUT_PROBLEMS : FALLBACK_PROBLEMS;
+  return { id, type: "math", difficulty: "hard", problemCount };
+}
