@@ -1,13 +1,18 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { t } from "../../../core/i18n";
-import type { QuestStep } from "../../../models/QuestStep";
+import { durationText } from "../../../core/time/timeText";
+import { CHAIN_LENGTH, type QuestStep } from "../../../models/QuestStep";
+import { Button } from "../../../ui/components/Button";
 import { Card } from "../../../ui/components/Card";
-import { Row } from "../../../ui/components/Row";
+import { FieldError } from "../../../ui/components/FieldError";
 import { SectionTitle } from "../../../ui/components/SectionTitle";
+import { Text } from "../../../ui/components/Text";
 import { spacing } from "../../../ui/tokens";
-import { kindOf } from "../questKinds";
+import { AddQuestSheet } from "./AddQuestSheet";
+import { ChainPreview } from "./ChainPreview";
+import { StepList } from "./StepList";
 
 interface Props {
   chain: QuestStep[];
@@ -15,32 +20,103 @@ interface Props {
 }
 
 export function ChainBuilder({ chain, onChange }: Props): ReactNode {
+  const [openId, setOpenId] = useState(
+    chain.length === 1 ? chain[0]?.id : undefined,
+  );
+  const [layer, setLayer] = useState<"add" | "preview" | null>(null);
+  const [refusal, setRefusal] = useState<"full" | "last" | null>(null);
+  const [previewMs, setPreviewMs] = useState<number | null>(null);
+  const limit = CHAIN_LENGTH.max;
+  const closeLayer = (): void => setLayer(null);
+
+  function change(edited: QuestStep[]): void {
+    if (edited.length < CHAIN_LENGTH.min) return setRefusal("last");
+    setRefusal(null);
+    setPreviewMs(null);
+    onChange(edited);
+  }
+
+  function add(step: QuestStep): void {
+    change([...chain, step]);
+    setOpenId(step.id);
+    closeLayer();
+  }
+
+  function finishPreview(takenMs: number): void {
+    setPreviewMs(takenMs);
+    closeLayer();
+  }
+
   return (
     <>
-      <SectionTitle title={t("quests.chain")} />
+      <SectionTitle
+        title={t("quests.chain")}
+        aside={t("builder.length", { amount: chain.length, limit })}
+      />
       <Card style={styles.card}>
-        {chain.map((step) => {
-          const { icon, name, summary, Options } = kindOf(step);
-          return (
-            <View key={step.id}>
-              <Row tiled icon={icon} title={name} detail={summary(step, [])} />
-              <View style={styles.options}>
-                <Options
-                  step={step}
-                  onChange={(edited) =>
-                    onChange(chain.map((old) => (old === step ? edited : old)))
-                  }
-                />
-              </View>
-            </View>
-          );
-        })}
+        <StepList
+          chain={chain}
+          openId={openId}
+          onOpen={setOpenId}
+          onChange={change}
+        />
+        {refusal && (
+          <FieldError
+            message={t(`builder.${refusal}`, { limit })}
+            style={styles.note}
+          />
+        )}
+        {previewMs !== null && (
+          <Text
+            role="status"
+            aria-live="polite"
+            variant="caption"
+            color="success"
+            centered
+            style={styles.note}
+          >
+            {t("builder.previewed", { duration: durationText(previewMs) })}
+          </Text>
+        )}
+        <View style={styles.actions}>
+          <Button
+            tone="tonal"
+            icon="plus"
+            label={t("builder.add")}
+            onPress={() =>
+              chain.length < limit ? setLayer("add") : setRefusal("full")
+            }
+            style={styles.action}
+          />
+          <Button
+            tone="tonal"
+            icon="play-outline"
+            label={t("quests.preview")}
+            onPress={() => setLayer("preview")}
+            style={styles.action}
+          />
+        </View>
       </Card>
+      {layer === "add" && <AddQuestSheet onAdd={add} onClose={closeLayer} />}
+      {layer === "preview" && (
+        <ChainPreview
+          chain={chain}
+          onFinish={finishPreview}
+          onClose={closeLayer}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm },
-  options: { paddingLeft: spacing.base, paddingRight: spacing.xs },
+  card: { gap: spacing.sm, padding: spacing.sm },
+  note: { paddingHorizontal: spacing.md },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+    padding: spacing.xs,
+  },
+  action: { flexGrow: 1, minWidth: 124, paddingHorizontal: spacing.sm },
 });

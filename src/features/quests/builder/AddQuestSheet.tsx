@@ -1,0 +1,46 @@
+import { useStore } from "jotai";
+import type { ReactNode } from "react";
+import uuid from "react-native-uuid";
+
+import { readGrantsAtom } from "../../../atoms/permissions";
+import { savedCodesAtom } from "../../../atoms/saved";
+import { t } from "../../../core/i18n";
+import { useDevice } from "../../../hooks/useDevice";
+import type { QuestStep } from "../../../models/QuestStep";
+import { Row } from "../../../ui/components/Row";
+import { Sheet } from "../../../ui/components/Sheet";
+import { kindOf, QUEST_KINDS } from "../questKinds";
+
+interface Props {
+  onAdd(step: QuestStep): void;
+  onClose(): void;
+}
+
+export function AddQuestSheet({ onAdd, onClose }: Props): ReactNode {
+  const { permissions } = useDevice();
+  const store = useStore();
+
+  /** Asks for the camera now, because a ringing alarm never does. */
+  async function add(step: QuestStep): Promise<void> {
+    onAdd(step);
+    if (kindOf(step).needs === "camera" && !permissions.granted().camera) {
+      await permissions.prompt("camera");
+      store.set(readGrantsAtom);
+    }
+  }
+
+  return (
+    <Sheet title={t("builder.add")} onClose={onClose}>
+      {Object.values(QUEST_KINDS).map(({ icon, name, pitch, create }) => (
+        <Row
+          key={name}
+          tiled
+          icon={icon}
+          title={name}
+          detail={pitch}
+          onPress={() => add(create(uuid.v4(), store.get(savedCodesAtom)))}
+        />
+      ))}
+    </Sheet>
+  );
+}

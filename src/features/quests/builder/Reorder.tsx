@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Sortable from "react-native-sortables";
+
+import { t } from "../../../core/i18n";
+import { Button } from "../../../ui/components/Button";
+import { Icon } from "../../../ui/components/Icon";
+import { radius, TOUCH_TARGET } from "../../../ui/tokens";
+
+const MOVES = [
+  { name: "moveUp", by: -1, key: "ArrowUp", icon: "arrow-up" },
+  { name: "moveDown", by: 1, key: "ArrowDown", icon: "arrow-down" },
+] as const;
+
+type Move = (typeof MOVES)[number];
+
+export interface Place {
+  index: number;
+  total: number;
+  onMove(to: number): void;
+}
+
+function allows({ index, total }: Place, { by }: Move): boolean {
+  return index + by >= 0 && index + by < total;
+}
+
+/** Moves its step by dragging, by the arrow keys and by TalkBack's actions. */
+export function DragHandle({
+  name,
+  ...place
+}: Place & { name: string }): ReactNode {
+  const { index, total, onMove } = place;
+  const moves = MOVES.filter((move) => allows(place, move));
+
+  function obey(command: string): boolean {
+    const asked = moves.find(
+      (move) => move.name === command || move.key === command,
+    );
+    if (asked) onMove(index + asked.by);
+    return asked !== undefined;
+  }
+
+  return (
+    <View
+      accessible
+      role="button"
+      tabIndex={0}
+      aria-label={t("builder.reorder", { name, number: index + 1, total })}
+      accessibilityActions={moves.map((move) => ({
+        name: move.name,
+        label: t(`builder.${move.name}`),
+      }))}
+      onAccessibilityAction={(event) => obey(event.nativeEvent.actionName)}
+      onKeyDown={(event) => {
+        if (obey(event.nativeEvent.key)) event.preventDefault();
+      }}
+      style={styles.target}
+    >
+      <Sortable.Handle style={styles.handle}>
+        <Icon name="drag-vertical" />
+      </Sortable.Handle>
+    </View>
+  );
+}
+
+/** The same moves, for a finger that cannot drag. */
+export function MoveButtons(place: Place): ReactNode {
+  return (
+    <View style={styles.buttons}>
+      {MOVES.map((move) => (
+        <Button
+          key={move.name}
+          tone="text"
+          icon={move.icon}
+          label={t(`builder.${move.name}`)}
+          disabled={!allows(place, move)}
+          onPress={() => place.onMove(place.index + move.by)}
+          style={styles.button}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { borderRadius: radius.small, cursor: "pointer" },
+  handle: {
+    width: TOUCH_TARGET,
+    height: 60,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  buttons: { flexDirection: "row", flexWrap: "wrap" },
+  button: { flexGrow: 1, paddingHorizontal: 0 },
+});
