@@ -7,6 +7,7 @@ import { useBackButton } from "../../hooks/useBackButton";
 import { GoodMorningScreen } from "./screens/GoodMorningScreen";
 import { QuestScreen } from "./screens/QuestScreen";
 import { RingingScreen } from "./screens/RingingScreen";
+import { SunriseScreen } from "./screens/SunriseScreen";
 
 /** The screen follows the session. Nothing navigates into this flow or out. */
 export function RingFlow(): ReactNode {
@@ -15,8 +16,10 @@ export function RingFlow(): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
 
   switch (session?.state) {
+    case "pre":
+      return <SunriseScreen session={session} />;
     case "ringing":
-      return <RingingScreen session={session} />;
+      return <RingingScreen key={session.id} session={session} />;
     case "questing":
       return <QuestScreen key={session.id} session={session} />;
     case "dismissed":

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { type ColorName, colors, radius, spacing } from "../tokens";
-import { Button } from "./Button";
+import { Button, type ButtonProps } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -17,7 +17,9 @@ interface Props {
   icon: IconName;
   title: string;
   detail?: string;
-  action?: { label: string; onPress(): void };
+  action?: Pick<ButtonProps, "label" | "aria-label" | "onPress">;
+  /** For a notice that lies over something in use: large text grows it less. */
+  compact?: boolean;
 }
 
 export function Notice({
@@ -26,17 +28,24 @@ export function Notice({
   title,
   detail,
   action,
+  compact,
 }: Props): ReactNode {
   const { ground, ink } = TONES[tone];
+  const maxScale = compact ? 1.3 : undefined;
   return (
     <View style={[styles.notice, { backgroundColor: ground }]}>
       <Icon name={icon} color={ink} />
       <View style={styles.words}>
-        <Text role="alert" aria-live="polite" color={ink}>
+        <Text
+          role="alert"
+          aria-live="polite"
+          color={ink}
+          maxFontSizeMultiplier={maxScale}
+        >
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" color={ink}>
+          <Text variant="caption" color={ink} maxFontSizeMultiplier={maxScale}>
             {detail}
           </Text>
         )}
@@ -49,12 +58,15 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.md,
+    justifyContent: "flex-end",
+    columnGap: spacing.md,
     paddingHorizontal: spacing.base,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
   },
-  words: { flex: 1 },
+  // Narrower than this, the words send the action to a line of its own.
+  words: { flexGrow: 1, flexBasis: 150 },
   action: { marginRight: -spacing.sm },
 });

@@ -18,6 +18,7 @@ export function IdleNotice(): ReactNode {
   return (
     <Appear>
       <Notice
+        compact
         tone="warm"
         icon="timer-sand"
         title={t("ringing.idle.title")}

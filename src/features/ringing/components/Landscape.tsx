@@ -8,9 +8,9 @@ import { spacing } from "../../../ui/tokens";
 
 interface Props {
   daylight: number;
-  sunSize: number;
+  sunSize?: number;
   /** How many suns of height the words leave free above the horizon. */
-  sunRoom: number;
+  sunRoom?: number;
   inSky: ReactNode;
   onGround?: ReactNode;
   /** Stays in reach at the bottom, while the rest scrolls if it must. */
@@ -20,8 +20,8 @@ interface Props {
 /** The layout of the ringing flow's full-screen skies. */
 export function Landscape({
   daylight,
-  sunSize,
-  sunRoom,
+  sunSize = 184,
+  sunRoom = 0.9,
   inSky,
   onGround,
   footer,
@@ -42,7 +42,7 @@ export function Landscape({
             {inSky}
           </View>
         </View>
-        {onGround}
+        <View style={styles.ground}>{onGround}</View>
       </ScrollView>
       <View style={[styles.footer, { marginBottom: bottom }]}>{footer}</View>
     </View>
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   grow: { flexGrow: 1 },
   words: { flexGrow: 1, justifyContent: "center", padding: spacing.base },
+  ground: { minHeight: spacing.xl },
   footer: {
     gap: spacing.md,
     padding: spacing.lg,

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { clockReadingAtom } from "../../../atoms/clock";
 import { t } from "../../../core/i18n";
@@ -15,58 +16,64 @@ import { sendRingEventAtom } from "../atoms";
 import { ChainTags } from "../components/ChainTags";
 import { Footnote } from "../components/Footnote";
 import { Landscape } from "../components/Landscape";
+import { VolumeNotice } from "../components/VolumeNotice";
+import { lockText } from "../services/volumeLockText";
 
 export function RingingScreen({
   session,
 }: {
   session: RingSession;
 }): ReactNode {
+  const { top } = useSafeAreaInsets();
   const { local } = useAtomValue(clockReadingAtom);
   const send = useAtomValue(sendRingEventAtom);
   const { alarm, currentStep, waiting, wentIdle } = session;
 
   return (
-    <Landscape
-      daylight={DAYLIGHT.dawn}
-      sunSize={184}
-      sunRoom={0.9}
-      inSky={
-        <>
-          <Text variant="lead" centered>
-            {dateText(local)}
-          </Text>
-          <ClockText time={local} variant="giant" />
-          {alarm.label !== "" && (
-            <Text role="heading" variant="title" centered>
-              {alarm.label}
+    <>
+      <Landscape
+        daylight={DAYLIGHT.dawn}
+        inSky={
+          <>
+            <Text variant="lead" centered>
+              {dateText(local)}
             </Text>
-          )}
-          <ChainTags chain={alarm.quests} stepsDone={currentStep} />
-        </>
-      }
-      onGround={<View style={styles.ground} />}
-      footer={
-        <>
-          <Button
-            size="huge"
-            label={t("ringing.start")}
-            onPress={() => send({ type: "questStarted" })}
-          />
-          {wentIdle && (
-            <Footnote icon="volume-high" text={t("ringing.wentIdle")} />
-          )}
-          {waiting.length > 0 && (
-            <Footnote
-              icon="alarm-multiple"
-              text={t("ringing.waiting", { count: waiting.length })}
+            <ClockText time={local} variant="giant" />
+            {alarm.label !== "" && (
+              <Text role="heading" variant="title" centered>
+                {alarm.label}
+              </Text>
+            )}
+            <ChainTags chain={alarm.quests} stepsDone={currentStep} />
+          </>
+        }
+        footer={
+          <>
+            <Button
+              size="huge"
+              label={t("ringing.start")}
+              onPress={() => send({ type: "questStarted" })}
             />
-          )}
-        </>
-      }
-    />
+            {alarm.volumeLock && (
+              <Footnote icon="lock-outline" text={lockText(session)} />
+            )}
+            {wentIdle && (
+              <Footnote icon="volume-high" text={t("ringing.wentIdle")} />
+            )}
+            {waiting.length > 0 && (
+              <Footnote
+                icon="alarm-multiple"
+                text={t("ringing.waiting", { count: waiting.length })}
+              />
+            )}
+          </>
+        }
+      />
+      <VolumeNotice style={[styles.notice, { top }]} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: { height: spacing.xl },
+  notice: { position: "absolute", left: 0, right: 0, margin: spacing.base },
 });

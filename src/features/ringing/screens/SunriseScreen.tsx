@@ -1,0 +1,77 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet } from "react-native";
+
+import { t } from "../../../core/i18n";
+import { countdownText } from "../../../core/time/timeText";
+import { localTime } from "../../../core/time/wallClock";
+import { useDevice } from "../../../hooks/useDevice";
+import { useThisSecond } from "../../../hooks/useThisSecond";
+import type { RingSession } from "../../../models/RingSession";
+import { ClockText } from "../../../ui/components/ClockText";
+import { Text } from "../../../ui/components/Text";
+import { Touchable } from "../../../ui/components/Touchable";
+import { DAYLIGHT } from "../../../ui/sky/daylight";
+import { Stars } from "../../../ui/sky/Stars";
+import { radius } from "../../../ui/tokens";
+import { sendRingEventAtom } from "../atoms";
+import { Landscape } from "../components/Landscape";
+import { useBrightness } from "../hooks/useBrightness";
+import { sunriseLight } from "../services/sunriseLight";
+
+/** Rises from night to the ringing screen's own sky. */
+export function SunriseScreen({
+  session,
+}: {
+  session: RingSession;
+}): ReactNode {
+  const { clock } = useDevice();
+  const send = useAtomValue(sendRingEventAtom);
+  const now = useThisSecond();
+  const { untilAlarmMs, risen, brightness } = sunriseLight(session, now);
+  useBrightness(brightness);
+  const silence = (): void => send({ type: "sunriseTapped" });
+
+  return (
+    // A finger may land anywhere. Screen readers and keyboards get the footer.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={silence}
+      style={styles.screen}
+    >
+      <Landscape
+        daylight={risen * DAYLIGHT.dawn}
+        inSky={
+          <>
+            <ClockText time={localTime(now, clock)} variant="giant" />
+            <Text
+              role="heading"
+              variant="lead"
+              centered
+              maxFontSizeMultiplier={1.5}
+            >
+              {t("sunrise.ringsIn", {
+                name: session.alarm.label || t("sunrise.yourAlarm"),
+                countdown: countdownText(untilAlarmMs),
+              })}
+            </Text>
+          </>
+        }
+        footer={
+          <Touchable onPress={silence} style={styles.hint}>
+            <Text color="muted" centered maxFontSizeMultiplier={1.4}>
+              {t("sunrise.hint")}
+            </Text>
+          </Touchable>
+        }
+      />
+      <Stars opacity={(1 - risen) ** 2} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  hint: { minHeight: 72, justifyContent: "center", borderRadius: radius.card },
+});
