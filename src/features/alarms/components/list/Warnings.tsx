@@ -5,22 +5,36 @@ import { fixPermissionAtom, grantsAtom } from "../../../../atoms/permissions";
 import { storageDamagedAtom } from "../../../../atoms/saved";
 import { t } from "../../../../core/i18n";
 import { Notice } from "../../../../ui/components/Notice";
+import { permissionButtonText } from "../../../../ui/permissions/permissionLook";
+
+/** Most serious first: unheard, late, unseen, and seen only as a notification. */
+const OBSTACLES = [
+  { permission: "doNotDisturb", tone: "danger", icon: "volume-off" },
+  { permission: "exactAlarms", tone: "danger", icon: "alert-outline" },
+  { permission: "notifications", tone: "warm", icon: "bell-off-outline" },
+  { permission: "fullScreen", tone: "warm", icon: "cellphone-lock" },
+] as const;
 
 export function Warnings(): ReactNode {
   const grants = useAtomValue(grantsAtom);
   const fix = useSetAtom(fixPermissionAtom);
   const [damaged, setDamaged] = useAtom(storageDamagedAtom);
+  const obstacles = OBSTACLES.filter(({ permission }) => !grants[permission]);
   return (
     <>
-      {!grants.exactAlarms && (
+      {obstacles.map(({ permission, tone, icon }) => (
         <Notice
-          tone="danger"
-          icon="alert-outline"
-          title={t("warnings.exactAlarms.title")}
-          detail={t("warnings.exactAlarms.detail")}
-          action={{ label: t("common.fix"), onPress: () => fix("exactAlarms") }}
+          key={permission}
+          tone={tone}
+          icon={icon}
+          title={t(`warnings.${permission}.title`)}
+          detail={t(`warnings.${permission}.detail`)}
+          action={{
+            ...permissionButtonText(t("common.fix"), permission),
+            onPress: () => fix(permission),
+          }}
         />
-      )}
+      ))}
       {damaged && (
         <Notice
           tone="warm"
