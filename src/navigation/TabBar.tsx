@@ -11,6 +11,7 @@ import type { TabRoutes } from "./routes";
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Alarms: "alarm",
   Codes: "qrcode",
+  Settings: "cog-outline",
 };
 
 export function TabBar({

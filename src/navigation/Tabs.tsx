@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { t } from "../core/i18n";
 import { AlarmsScreen } from "../features/alarms/screens/AlarmsScreen";
 import { CodesScreen } from "../features/codes/screens/CodesScreen";
+import { SettingsScreen } from "../features/settings/screens/SettingsScreen";
 import type { TabRoutes } from "./routes";
 import { TabBar } from "./TabBar";
 
@@ -21,6 +22,11 @@ export function Tabs(): ReactNode {
         name="Codes"
         component={CodesScreen}
         options={{ title: t("codes.title") }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t("settings.title") }}
       />
     </Tab.Navigator>
   );

@@ -1,12 +1,16 @@
 export type StackRoutes = {
+  Welcome: undefined;
   Tabs: undefined;
   Editor: { alarmId?: string };
   Code: { codeId: string };
+  DefaultChain: undefined;
+  About: undefined;
 };
 
 export type TabRoutes = {
   Alarms: undefined;
   Codes: undefined;
+  Settings: undefined;
 };
 
 declare global {

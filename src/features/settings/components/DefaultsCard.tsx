@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue, useSetAtom } from "jotai";
+import type { ReactNode } from "react";
+
+import { savedCodesAtom, savedSettingsAtom } from "../../../atoms/saved";
+import { saveSettingsAtom } from "../../../atoms/settings";
+import { t } from "../../../core/i18n";
+import type { QrCode } from "../../../models/QrCode";
+import type { QuestStep } from "../../../models/QuestStep";
+import { playableSound } from "../../../models/Sound";
+import { Card } from "../../../ui/components/Card";
+import { Row } from "../../../ui/components/Row";
+import { SoundRow } from "../../../ui/sounds/SoundRow";
+import { kindOf } from "../../quests/questKinds";
+
+const LISTENING_VOLUME = 60;
+
+export function DefaultsCard(): ReactNode {
+  const navigation = useNavigation();
+  const settings = useAtomValue(savedSettingsAtom);
+  const codes = useAtomValue(savedCodesAtom);
+  const save = useSetAtom(saveSettingsAtom);
+  return (
+    <Card>
+      <Row
+        icon="format-list-numbered"
+        title={t("settings.defaultChain")}
+        detail={chainText(settings.defaultQuests, codes)}
+        onPress={() => navigation.navigate("DefaultChain")}
+      />
+      <SoundRow
+        title={t("settings.defaultSound")}
+        soundId={playableSound(settings.defaultSoundId)}
+        volume={LISTENING_VOLUME}
+        onChange={(defaultSoundId) => save({ defaultSoundId })}
+      />
+    </Card>
+  );
+}
+
+function chainText(chain: QuestStep[], codes: QrCode[]): string {
+  const wording = chain.length === 1 ? "summary" : "tag";
+  return chain.map((step) => kindOf(step)[wording](step, codes)).join(" · ");
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { version } from "../../../../package.json";
+import { t } from "../../../core/i18n";
+import { CardColumn, Screen } from "../../../ui/components/Screen";
+import { Text } from "../../../ui/components/Text";
+import { spacing } from "../../../ui/tokens";
+import { AppIcon } from "../components/AppIcon";
+import { Facts } from "../components/Facts";
+
+export function AboutScreen(): ReactNode {
+  const navigation = useNavigation();
+  const privacy = t("about.privacy", { returnObjects: true });
+  return (
+    <Screen
+      title={t("about.title")}
+      exit={{ kind: "back", onPress: navigation.goBack }}
+    >
+      <CardColumn>
+        <View style={styles.identity}>
+          <AppIcon />
+          <Text variant="headline" style={styles.name}>
+            {t("common.appName")}
+          </Text>
+          <Text color="muted">{t("about.version", { version })}</Text>
+        </View>
+        <Facts
+          title={privacy.title}
+          facts={[
+            { icon: "cloud-off-outline", ...privacy.offline },
+            { icon: "camera-lock-outline", ...privacy.camera },
+            { icon: "shield-lock-outline", ...privacy.storage },
+          ]}
+        />
+      </CardColumn>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: "center", paddingVertical: spacing.lg },
+  name: { marginTop: spacing.md },
+});

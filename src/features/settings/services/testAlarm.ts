@@ -1,0 +1,59 @@
+import { atom } from "jotai";
+import uuid from "react-native-uuid";
+
+import {
+  changeAlarmsAtom,
+  refusedAlarmIdsAtom,
+  savedAlarmsAtom,
+} from "../../../atoms/alarms";
+import { deviceAtom } from "../../../atoms/device";
+import { savedSettingsAtom } from "../../../atoms/saved";
+import { toastAtom } from "../../../atoms/toast";
+import { t } from "../../../core/i18n";
+import { MINUTE_MS, toIso } from "../../../core/time/units";
+import { localTime } from "../../../core/time/wallClock";
+import { type Alarm, newAlarm } from "../../../models/Alarm";
+
+export const TEST_DELAY_MS = MINUTE_MS;
+
+/** When the test alarm is due, or null unless one is waiting to ring. */
+export const testDueAtAtom = atom((get) => {
+  const due = get(savedAlarmsAtom).find(({ testAt }) => testAt)?.nextTriggerAt;
+  return due ? Date.parse(due) : null;
+});
+
+/** There is at most one. A toast says so if the change cannot be written. */
+const replaceTestAtom = atom(null, (get, set, test: Alarm | null) =>
+  get(changeAlarmsAtom)((alarms) =>
+    alarms.filter(({ testAt }) => !testAt).concat(test ?? []),
+  ).catch(() => set(toastAtom, { text: t("common.notSavedToast") })),
+);
+
+export const cancelTestAtom = atom(null, (_get, set) =>
+  set(replaceTestAtom, null),
+);
+
+export const startTestAtom = atom(null, async (get, set) => {
+  const { clock } = get(deviceAtom);
+  const now = clock.now();
+  const dueAt = now + TEST_DELAY_MS;
+  const { hour, minute } = localTime(dueAt, clock);
+  const test = newAlarm(
+    {
+      id: uuid.v4(),
+      hour,
+      minute,
+      label: t("settings.test.label"),
+      createdAt: toIso(now),
+      testAt: toIso(dueAt),
+    },
+    get(savedSettingsAtom),
+  );
+  await set(replaceTestAtom, test);
+
+  // Left in storage, a refused test would be retried and ring unasked.
+  if (get(refusedAlarmIdsAtom).includes(test.id)) {
+    await set(cancelTestAtom);
+    set(toastAtom, { text: t("settings.test.refused") });
+  }
+});
