@@ -39,6 +39,12 @@ export class Ringer {
   }
 
   fire(due: DueAlarm): void {
+    const { ring } = this.memory;
+    if (ring?.queue[0].alarm.id === due.alarm.id) {
+      // It joins its own unanswered ring, and is owed its full time.
+      const timeoutAt = this.clock.monotonic() + due.alarm.timeoutMs;
+      ring.timeoutAt = Math.max(ring.timeoutAt, timeoutAt);
+    }
     this.enqueue(due);
     this.record({ type: "fired", firedAtMillis: this.clock.now(), ...due });
   }

@@ -4,7 +4,7 @@ import {
   switchAlarmAtom,
 } from "../../../src/features/alarms/services/alarmActions";
 import { FakePhone, settled } from "../../fakes/FakePhone";
-import { anAlarm, hold } from "../../fakes/records";
+import { anAlarm, DAILY, hold } from "../../fakes/records";
 
 async function ringing(...fields) {
   const phone = await FakePhone.started({
@@ -70,6 +70,16 @@ test("the timeout counts from the last entry into ringing", async () => {
   expect(phone.sound).toBeNull();
   expect(phone.handset.notifications()).toEqual(["Missed alarm · 07:00"]);
   expect(phone.alarms[0].enabled).toBe(false);
+});
+
+test("an alarm that falls due during its own resumed ring gets a full hour", async () => {
+  const phone = await ringing({ repeatDays: DAILY });
+  await phone.advance(59 * MINUTE_MS);
+  phone.reboot(23 * HOUR_MS + 10 * MINUTE_MS);
+  await phone.advance(HOUR_MS - 1);
+  expect(phone.sound.kind).toBe("main");
+  await phone.advance(1);
+  expect(phone.sound).toBeNull();
 });
 
 test.each([
