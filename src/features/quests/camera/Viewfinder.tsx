@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type {
+  CameraFailure,
+  CameraViewProps,
+} from "../../../core/device/Camera";
+import { t } from "../../../core/i18n";
+import { Text } from "../../../ui/components/Text";
+import { type ColorName, colors, radius, spacing } from "../../../ui/tokens";
+import { Corners } from "./Corners";
+import { TorchSwitch } from "./TorchSwitch";
+import { useOpening } from "./useOpening";
+
+interface Props {
+  /** Draws one of the device's camera views. */
+  children(view: CameraViewProps): ReactNode;
+  cornerColor: ColorName;
+  /** Shown between the corners. */
+  message?: ReactNode;
+  onFailure(failure: CameraFailure): void;
+}
+
+/** The camera's picture with its torch, in whatever height is left over. */
+export function Viewfinder({
+  children,
+  cornerColor,
+  message,
+  onFailure,
+}: Props): ReactNode {
+  const [torch, setTorch] = useState(false);
+  const [isOpen, onOpen] = useOpening(() => onFailure("cameraFailed"));
+
+  return (
+    <View style={styles.viewfinder}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        {children({ torch, onOpen, onFailure })}
+      </View>
+      <View style={styles.aim}>
+        <Corners color={isOpen ? cornerColor : "track"} />
+      </View>
+      <View style={styles.balance} />
+      <View style={styles.message}>
+        {isOpen ? (
+          message
+        ) : (
+          <Text color="muted" centered maxFontSizeMultiplier={1.3}>
+            {t("camera.opening")}
+          </Text>
+        )}
+      </View>
+      <TorchSwitch on={torch} onChange={setTorch} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flexBasis: 420,
+    flexShrink: 1,
+    minHeight: 120,
+    alignItems: "center",
+    marginTop: spacing.base,
+    marginHorizontal: spacing.sm,
+    padding: spacing.md,
+    overflow: "hidden",
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  aim: {
+    ...StyleSheet.absoluteFill,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: spacing.base,
+    pointerEvents: "none",
+  },
+  // As tall as the torch where there is room, which centres the message.
+  balance: { flexBasis: 48, flexShrink: 1 },
+  message: { flexGrow: 1, justifyContent: "center" },
+});
