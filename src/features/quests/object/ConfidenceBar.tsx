@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from "react-native-reanimated";
+
+import { t } from "../../../core/i18n";
+import { Text } from "../../../ui/components/Text";
+import { colors, motion, radius, spacing } from "../../../ui/tokens";
+import { MATCH_CONFIDENCE, percentOf } from "./sighting";
+
+const NEEDED = percentOf(MATCH_CONFIDENCE);
+
+interface Props {
+  name: string;
+  confidence: number;
+}
+
+export function ConfidenceBar({ name, confidence }: Props): ReactNode {
+  const percent = percentOf(confidence);
+  const color = percent >= NEEDED ? "success" : "primary";
+  const eased = useDerivedValue(() =>
+    withTiming(percent, { duration: motion.calm }),
+  );
+  const filling = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${eased.get() - 100}%` }],
+  }));
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("object.confidence", { name })}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      aria-valuetext={t("object.reading", { percent, needed: NEEDED })}
+      style={styles.meter}
+    >
+      <View style={styles.words}>
+        <Text maxFontSizeMultiplier={1.5}>{name}</Text>
+        <Text color={color} tabular maxFontSizeMultiplier={1.5}>
+          {t("object.percent", { percent })}
+        </Text>
+      </View>
+      <View>
+        <View style={styles.track}>
+          <Animated.View
+            style={[styles.fill, { backgroundColor: colors[color] }, filling]}
+          />
+        </View>
+        <View style={styles.mark} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: {
+    gap: spacing.xs,
+    marginTop: spacing.base,
+    marginHorizontal: spacing.sm,
+  },
+  words: { flexDirection: "row", justifyContent: "space-between" },
+  track: {
+    height: 10,
+    marginVertical: spacing.xs,
+    overflow: "hidden",
+    borderRadius: radius.round,
+    backgroundColor: colors.track,
+  },
+  fill: { flex: 1, borderRadius: radius.round },
+  mark: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: `${NEEDED}%`,
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: colors.text,
+  },
+});
