@@ -1,15 +1,23 @@
 import { t } from "../../../core/i18n";
 import type { StepOf } from "../../../models/QuestStep";
 import type { QuestKind } from "../QuestKind";
+import { codeOf } from "./codeOf";
+import { ScanOptions } from "./ScanOptions";
+import { ScanQuest } from "./ScanQuest";
 
 export const qrKind: QuestKind<StepOf<"qr">> = {
   icon: "qrcode-scan",
   name: t("qr.name"),
   pitch: t("qr.pitch"),
-  create: (id) => ({ id, type: "qr", qrCodeId: "" }),
-  summary: () => t("qr.pitch"),
-  tag: () => t("qr.name"),
-  Options: () => null,
-  Quest: () => null,
+  create: (id, codes) => ({ id, type: "qr", qrCodeId: codes[0]?.id ?? "" }),
+  summary(step, codes) {
+    const code = codeOf(step, codes);
+    return code ? t("qr.scan", { name: code.name }) : t("qr.noCode");
+  },
+  tag: (step, codes) => codeOf(step, codes)?.name ?? t("qr.name"),
+  Options: ScanOptions,
+  Quest: ScanQuest,
+  missingTarget: (step, codes) =>
+    codeOf(step, codes) ? undefined : t("qr.missing"),
   needs: "camera",
 };

@@ -1,0 +1,109 @@
+import { lazy, type ReactNode, Suspense, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import type Svg from "react-native-svg";
+
+import { t } from "../../../../core/i18n";
+import { useIsCompact } from "../../../../hooks/useIsCompact";
+import type { QrCode } from "../../../../models/QrCode";
+import { Button } from "../../../../ui/components/Button";
+import { FieldError } from "../../../../ui/components/FieldError";
+import { Text } from "../../../../ui/components/Text";
+import { radius, spacing } from "../../../../ui/tokens";
+import { CameraTrial } from "../../camera/CameraTrial";
+import { ScanQuest } from "../ScanQuest";
+import { PAPER } from "./paper";
+import { useSending } from "./useSending";
+
+const CodePicture = lazy(async () => ({
+  default: (await import("./CodePicture")).CodePicture,
+}));
+
+/** A code shown large, with the ways to get it onto paper and to test that. */
+export function Printout({ code }: { code: QrCode }): ReactNode {
+  const { id, name } = code;
+  const [drawing, setDrawing] = useState<Svg | null>(null);
+  const { isReady, error, send } = useSending(drawing, name);
+  const [testing, setTesting] = useState(false);
+  const isCompact = useIsCompact();
+  const size = isCompact ? "small" : "large";
+
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      <View
+        accessible
+        role="img"
+        aria-label={t("qr.printout.picture", { name })}
+        style={[styles.paper, isCompact && styles.smallPaper]}
+      >
+        <Suspense>
+          <CodePicture ref={setDrawing} code={code} />
+        </Suspense>
+      </View>
+      <Text color="muted" centered style={styles.advice}>
+        {t("qr.printout.advice")}
+      </Text>
+      <View style={styles.actions}>
+        <FieldError message={error} />
+        <Button
+          tone="text"
+          label={t("qr.printout.print")}
+          disabled={!isReady}
+          onPress={() => send("print")}
+        />
+        <Button
+          size={size}
+          icon="printer-outline"
+          label={t("qr.printout.share")}
+          disabled={!isReady}
+          onPress={() => send("share")}
+        />
+        <Button
+          size={size}
+          tone="tonal"
+          icon="qrcode-scan"
+          label={t("qr.test.action")}
+          onPress={() => setTesting(true)}
+        />
+      </View>
+      {testing && (
+        <CameraTrial
+          title={t("qr.test.action")}
+          Quest={ScanQuest}
+          step={{ id, type: "qr", qrCodeId: id }}
+          success={{
+            title: t("qr.test.title"),
+            detail: t("qr.test.detail", { name }),
+          }}
+          onClose={() => setTesting(false)}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.base,
+  },
+  paper: {
+    alignSelf: "center",
+    width: 310,
+    maxWidth: "100%",
+    aspectRatio: PAPER.width / PAPER.height,
+    marginTop: spacing.base,
+    marginBottom: spacing.lg,
+    overflow: "hidden",
+    borderRadius: radius.sheet,
+    backgroundColor: "white",
+  },
+  smallPaper: {
+    width: 195,
+    marginTop: 0,
+    marginBottom: spacing.md,
+    borderRadius: radius.card,
+  },
+  advice: { flexGrow: 1, paddingHorizontal: spacing.base },
+  actions: { gap: spacing.sm },
+});
