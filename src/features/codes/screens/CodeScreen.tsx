@@ -1,5 +1,77 @@
-import type { ReactNode } from "react";
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from "@react-navigation/native";
+import { useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-export function CodeScreen(): ReactNode {
-  return null;
+import { savedCodesAtom } from "../../../atoms/saved";
+import { t } from "../../../core/i18n";
+import { IconButton } from "../../../ui/components/IconButton";
+import { Screen } from "../../../ui/components/Screen";
+import { spacing } from "../../../ui/tokens";
+import { NameSheet } from "../../quests/qr/naming/NameSheet";
+import { Printout } from "../../quests/qr/printout/Printout";
+import { DeleteQuestion } from "../components/DeleteQuestion";
+import { deleteCodeAtom, renameCodeAtom } from "../services/codeActions";
+
+type Props = StaticScreenProps<{ codeId: string }>;
+
+export function CodeScreen({ route }: Props): ReactNode {
+  const navigation = useNavigation();
+  const code = useAtomValue(savedCodesAtom).find(
+    ({ id }) => id === route.params.codeId,
+  );
+  const renameCode = useSetAtom(renameCodeAtom);
+  const deleteCode = useSetAtom(deleteCodeAtom);
+  const [open, setOpen] = useState<"rename" | "delete" | null>(null);
+  const close = (): void => setOpen(null);
+  if (!code) return null;
+
+  return (
+    <Screen
+      title={code.name}
+      exit={{ kind: "back", onPress: navigation.goBack }}
+      headerActions={
+        <View style={styles.actions}>
+          <IconButton
+            icon="pencil-outline"
+            label={t("codes.rename")}
+            onPress={() => setOpen("rename")}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            label={t("common.delete")}
+            onPress={() => setOpen("delete")}
+          />
+        </View>
+      }
+    >
+      <Printout code={code} />
+      {open === "rename" && (
+        <NameSheet
+          title={t("codes.renameTitle")}
+          action={t("common.save")}
+          current={code.name}
+          onSubmit={(name) => renameCode(code.id, name).then(close)}
+          onClose={close}
+        />
+      )}
+      {open === "delete" && (
+        <DeleteQuestion
+          code={code}
+          onDelete={async () => {
+            close();
+            if (await deleteCode(code)) navigation.goBack();
+          }}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", marginRight: -spacing.md },
+});

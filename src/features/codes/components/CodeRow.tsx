@@ -1,0 +1,56 @@
+import { useAtomValue } from "jotai";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { t } from "../../../core/i18n";
+import type { QrCode } from "../../../models/QrCode";
+import { Card } from "../../../ui/components/Card";
+import { Icon } from "../../../ui/components/Icon";
+import { IconTile } from "../../../ui/components/IconTile";
+import { Text } from "../../../ui/components/Text";
+import { Touchable } from "../../../ui/components/Touchable";
+import { spacing } from "../../../ui/tokens";
+import { fonts } from "../../../ui/typography";
+import { usersOfCodeAtom, usersText } from "../services/codeUsers";
+
+const NAMED_USERS = 3;
+
+interface Props {
+  code: QrCode;
+  onOpen(codeId: string): void;
+}
+
+function CodeRowView({ code, onOpen }: Props): ReactNode {
+  const users = useAtomValue(usersOfCodeAtom)(code.id);
+  return (
+    <Card>
+      <Touchable onPress={() => onOpen(code.id)} style={styles.row}>
+        <IconTile icon="qrcode" />
+        <View style={styles.words}>
+          <Text variant="lead" style={styles.name}>
+            {code.name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {users.length > 0
+              ? t("codes.usedBy", { users: usersText(users, NAMED_USERS) })
+              : t("codes.unused")}
+          </Text>
+        </View>
+        <Icon name="chevron-right" />
+      </Touchable>
+    </Card>
+  );
+}
+
+export const CodeRow = memo(CodeRowView);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.base,
+    padding: spacing.base,
+  },
+  words: { flex: 1 },
+  name: { fontFamily: fonts.medium, textAlign: "left" },
+});
