@@ -1,0 +1,9 @@
+import type { TurboModule } from "react-native";
+import { TurboModuleRegistry } from "react-native";
+
+export interface Spec extends TurboModule {
+  showOverLockScreen(on: boolean): void;
+  setBrightness(level: number | null): void;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>("RoustDisplay");

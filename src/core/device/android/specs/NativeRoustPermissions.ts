@@ -1,0 +1,16 @@
+import type { TurboModule } from "react-native";
+import { TurboModuleRegistry } from "react-native";
+
+export interface Spec extends TurboModule {
+  granted(): {
+    notifications: boolean;
+    fullScreen: boolean;
+    camera: boolean;
+    returnAfterHome: boolean;
+    battery: boolean;
+    doNotDisturb: boolean;
+  };
+  openSettings(permission: string): void;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>("RoustPermissions");

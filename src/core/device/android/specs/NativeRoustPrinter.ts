@@ -1,0 +1,9 @@
+import type { TurboModule } from "react-native";
+import { TurboModuleRegistry } from "react-native";
+
+export interface Spec extends TurboModule {
+  /** Resolves once the system's print dialog is open. */
+  print(jobName: string, pngBase64: string): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>("RoustPrinter");
