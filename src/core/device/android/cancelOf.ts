@@ -1,0 +1,5 @@
+import type { Cancel } from "../Cancel";
+
+export function cancelOf(subscription: { remove(): void }): Cancel {
+  return () => subscription.remove();
+}

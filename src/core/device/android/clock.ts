@@ -1,0 +1,19 @@
+import type { Clock } from "../Clock";
+import { cancelOf } from "./cancelOf";
+import type { Spec } from "./specs/NativeRoustClock";
+
+export function createClock(native: Spec): Clock {
+  return {
+    // eslint-disable-next-line no-restricted-syntax -- This is the device's clock.
+    now: () => Date.now(),
+    monotonic: () => native.monotonic(),
+    offsetAt: (atMillis) => native.offsetAt(atMillis),
+    after(delayMs, callback) {
+      const timer = setTimeout(callback, delayMs);
+      return () => clearTimeout(timer);
+    },
+    uses24Hours: () => native.uses24Hours(),
+    firstWeekday: () => native.firstWeekday(),
+    onChange: (listener) => cancelOf(native.onChange(listener)),
+  };
+}

@@ -1,0 +1,86 @@
+import { createFeedback } from "../../../../src/core/device/android/feedback";
+import { createMotion } from "../../../../src/core/device/android/motion";
+import { createPermissions } from "../../../../src/core/device/android/permissions";
+import { createScheduler } from "../../../../src/core/device/android/scheduler";
+
+function nativeEvent() {
+  const listeners = new Set();
+  const subscribe = (listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
+  const emit = (value) => listeners.forEach((listener) => listener(value));
+  return [subscribe, emit];
+}
+
+test("the accelerometer runs from the first listener until the last has left", () => {
+  const [onSample, emit] = nativeEvent();
+  const native = { onSample, start: jest.fn(), stop: jest.fn() };
+  const motion = createMotion(native);
+  const [first, second] = [jest.fn(), jest.fn()];
+  expect(native.start).not.toHaveBeenCalled();
+
+  const [leaveFirst, leaveSecond] = [first, second].map(motion.onSample);
+  leaveFirst();
+  leaveFirst();
+  emit({ g: 3, atMs: 20 });
+  expect(native.start).toHaveBeenCalledTimes(1);
+  expect(native.stop).not.toHaveBeenCalled();
+  expect(first).not.toHaveBeenCalled();
+  expect(second).toHaveBeenCalledWith({ g: 3, atMs: 20 });
+
+  leaveSecond();
+  expect(native.stop).toHaveBeenCalledTimes(1);
+});
+
+test("ending an older audition leaves the newer one playing", () => {
+  let playing = null;
+  const feedback = createFeedback({
+    startAudition: (soundId) => (playing = soundId),
+    stopAudition: () => (playing = null),
+  });
+  const stopChimes = feedback.audition("chimes", 80);
+  const stopSiren = feedback.audition("siren", 80);
+
+  stopChimes();
+  expect(playing).toBe("siren");
+  stopSiren();
+  expect(playing).toBeNull();
+});
+
+test("a listener gets the events that wait when the news arrives", () => {
+  const [onEventsWaiting, emit] = nativeEvent();
+  const status = { events: [] };
+  const scheduler = createScheduler({
+    onEventsWaiting,
+    ringStatus: () => ({ ...status }),
+  });
+  const listener = jest.fn();
+  const leave = scheduler.onEvents(listener);
+
+  status.events = [{ type: "stopped", alarmId: "a", sequence: 2 }];
+  emit();
+  leave();
+  emit();
+  expect(listener.mock.calls).toEqual([[status.events]]);
+});
+
+test.each([
+  ["a yes", "granted", true, "granted"],
+  ["a no", "denied", false, "denied"],
+  ["a prompt that Android no longer shows", "never_ask_again", false, "blocked"],
+  ["a yes with the alarm's channel off", "granted", false, "blocked"],
+])("asking for notifications: %s", async (_what, answer, after, expected) => {
+  let notifications = false;
+  const request = jest.fn(async () => {
+    notifications = after;
+    return answer;
+  });
+  const permissions = createPermissions(
+    { granted: () => ({ notifications }) },
+    { request },
+  );
+
+  expect(await permissions.prompt("notifications")).toBe(expected);
+  expect(request).toHaveBeenCalledWith("android.permission.POST_NOTIFICATIONS");
+});
