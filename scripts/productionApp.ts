@@ -1,0 +1,79 @@
+import {
+  type Browser,
+  chromium,
+  type Locator,
+  type Page,
+} from "@playwright/test";
+import { build, preview, type Rolldown } from "vite";
+
+import type { Alarm } from "../src/models/Alarm";
+import type { QrCode } from "../src/models/QrCode";
+import { FIRST_SETTINGS } from "../src/models/Settings";
+import { chromiumPath } from "./chromium";
+
+export interface Stored {
+  alarms: Alarm[];
+  qrCodes: QrCode[];
+}
+
+export interface ProductionApp {
+  browser: Browser;
+  chunks: Rolldown.OutputChunk[];
+  /** A blank page, which becomes a phone with this data once it is started. */
+  newPhone(stored: Stored, deviceScaleFactor?: number): Promise<Page>;
+  close(): Promise<void>;
+}
+
+/** Builds the dev phone for production, and serves it to a Chromium. */
+export async function productionApp(): Promise<ProductionApp> {
+  const config = {
+    configFile: "dev/vite.config.mts",
+    logLevel: "warn",
+  } as const;
+  const { output } = (await build(config)) as Rolldown.RolldownOutput;
+  const server = await preview({ ...config, preview: { port: 0 } });
+  const browser = await chromium.launch({ executablePath: chromiumPath() });
+
+  return {
+    browser,
+    chunks: output.filter((file) => file.type === "chunk"),
+    async newPhone(stored, deviceScaleFactor) {
+      const { origin } = new URL(server.resolvedUrls?.local[0] ?? "");
+      const settings = { ...FIRST_SETTINGS, onboardingDone: true };
+      const localStorage = Object.entries({ settings, ...stored }).map(
+        ([name, value]) => ({ name, value: JSON.stringify(value) }),
+      );
+      return browser.newPage({
+        baseURL: origin,
+        viewport: { width: 390, height: 844 },
+        deviceScaleFactor,
+        storageState: { cookies: [], origins: [{ origin, localStorage }] },
+      });
+    },
+    async close() {
+      await browser.close();
+      await server.close();
+    },
+  };
+}
+
+/** Starts the app on a Sunday evening. */
+export async function start(page: Page): Promise<void> {
+  await page.goto("/?now=2027-01-10T22:18:00Z&zone=Europe/Berlin&hours=24");
+  await button(page, "Add alarm").waitFor();
+}
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("main").getByRole("button", { name, exact: true });
+}
+
+/** Lets time pass until the next alarm is due. */
+export function ring(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { now, requests } = window.phone.state();
+    const triggers = requests.filter(({ kind }) => kind === "main");
+    window.phone.advance(
+      Math.min(...triggers.map(({ atMillis }) => atMillis)) - now,
+    );
+  });
+}
