@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 
 import type { Store } from "../../src/app/Store";
 import { changeAlarmsAtom } from "../../src/atoms/alarms";
+import { changeCodesAtom } from "../../src/atoms/saved";
 import { useHandset } from "../desk/useHandset";
 import type { Handset } from "../phone/Handset";
-import { SAMPLE_ALARMS } from "../sampleData";
+import { SAMPLE_ALARMS, SAMPLE_CODES } from "../sampleData";
 import { Control, Group, Toggle } from "./controls";
 
 interface Props {
@@ -24,6 +25,7 @@ export function DataControls({ handset, store }: Props): ReactNode {
   const { writesFail } = handset.memory;
 
   async function addSamples(): Promise<void> {
+    await store.get(changeCodesAtom)(adding(SAMPLE_CODES));
     await store.get(changeAlarmsAtom)(adding(SAMPLE_ALARMS));
   }
 
