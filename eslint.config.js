@@ -43,12 +43,17 @@ function upwardFrom(folder) {
   };
 }
 
+function alsoForMts(block) {
+  if (!block.files?.includes("**/*.ts")) return block;
+  return { ...block, files: [...block.files, "**/*.mts"] };
+}
+
 const DEVICE_CLOCK = "Hermes keeps a stale time zone. Use the device's clock.";
 
 module.exports = [
   { ignores: ["android/", "build/", "test-results/"] },
   // The Flow block does not run on ESLint 9, and there is no Flow here.
-  ...reactNative.filter((block) => !block.plugins?.["ft-flow"]),
+  ...reactNative.filter((block) => !block.plugins?.["ft-flow"]).map(alsoForMts),
   {
     plugins: { "simple-import-sort": importSort },
     rules: {
@@ -58,7 +63,7 @@ module.exports = [
     },
   },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     ignores: ["test/**"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
