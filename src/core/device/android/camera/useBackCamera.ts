@@ -1,0 +1,57 @@
+import { type RefObject,useEffect, useRef, useState, useSyncExternalStore } from "react";
+import { AppState, StyleSheet } from "react-native";
+import type {
+  CameraRef,
+  CameraViewProps as NativeProps,
+} from "react-native-vision-camera";
+
+import type { CameraViewProps } from "../../Camera";
+import type { Cancel } from "../../Cancel";
+
+interface BackCamera {
+  camera: RefObject<CameraRef | null>;
+  streaming: boolean;
+  nativeProps: NativeProps;
+}
+
+function onAppStateChange(listener: () => void): Cancel {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+export function useBackCamera(props: CameraViewProps): BackCamera {
+  const { torch, onOpen, onFailure } = props;
+  const camera = useRef<CameraRef>(null);
+  const [streaming, setStreaming] = useState(false);
+  const inForeground = useSyncExternalStore(
+    onAppStateChange,
+    () => AppState.currentState !== "background",
+  );
+
+  // The torchMode prop would report a missing flash as a failure of the camera.
+  useEffect(() => {
+    if (!streaming) return;
+    camera.current?.controller
+      ?.setTorchMode(torch ? "on" : "off")
+      .catch(() => undefined);
+  }, [streaming, torch]);
+
+  return {
+    camera,
+    streaming: streaming && inForeground,
+    nativeProps: {
+      ref: camera,
+      device: "back",
+      isActive: inForeground,
+      style: StyleSheet.absoluteFill,
+      // A TextureView, which can fade in and have round corners.
+      implementationMode: "compatible",
+      onPreviewStarted() {
+        setStreaming(true);
+        onOpen();
+      },
+      onPreviewStopped: () => setStreaming(false),
+      onError: () => onFailure("cameraFailed"),
+    },
+  };
+}
