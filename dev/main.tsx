@@ -17,6 +17,7 @@ import { Lens } from "./camera/Lens";
 import { PhoneSafeArea } from "./desk/PhoneSafeArea";
 import { SystemLayer } from "./desk/SystemLayer";
 import { ButtonControls } from "./panel/ButtonControls";
+import { CameraControls } from "./panel/CameraControls";
 import { DataControls } from "./panel/DataControls";
 import { MotionControls } from "./panel/MotionControls";
 import { Panel } from "./panel/Panel";
@@ -78,6 +79,7 @@ mount(
     <TimeControls handset={handset} />
     <ButtonControls />
     <MotionControls handset={handset} />
+    <CameraControls lens={lens} store={store} />
     <PermissionControls handset={handset} />
   </Panel>,
 );

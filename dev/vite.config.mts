@@ -3,6 +3,8 @@ import { fileURLToPath } from "node:url";
 import { transformAsync } from "@babel/core";
 import { defineConfig, type Plugin } from "vite";
 
+import { modelFiles } from "./camera/model/modelFiles.mts";
+
 const projectPath = (path: string): string =>
   fileURLToPath(new URL(`../${path}`, import.meta.url));
 
@@ -52,7 +54,7 @@ export default defineConfig(({ mode }) => {
   };
   return {
     root: projectPath("dev"),
-    plugins: [worklets],
+    plugins: [worklets, modelFiles()],
     define,
     resolve: { extensions, alias: { "react-native": "react-native-web" } },
     optimizeDeps: {

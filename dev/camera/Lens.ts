@@ -31,12 +31,12 @@ export class Lens {
     this.change({ condition });
   }
 
-  pointAt(subject: Subject): void {
+  pointAt = (subject: Subject): void => {
     const last = this.current.subject;
     if (last.kind === "webcam")
       last.stream.getTracks().forEach((track) => track.stop());
     this.change({ subject });
-  }
+  };
 
   lookAway(): void {
     this.pointAt(ROOM);

@@ -11,6 +11,7 @@ import {
 import type { CameraViewProps } from "../../src/core/device/Camera";
 import { repeatPaced } from "../../src/core/vision/repeatPaced";
 import type { Lens, Subject } from "./Lens";
+import { LivePicture } from "./LivePicture";
 import { type Pen, SCENE_SIDE } from "./scene/pen";
 
 interface Props<Reading> extends CameraViewProps {
@@ -19,6 +20,7 @@ interface Props<Reading> extends CameraViewProps {
   /** Draws one frame of the subject, and says what is in it. */
   read(pen: Pen, subject: Subject): Promise<Reading>;
   onRead(reading: Reading): void;
+  onError(error: unknown): void;
 }
 
 export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
@@ -30,6 +32,7 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
   const canvas = useRef<HTMLCanvasElement>(null);
   const read = useEffectEvent(props.read);
   const onRead = useEffectEvent(props.onRead);
+  const onError = useEffectEvent(props.onError);
   const onOpen = useEffectEvent(props.onOpen);
   const onFailure = useEffectEvent(props.onFailure);
 
@@ -45,7 +48,7 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
     const take = (seen: Subject): Promise<void> =>
       read(pen, seen).then(
         (reading) => void (watching && onRead(reading)),
-        () => void (watching && onFailure("modelFailed")),
+        (error) => void (watching && onError(error)),
       );
     const stopFilming = repeatPaced(periodMs, () => take(subject));
     const stopListening = lens.glimpsed.listen((seen) => {
@@ -71,6 +74,9 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
         width={SCENE_SIDE}
         height={SCENE_SIDE}
       />
+      {condition === "working" && subject.kind === "webcam" && (
+        <LivePicture stream={subject.stream} />
+      )}
     </div>
   );
 }

@@ -4,13 +4,14 @@
   overflow: hidden;
   background: #000;
 
-  canvas {
+  > * {
+    position: absolute;
     width: 100%;
     height: 100%;
     object-fit: cover;
     transition: filter 200ms;
   }
-  &[data-torch="true"] canvas {
+  &[data-torch="true"] > * {
     filter: brightness(1.45);
   }
 

@@ -1,0 +1,19 @@
+import { type Detector, INPUT_SHAPE } from "../../../src/core/vision/Detector";
+
+/** The real model, in a worker that starts at the first run. One run at a time. */
+export function browserDetector(): Detector {
+  let worker: Worker | undefined;
+  return {
+    run: (rgb) =>
+      new Promise((resolve, reject) => {
+        worker ??= new Worker(new URL("./detectorWorker.js", import.meta.url));
+        worker.onmessage = ({ data }) => resolve(data);
+        worker.onerror = (event) => {
+          event.preventDefault();
+          reject(new Error(`The model does not run: ${event.message}`));
+        };
+        worker.postMessage({ rgb, shape: INPUT_SHAPE }, [rgb.buffer]);
+      }),
+    release: () => worker?.terminate(),
+  };
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+
+import { OBJECT_CLASSES } from "../../src/models/ObjectClass";
+import type { QrCode } from "../../src/models/QrCode";
+import type { Subject } from "../camera/Lens";
+
+interface Props {
+  codes: QrCode[];
+  onChoose(subject: Subject): void;
+}
+
+type Choice = [name: string, subject: Subject];
+
+export function SubjectMenu({ codes, onChoose }: Props): ReactNode {
+  const choices: Choice[] = [
+    ["Nothing", { kind: "room" }],
+    ...OBJECT_CLASSES.map(({ name }): Choice => [
+      `${name} (scripted)`,
+      { kind: "object", labels: [{ label: name, confidence: 0.9 }] },
+    ]),
+    ...codes.map(({ name, payload }): Choice => [
+      `Code: ${name}`,
+      { kind: "code", payload },
+    ]),
+  ];
+  return (
+    <select
+      aria-label="Point at"
+      className="subjects"
+      value=""
+      onChange={({ target }) => onChoose(choices[Number(target.value)]![1])}
+    >
+      <option value="" hidden>
+        Point at…
+      </option>
+      {choices.map(([name], index) => (
+        <option key={index} value={index}>
+          {name}
+        </option>
+      ))}
+    </select>
+  );
+}
