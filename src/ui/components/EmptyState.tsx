@@ -11,7 +11,7 @@ interface Props {
   picture: ReactNode;
   title: string;
   detail: string;
-  action: ButtonProps;
+  action?: ButtonProps;
 }
 
 export function EmptyState({
@@ -30,11 +30,11 @@ export function EmptyState({
         <Text role="heading" variant="headline" centered>
           {title}
         </Text>
-        <Text variant="lead" color="muted" centered>
+        <Text variant="lead" color="muted" centered maxFontSizeMultiplier={1.6}>
           {detail}
         </Text>
       </View>
-      <Button size="large" {...action} />
+      {action && <Button size="large" {...action} />}
     </View>
   );
 }

@@ -52,6 +52,7 @@ export function TextField({
           variant="caption"
           color={length > limit ? "error" : "muted"}
           tabular
+          maxFontSizeMultiplier={1.3}
         >
           {length}/{limit}
         </Text>

@@ -27,10 +27,10 @@ function CodeRowView({ code, onOpen }: Props): ReactNode {
       <Touchable onPress={() => onOpen(code.id)} style={styles.row}>
         <IconTile icon="qrcode" />
         <View style={styles.words}>
-          <Text variant="lead" style={styles.name}>
+          <Text variant="lead" maxFontSizeMultiplier={1.6} style={styles.name}>
             {code.name}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" maxFontSizeMultiplier={1.6} color="muted">
             {users.length > 0
               ? t("codes.usedBy", { users: usersText(users, NAMED_USERS) })
               : t("codes.unused")}
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.base,
     padding: spacing.base,
+    paddingRight: spacing.md,
   },
   words: { flex: 1 },
   name: { fontFamily: fonts.medium, textAlign: "left" },

@@ -25,7 +25,6 @@ export function DeleteQuestion({
       <Question
         title={t("codes.inUse.title")}
         detail={t(`codes.inUse.${users.length > 1 ? "detailMany" : "detail"}`, {
-          name,
           users: usersText(users),
         })}
         answers={[{ label: t("common.ok"), onPress: onClose }]}

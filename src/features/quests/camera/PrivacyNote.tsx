@@ -23,5 +23,5 @@ export function PrivacyNote(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  note: { marginTop: spacing.base },
+  note: { marginTop: spacing.base, marginBottom: spacing.sm },
 });

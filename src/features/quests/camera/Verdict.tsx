@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import type { ButtonProps } from "../../../ui/components/Button";
+import { Button, type ButtonProps } from "../../../ui/components/Button";
 import { EmptyState } from "../../../ui/components/EmptyState";
 import { Icon, type IconName } from "../../../ui/components/Icon";
 import { type ColorName, colors, spacing } from "../../../ui/tokens";
@@ -16,17 +16,19 @@ interface Props {
 
 export function Verdict({ icon, color, action, ...words }: Props): ReactNode {
   return (
-    <ScrollView aria-live="polite" contentContainerStyle={styles.verdict}>
-      <EmptyState
-        picture={
-          <View style={styles.disc}>
-            <Icon name={icon} size={72} color={color} />
-          </View>
-        }
-        action={{ ...action, style: styles.action }}
-        {...words}
-      />
-    </ScrollView>
+    <>
+      <ScrollView aria-live="polite" contentContainerStyle={styles.verdict}>
+        <EmptyState
+          picture={
+            <View style={styles.disc}>
+              <Icon name={icon} size={72} color={color} />
+            </View>
+          }
+          {...words}
+        />
+      </ScrollView>
+      <Button size="large" {...action} style={styles.action} />
+    </>
   );
 }
 
@@ -38,5 +40,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     backgroundColor: colors.raised,
   },
-  action: { minWidth: 180 },
+  action: { marginHorizontal: spacing.lg, marginVertical: spacing.base },
 });

@@ -7,7 +7,13 @@ import type {
 } from "../../../core/device/Camera";
 import { t } from "../../../core/i18n";
 import { Text } from "../../../ui/components/Text";
-import { type ColorName, colors, radius, spacing } from "../../../ui/tokens";
+import {
+  type ColorName,
+  colors,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+} from "../../../ui/tokens";
 import { Corners } from "./Corners";
 import { TorchSwitch } from "./TorchSwitch";
 import { useOpening } from "./useOpening";
@@ -58,7 +64,7 @@ const styles = StyleSheet.create({
   viewfinder: {
     flexBasis: 420,
     flexShrink: 1,
-    minHeight: 120,
+    minHeight: TOUCH_TARGET + 2 * spacing.md,
     alignItems: "center",
     marginTop: spacing.base,
     marginHorizontal: spacing.sm,
@@ -75,6 +81,6 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   // As tall as the torch where there is room, which centres the message.
-  balance: { flexBasis: 48, flexShrink: 1 },
+  balance: { flexBasis: TOUCH_TARGET, flexShrink: 1 },
   message: { flexGrow: 1, justifyContent: "center" },
 });

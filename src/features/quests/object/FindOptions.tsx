@@ -25,7 +25,7 @@ export function FindOptions({
         onChoose={(objectClass) => onChange({ ...step, objectClass })}
       />
       <Button
-        tone="text"
+        tone="tonal"
         icon="camera-outline"
         label={t("object.try.action")}
         disabled={!target}
@@ -48,5 +48,5 @@ export function FindOptions({
 }
 
 const styles = StyleSheet.create({
-  options: { gap: spacing.xs },
+  options: { gap: spacing.md, marginBottom: spacing.sm },
 });

@@ -21,22 +21,23 @@ export function ObjectPicker({ chosenKey, onChoose }: Props): ReactNode {
       {OBJECT_CLASSES.map((entry) => {
         const isChosen = entry.key === chosenKey;
         return (
-          <Touchable
-            key={entry.key}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChoose(entry.key)}
-            style={[styles.tile, isChosen && styles.chosen]}
-          >
-            <Icon
-              name={iconOf(entry)}
-              size={28}
-              color={isChosen ? "text" : "secondary"}
-            />
-            <Text variant="caption" color={isChosen ? "text" : "muted"}>
-              {entry.name}
-            </Text>
-          </Touchable>
+          <View key={entry.key} style={styles.cell}>
+            <Touchable
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChoose(entry.key)}
+              style={[styles.tile, isChosen && styles.chosen]}
+            >
+              <Icon
+                name={iconOf(entry)}
+                size={28}
+                color={isChosen ? "text" : "secondary"}
+              />
+              <Text variant="caption" color={isChosen ? "text" : "muted"}>
+                {entry.name}
+              </Text>
+            </Touchable>
+          </View>
         );
       })}
     </View>
@@ -44,10 +45,9 @@ export function ObjectPicker({ chosenKey, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
+  cell: { flexGrow: 1, minWidth: "33.3%", padding: spacing.xs },
   tile: {
-    flexGrow: 1,
-    minWidth: "30%",
     alignItems: "center",
     gap: spacing.xs,
     paddingVertical: spacing.sm,

@@ -81,6 +81,11 @@ export function ScanOptions({
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: { flexGrow: 1 },
+  options: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

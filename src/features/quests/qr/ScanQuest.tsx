@@ -1,12 +1,12 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { savedCodesAtom } from "../../../atoms/saved";
 import { t } from "../../../core/i18n";
+import { characterCount } from "../../../core/text/characterCount";
 import { useDevice } from "../../../hooks/useDevice";
 import type { StepOf } from "../../../models/QuestStep";
-import { Appear } from "../../../ui/components/Appear";
 import { Icon } from "../../../ui/components/Icon";
 import { Text } from "../../../ui/components/Text";
 import { colors, radius, spacing } from "../../../ui/tokens";
@@ -16,6 +16,9 @@ import { Viewfinder } from "../camera/Viewfinder";
 import { QuestPrompt } from "../components/QuestPrompt";
 import { codeOf } from "./codeOf";
 import { useScan } from "./useScan";
+
+/** A longer name goes in smaller type, which leaves room for the picture. */
+const LONGEST_HEADLINE_NAME = 16;
 
 export function ScanQuest({
   step,
@@ -30,10 +33,14 @@ export function ScanQuest({
 
   return (
     <>
-      <QuestPrompt
-        title={t("qr.scan", { name: code.name })}
-        detail={t("qr.aim")}
-      />
+      {characterCount(code.name) > LONGEST_HEADLINE_NAME ? (
+        <QuestPrompt title={t("qr.scanYours")} detail={code.name} />
+      ) : (
+        <QuestPrompt
+          title={t("qr.scan", { name: code.name })}
+          detail={t("qr.aim")}
+        />
+      )}
       <Viewfinder
         cornerColor={isWrong ? "error" : "primary"}
         message={isWrong && <WrongCode />}
@@ -48,7 +55,7 @@ export function ScanQuest({
 
 function WrongCode(): ReactNode {
   return (
-    <Appear rise={spacing.sm} style={styles.wrong}>
+    <View style={styles.wrong}>
       <Icon name="close-circle-outline" color="text" />
       <Text
         role="alert"
@@ -58,7 +65,7 @@ function WrongCode(): ReactNode {
       >
         {t("qr.wrong")}
       </Text>
-    </Appear>
+    </View>
   );
 }
 

@@ -33,7 +33,7 @@ export function CodePicture({ code, ref }: Props): ReactNode {
       />
       <Line
         y={1304}
-        size={50}
+        size={48}
         font={fonts.regular}
         text={t("qr.printout.caption")}
       />

@@ -22,7 +22,7 @@ const CodePicture = lazy(async () => ({
 export function Printout({ code }: { code: QrCode }): ReactNode {
   const { id, name } = code;
   const [drawing, setDrawing] = useState<Svg | null>(null);
-  const { isReady, error, send } = useSending(drawing, name);
+  const { error, send } = useSending(drawing, name);
   const [testing, setTesting] = useState(false);
   const isCompact = useIsCompact();
   const size = isCompact ? "small" : "large";
@@ -47,14 +47,14 @@ export function Printout({ code }: { code: QrCode }): ReactNode {
         <Button
           tone="text"
           label={t("qr.printout.print")}
-          disabled={!isReady}
+          disabled={!drawing}
           onPress={() => send("print")}
         />
         <Button
           size={size}
           icon="printer-outline"
           label={t("qr.printout.share")}
-          disabled={!isReady}
+          disabled={!drawing}
           onPress={() => send("share")}
         />
         <Button
@@ -72,7 +72,7 @@ export function Printout({ code }: { code: QrCode }): ReactNode {
           step={{ id, type: "qr", qrCodeId: id }}
           success={{
             title: t("qr.test.title"),
-            detail: t("qr.test.detail", { name }),
+            detail: t("qr.test.detail"),
           }}
           onClose={() => setTesting(false)}
         />

@@ -14,9 +14,11 @@ const LARGEST_NAME = 92;
 
 /** SVG cannot measure or shrink text, so widths in ems are guessed on the wide side. */
 function emsOf(character: string): number {
-  if (/^[MWmw@%]$/.test(character)) return 1.05;
-  if (/^[A-Z&#]$/.test(character)) return 0.82;
-  return /^[ -~]$/.test(character) ? 0.66 : 1.3;
+  const letter = character.normalize("NFD").charAt(0);
+  if (/[ .,'Ifijlrt]/.test(letter)) return 0.45;
+  if (/[MWmw@%]/.test(letter)) return 1.05;
+  if (/[a-z]/.test(letter)) return 0.62;
+  return /^[!-~а-я]$/.test(character) ? 0.85 : 1.3;
 }
 
 /** The font size at which the name fits on one line. */
