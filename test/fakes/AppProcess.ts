@@ -8,6 +8,7 @@ export class AppProcess {
   /** Runs before each call, with a name such as "scheduler.cancel". */
   beforeCall = () => {};
   private subscriptions = new Set();
+  private overdueTimers = null;
 
   constructor(parts) {
     this.device = Object.fromEntries(
@@ -23,6 +24,27 @@ export class AppProcess {
     this.subscriptions.forEach((cancel) => cancel());
   }
 
+  /** As Android does to an app out of sight. Returns the way to resume them. */
+  pauseTimers() {
+    const overdue = (this.overdueTimers = new Set());
+    return () => {
+      this.overdueTimers = null;
+      overdue.forEach((callback) => this.alive && callback());
+    };
+  }
+
+  private startTimer(clock, delayMs, callback) {
+    let cancelled = false;
+    const run = () => cancelled || callback();
+    const cancel = clock.after(delayMs, () =>
+      this.overdueTimers ? this.overdueTimers.add(run) : run(),
+    );
+    return () => {
+      cancelled = true;
+      cancel();
+    };
+  }
+
   private watched(partName, part) {
     return new Proxy(part, {
       get: (_, method) =>
@@ -31,7 +53,10 @@ export class AppProcess {
           ? (...args) =>
               this.call(
                 `${partName}.${method}`,
-                () => part[method](...args),
+                () =>
+                  method === "after"
+                    ? this.startTimer(part, ...args)
+                    : part[method](...args),
                 args,
               )
           : part[method],

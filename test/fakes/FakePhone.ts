@@ -16,6 +16,8 @@ export class FakePhone {
   disk = new Map();
   /** Device parts that a test adds, such as a scripted camera. */
   extraParts = {};
+  /** The `beforeCall` that each new process starts with. */
+  beforeCall = () => {};
 
   constructor({
     now = "2027-01-11T06:00:00Z",
@@ -61,6 +63,7 @@ export class FakePhone {
       }),
       ...this.extraParts,
     });
+    this.process.beforeCall = this.beforeCall;
     this.store = await startRoust(this.process.device);
     await settled();
   }
