@@ -7,6 +7,7 @@ import { ringFlowShowsAtom, ringSessionAtom } from "../atoms/ring";
 import { savedSettingsAtom } from "../atoms/saved";
 import type { Device } from "../core/device/Device";
 import { createAlarmKeeper } from "../core/scheduling/alarmKeeper";
+import { untilNextTry } from "../core/storage/slot";
 import type { Slots } from "../core/storage/slots";
 import { lastInputAtAtom, sendRingEventAtom } from "../features/ringing/atoms";
 import { createRingController } from "../features/ringing/services/ringController";
@@ -18,6 +19,8 @@ export function connectAlarms(
   device: Device,
   slots: Slots,
 ): () => void {
+  store.set(savedAlarmsAtom, slots.alarms.value);
+
   const keeper = createAlarmKeeper({
     device,
     slot: slots.alarms,
@@ -47,15 +50,14 @@ export function connectAlarms(
     device.display.showOverLockScreen(store.get(ringFlowShowsAtom));
   }
 
-  // Once storage works again, an old ring must not be replayed over newer edits.
-  const refresh = (): void => void keeper.refresh().then(ring.save);
-  store.set(changeAlarmsAtom, (edit) => keeper.change(edit).then(ring.save));
-  store.set(savedAlarmsAtom, slots.alarms.value);
+  // The ring is saved first, or a later start could replay it over the edit.
+  store.set(changeAlarmsAtom, (edit) =>
+    ring.save().then(() => keeper.change(edit)),
+  );
   store.set(sendRingEventAtom, ring.send);
 
   ring.start();
   coverLockScreen();
   store.sub(ringFlowShowsAtom, coverLockScreen);
-  refresh();
-  return refresh;
+  return () => void keeper.refresh().then(ring.save).catch(untilNextTry);
 }

@@ -9,24 +9,32 @@ import {
   savedSettingsAtom,
   storageDamagedAtom,
 } from "../atoms/saved";
-import type { Slot } from "../core/storage/slot";
+import { type Slot, untilNextTry } from "../core/storage/slot";
 import type { Slots } from "../core/storage/slots";
 import type { Store } from "./Store";
 
-/** Puts the stored settings and codes in the store, with the way to change them. */
-export function connectStorage(store: Store, slots: Slots): void {
+/**
+ * Puts the stored settings and codes in the store, with the way to change them.
+ * Returns the way to read again, or repair, whichever of them needs it.
+ */
+export function connectStorage(store: Store, slots: Slots): () => void {
+  const repairs: (() => void)[] = [];
+
   function connect<Value>(
     slot: Slot<Value>,
     shownAtom: PrimitiveAtom<Value>,
   ): Change<Value> {
     const inTurn = pLimit(1);
-    store.set(shownAtom, slot.value);
-    return (edit) =>
+    const change: Change<Value> = (edit) =>
       inTurn(async () => {
-        const edited = edit(store.get(shownAtom));
-        await slot.write(edited);
-        store.set(shownAtom, edited);
+        await slot.write(edit(await slot.read()));
+        store.set(shownAtom, slot.value);
       });
+    repairs.push(() => {
+      if (slot.damaged) change((value) => value).catch(untilNextTry);
+    });
+    store.set(shownAtom, slot.value);
+    return change;
   }
 
   store.set(changeSettingsAtom, connect(slots.settings, savedSettingsAtom));
@@ -35,4 +43,5 @@ export function connectStorage(store: Store, slots: Slots): void {
     storageDamagedAtom,
     Object.values(slots).some(({ damaged }) => damaged),
   );
+  return () => repairs.forEach((repair) => repair());
 }

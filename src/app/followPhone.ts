@@ -10,7 +10,7 @@ import type { Store } from "./Store";
 export function followPhone(
   store: Store,
   { clock, display }: Device,
-  refreshAlarms: () => void,
+  refresh: () => void,
 ): void {
   let cancelTick: Cancel = () => {};
 
@@ -24,13 +24,13 @@ export function followPhone(
     readClock();
     // Android may hold an inexact alarm back, but an open app need not wait.
     const isDue = (store.get(nextRingAtom) ?? Infinity) <= clock.now();
-    if (isDue && !store.get(grantsAtom).exactAlarms) refreshAlarms();
+    if (isDue && !store.get(grantsAtom).exactAlarms) refresh();
   }
 
   function catchUp(): void {
     readClock();
     store.set(readGrantsAtom);
-    refreshAlarms();
+    refresh();
   }
 
   readClock();

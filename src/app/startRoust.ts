@@ -17,8 +17,14 @@ export async function startRoust(device: Device): Promise<Store> {
   store.set(deviceAtom, device);
   store.set(readClockAtom);
   store.set(readGrantsAtom);
-  connectStorage(store, slots);
+  const repairStorage = connectStorage(store, slots);
   const refreshAlarms = connectAlarms(store, device, slots);
-  followPhone(store, device, refreshAlarms);
+
+  function refresh(): void {
+    repairStorage();
+    refreshAlarms();
+  }
+  refresh();
+  followPhone(store, device, refresh);
   return store;
 }

@@ -5,20 +5,22 @@ import type { Alarm } from "../../models/Alarm";
 import type { Settings } from "../../models/Settings";
 import type { AlarmRequest } from "../device/AlarmScheduler";
 import type { Device } from "../device/Device";
-import { type Slot, tryWrite } from "../storage/slot";
+import type { Slot } from "../storage/slot";
 import { toIso } from "../time/units";
-import { applyOutcome, type Outcome } from "./outcomes";
+import { applyOutcome, isUsedUp, type Outcome, retire } from "./outcomes";
 import { sendDifference } from "./sendDifference";
 import { wantedRequests } from "./wantedRequests";
+
+type Edit = (alarms: Alarm[]) => Alarm[];
 
 /** Keeps the saved alarms and the phone's requests in step, one pass at a time. */
 export interface AlarmKeeper {
   /** Writes, schedules, then shows. A failed write rejects and changes nothing. */
-  change(edit: (alarms: Alarm[]) => Alarm[]): Promise<void>;
+  change(edit: Edit): Promise<void>;
   /** Holds from the next pass on, even if it cannot be written. */
   record(outcome: Outcome): void;
-  /** Re-arms and recalculates all. Resolves to whether storage is up to date. */
-  refresh(): Promise<boolean>;
+  /** Re-arms and recalculates all. Rejects afterwards if storage is behind. */
+  refresh(): Promise<void>;
 }
 
 interface Surroundings {
@@ -38,24 +40,25 @@ export function createAlarmKeeper({
   show,
 }: Surroundings): AlarmKeeper {
   const inTurn = pLimit(1);
-  const outcomes: Outcome[] = [];
-  let alarms = slot.value;
+  const unwritten: Outcome[] = [];
   let armed = new Map<string, AlarmRequest>();
-  let stranded: AlarmRequest[] = [];
-  let mayHaveLostAlarms = slot.damaged;
   // An edit plans only the alarms that it touched.
   let plans = new WeakMap<Alarm, AlarmRequest[]>();
 
-  function plan(edit: (current: Alarm[]) => Alarm[]): Alarm[] {
-    const circumstances = {
-      soundingIds: soundingIds(),
-      now: clock.now(),
-      zone: clock,
-      settings: settings(),
-      armed,
-    };
-    alarms = outcomes.splice(0).reduce(applyOutcome, alarms);
-    return edit(alarms).map((alarm) => {
+  /** The stored alarms, and all that has happened to them since. */
+  function current(): Alarm[] {
+    const sounding = soundingIds();
+    return unwritten.reduce(applyOutcome, slot.value).flatMap((alarm) => {
+      if (!isUsedUp(alarm)) return alarm;
+      plans.set(alarm, []);
+      return sounding.includes(alarm.id) ? alarm : retire(alarm);
+    });
+  }
+
+  function plan(alarms: Alarm[]): Alarm[] {
+    const now = clock.now();
+    const circumstances = { now, zone: clock, settings: settings(), armed };
+    return alarms.map((alarm) => {
       if (plans.has(alarm)) return alarm;
       const requests = wantedRequests(alarm, circumstances);
       const planned = withRequests(alarm, requests);
@@ -64,49 +67,58 @@ export function createAlarmKeeper({
     });
   }
 
-  async function schedule(planned: Alarm[]): Promise<void> {
-    alarms = planned;
-    stranded = unlisted(stranded);
+  async function write(edit: Edit): Promise<void> {
+    await slot.read();
+    if (slot.damaged) await strandLostAlarms();
+    const planned = plan(edit(current()));
+    const included = unwritten.length;
+    await slot.write(planned);
+    unwritten.splice(0, included);
+  }
+
+  async function schedule(): Promise<void> {
+    const planned = plan(current());
     const wanted = planned.flatMap((alarm) => plans.get(alarm) ?? []);
-    const refusedIds = await sendDifference(
-      scheduler,
-      [...wanted, ...stranded],
-      armed,
+    // A failed read never cancels what it may have hidden.
+    const hidden = unlisted(planned).filter(
+      ({ alarm }) => alarm.stranded || slot.damaged,
     );
-    show(planned, refusedIds);
+    show(
+      planned,
+      await sendDifference(scheduler, [...wanted, ...hidden], armed),
+    );
   }
 
-  function unlisted(requests: AlarmRequest[]): AlarmRequest[] {
+  /** Comes before the repair, after which they would pass for deleted alarms. */
+  async function strandLostAlarms(): Promise<void> {
+    await rearm();
+    for (const request of unlisted(slot.value)) {
+      const { id, atMillis, kind } = request;
+      const alarm = { ...request.alarm, stranded: true };
+      await scheduler.scheduleExact(id, atMillis, kind, alarm);
+      armed.set(id, { ...request, alarm });
+    }
+  }
+
+  function unlisted(alarms: Alarm[]): AlarmRequest[] {
     const ids = new Set(alarms.map(({ id }) => id));
-    return requests.filter(({ alarm }) => !ids.has(alarm.id));
+    return [...armed.values()].filter(({ alarm }) => !ids.has(alarm.id));
   }
 
-  /** A failed read never cancels: what it hid is marked to stay armed. */
-  function adopt(requests: AlarmRequest[]): void {
+  async function rearm(): Promise<void> {
+    const requests = await scheduler.rearm();
     armed = new Map(requests.map((request) => [request.id, request]));
-    stranded = unlisted(requests)
-      .filter(({ alarm }) => alarm.stranded || mayHaveLostAlarms)
-      .map((lost) => ({ ...lost, alarm: { ...lost.alarm, stranded: true } }));
-    mayHaveLostAlarms = false;
   }
 
   return {
-    change: (edit) =>
-      inTurn(async () => {
-        const planned = plan(edit);
-        await slot.write(planned);
-        await schedule(planned);
-      }),
-    record: (outcome) => void outcomes.push(outcome),
+    change: (edit) => inTurn(() => write(edit).then(schedule)),
+    record: (outcome) => void unwritten.push(outcome),
     refresh: () =>
       inTurn(async () => {
         // With nothing known to be armed, each request is sent again.
-        await scheduler.rearm().then(adopt, () => armed.clear());
+        await rearm().catch(() => armed.clear());
         plans = new WeakMap();
-        const planned = plan((current) => current);
-        const written = await tryWrite(slot, planned);
-        await schedule(planned);
-        return written;
+        await write((alarms) => alarms).finally(schedule);
       }),
   };
 }

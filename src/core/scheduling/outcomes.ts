@@ -1,4 +1,5 @@
 import { type Alarm, isOneOff } from "../../models/Alarm";
+import { occursAt } from "../time/wallClock";
 
 /** Two weeks of a daily alarm: further than a clock is ever put back. */
 export const REMEMBERED_OCCURRENCES = 14;
@@ -6,11 +7,14 @@ export const REMEMBERED_OCCURRENCES = 14;
 /** What a ring, or the lack of one, means for the saved alarm. */
 export type Outcome =
   | { type: "rang"; alarmId: string; occurrence: string }
-  | { type: "dismissed"; alarmId: string }
-  | { type: "missed"; alarmId: string; dueAt: string }
+  /** It was found too late to ring. */
+  | { type: "missed"; alarmId: string; occurrence: string; missedAt: string }
+  /** Its ring is over. `missedAt` is set if nobody answered. */
+  | { type: "ended"; alarmId: string; missedAt?: string }
   /** A stranded alarm fell due. It rejoins the list, where it can be changed. */
   | { type: "recovered"; alarm: Alarm };
 
+/** A start may tell an outcome again, so a second telling changes nothing. */
 export function applyOutcome(alarms: Alarm[], outcome: Outcome): Alarm[] {
   if (outcome.type === "recovered") {
     const listed = alarms.some(({ id }) => id === outcome.alarm.id);
@@ -18,24 +22,41 @@ export function applyOutcome(alarms: Alarm[], outcome: Outcome): Alarm[] {
   }
   return alarms.flatMap((alarm) => {
     if (alarm.id !== outcome.alarmId) return alarm;
-    if (outcome.type === "rang") {
-      return {
-        ...alarm,
-        nextTriggerAt: null,
-        missedAt: undefined,
-        rungOccurrences: withRung(alarm.rungOccurrences, [outcome.occurrence]),
-      };
+    if (outcome.type === "ended") {
+      return { ...alarm, missedAt: outcome.missedAt ?? alarm.missedAt };
     }
-    if (alarm.testAt) return [];
-    return {
-      ...alarm,
-      enabled: alarm.enabled && !isOneOff(alarm),
-      nextTriggerAt: null,
-      missedAt: outcome.type === "missed" ? outcome.dueAt : undefined,
-    };
+
+    const { occurrence } = outcome;
+    // An alarm that was just moved to another time still owes that time.
+    const wasAwaited = occursAt(occurrence, alarm);
+    const after = wasAwaited ? unscheduled(alarm) : alarm;
+    if (outcome.type === "missed") {
+      const missed = { ...after, missedAt: outcome.missedAt };
+      return wasAwaited && isOneOff(alarm) ? retire(missed) : missed;
+    }
+    if (alarm.rungOccurrences?.includes(occurrence)) return alarm;
+    const rungOccurrences = withRung(alarm.rungOccurrences, [occurrence]);
+    return { ...after, rungOccurrences, missedAt: undefined };
   });
+}
+
+/** A one-off that has rung, and has not been given a new trigger since. */
+export function isUsedUp(alarm: Alarm): boolean {
+  const { enabled, nextTriggerAt, rungOccurrences = [] } = alarm;
+  return (
+    enabled && isOneOff(alarm) && !nextTriggerAt && rungOccurrences.length > 0
+  );
+}
+
+/** A one-off turns off, and the test alarm goes. */
+export function retire(alarm: Alarm): Alarm[] {
+  return alarm.testAt ? [] : [{ ...alarm, enabled: false }];
 }
 
 export function withRung(known: string[] = [], added: string[]): string[] {
   return [...new Set([...known, ...added])].slice(-REMEMBERED_OCCURRENCES);
+}
+
+function unscheduled(alarm: Alarm): Alarm {
+  return { ...alarm, nextTriggerAt: null, nativeRequestIds: [] };
 }

@@ -1,10 +1,12 @@
-import { type Alarm, isOneOff } from "../../models/Alarm";
+import equal from "fast-deep-equal";
+
+import type { Alarm } from "../../models/Alarm";
 import type { Settings } from "../../models/Settings";
 import type { AlarmRequest, RequestKind } from "../device/AlarmScheduler";
 import type { Zone } from "../device/Clock";
 import { nextTrigger, type Trigger } from "../time/nextTrigger";
-import { MINUTE_MS } from "../time/units";
-import { localTime, occurrenceOn } from "../time/wallClock";
+import { DAY_MS, MINUTE_MS } from "../time/units";
+import { localTime, occurrenceOn, occursAt } from "../time/wallClock";
 import { toMirror } from "./mirror";
 
 export interface Circumstances {
@@ -12,7 +14,6 @@ export interface Circumstances {
   zone: Zone;
   settings: Settings;
   armed: ReadonlyMap<string, AlarmRequest>;
-  soundingIds: string[];
 }
 
 export function requestId(alarmId: string, kind: RequestKind): string {
@@ -24,9 +25,8 @@ export function wantedRequests(
   alarm: Alarm,
   circumstances: Circumstances,
 ): AlarmRequest[] {
-  const { now, settings, soundingIds } = circumstances;
-  const usedUp = isOneOff(alarm) && soundingIds.includes(alarm.id);
-  if (!alarm.enabled || usedUp) return [];
+  const { now, settings } = circumstances;
+  if (!alarm.enabled) return [];
 
   const trigger = triggerOf(alarm, circumstances);
   const mirrored = toMirror(alarm, trigger.occurrence, settings);
@@ -44,20 +44,33 @@ export function wantedRequests(
 }
 
 /** An overdue trigger stays put, for the phone to ring or report as missed. */
-function triggerOf(alarm: Alarm, { now, zone, armed }: Circumstances): Trigger {
-  const at = (instant: string): Trigger => {
-    const atMillis = Date.parse(instant);
+function triggerOf(alarm: Alarm, circumstances: Circumstances): Trigger {
+  const { now, zone } = circumstances;
+  if (alarm.testAt) {
+    const atMillis = Date.parse(alarm.testAt);
     const { day } = localTime(atMillis, zone);
     return { atMillis, occurrence: occurrenceOn(day, alarm) };
-  };
-  if (alarm.testAt) return at(alarm.testAt);
-
-  if (alarm.nextTriggerAt) {
-    const request = armed.get(requestId(alarm.id, "main"));
-    const pending = request
-      ? { atMillis: request.atMillis, occurrence: request.alarm.occurrence }
-      : at(alarm.nextTriggerAt);
-    if (pending.atMillis <= now) return pending;
   }
-  return nextTrigger(alarm, now, zone);
+  const awaited = awaitedTrigger(alarm, circumstances);
+  return awaited && awaited.atMillis <= now
+    ? awaited
+    : nextTrigger(alarm, now, zone);
+}
+
+/** The phone knows best, unless the last change to the alarm never reached it. */
+function awaitedTrigger(
+  alarm: Alarm,
+  { zone, armed }: Circumstances,
+): Trigger | null {
+  if (!alarm.nextTriggerAt) return null;
+  const request = armed.get(requestId(alarm.id, "main"));
+  if (
+    request &&
+    occursAt(request.alarm.occurrence, alarm) &&
+    equal(request.alarm.repeatDays, alarm.repeatDays)
+  ) {
+    return { atMillis: request.atMillis, occurrence: request.alarm.occurrence };
+  }
+  // The occurrence nearest to the stored instant, as the zone may have changed.
+  return nextTrigger(alarm, Date.parse(alarm.nextTriggerAt) - DAY_MS / 2, zone);
 }

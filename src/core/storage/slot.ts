@@ -1,8 +1,11 @@
 import type { KeyValueStorage } from "../device/KeyValueStorage";
 import type { Salvaged, Shape } from "./salvage";
 
-/** One storage key: what it held at start, and the way to replace that. */
-export interface Slot<Value> extends Salvaged<Value> {
+/** One storage key, and as much of its value as could be read. */
+export interface Slot<Value> extends Readonly<Salvaged<Value>> {
+  /** Reads again if no read has worked yet. Rejects if this one fails too. */
+  read(): Promise<Value>;
+  /** Replaces nothing that is unread, or damaged and not yet backed up. */
   write(value: Value): Promise<void>;
 }
 
@@ -11,41 +14,43 @@ export async function openSlot<Value>(
   key: string,
   shape: Shape<Value>,
 ): Promise<Slot<Value>> {
-  let stored: string | null = null;
-  let found: Salvaged<Value> = { value: shape.empty, damaged: false };
-  try {
-    stored = await storage.getItem(key);
-    if (stored !== null) found = shape.salvage(JSON.parse(stored));
-  } catch {
-    found = { value: shape.empty, damaged: true };
-  }
+  let raw: string | null | undefined;
+  const slot = { value: shape.empty, damaged: true, read, write };
 
-  let owesBackup = found.damaged;
-  async function write(value: Value): Promise<void> {
-    const json = JSON.stringify(value);
-    // After a failed read, the empty value must not replace what may be whole.
-    if (json === (stored ?? JSON.stringify(shape.empty))) return;
-    if (owesBackup) {
-      const raw = stored ?? (await storage.getItem(key));
-      if (raw !== null) await storage.setItem(`${key}_backup`, raw);
-      owesBackup = false;
+  async function read(): Promise<Value> {
+    if (raw === undefined) {
+      raw = await storage.getItem(key);
+      Object.assign(slot, parse(raw, shape));
     }
-    await storage.setItem(key, json);
-    stored = json;
+    return slot.value;
   }
 
-  const slot = { ...found, write };
-  if (found.damaged) await tryWrite(slot, found.value);
+  async function write(value: Value): Promise<void> {
+    await read();
+    const json = JSON.stringify(value);
+    if (slot.damaged) await storage.setItem(`${key}_backup`, raw ?? "");
+    if (json !== (raw ?? JSON.stringify(shape.empty))) {
+      await storage.setItem(key, json);
+      raw = json;
+    }
+    Object.assign(slot, { value, damaged: false });
+  }
+
+  await read().catch(untilNextTry);
   return slot;
 }
 
-/** For writes that must not hold up a ring. Resolves to whether it worked. */
-export function tryWrite<Value>(
-  slot: Slot<Value>,
-  value: Value,
-): Promise<boolean> {
-  return slot.write(value).then(
-    () => true,
-    () => false,
-  );
+function parse<Value>(
+  raw: string | null,
+  shape: Shape<Value>,
+): Salvaged<Value> {
+  if (raw === null) return { value: shape.empty, damaged: false };
+  try {
+    return shape.salvage(JSON.parse(raw));
+  } catch {
+    return { value: shape.empty, damaged: true };
+  }
 }
+
+/** For storage work that nobody waits for. Each return to the app retries it. */
+export function untilNextTry(): void {}

@@ -38,6 +38,10 @@ export function occurrenceOn(day: number, time: TimeOfDay): string {
   return toIso(wall).slice(0, 16);
 }
 
+export function occursAt(occurrence: string, time: TimeOfDay): boolean {
+  return occurrence.endsWith(occurrenceOn(0, time).slice(-5));
+}
+
 /** A repeated time is its first instant. A skipped one moves on by the gap. */
 export function instantOf(occurrence: string, zone: Zone): number {
   const wall = Date.parse(`${occurrence}:00Z`);

@@ -82,7 +82,7 @@ export const deleteAlarmAtom = atom(null, async (get, set, id: string) => {
     text: t("alarms.deleted", { name: alarmName(alarm, get(uses24HoursAtom)) }),
     action: {
       label: t("common.undo"),
-      onPress: () => void attempt(get, set, restore),
+      onPress: () => attempt(get, set, restore),
     },
   });
   return true;

@@ -1,4 +1,4 @@
-import { SECOND_MS, toIso } from "../../../core/time/units";
+import { SECOND_MS } from "../../../core/time/units";
 import { isSounding, type RingSession } from "../../../models/RingSession";
 import { resumeRing } from "./resumeRing";
 import {
@@ -78,11 +78,8 @@ function transition(
     case "fired":
       return joinRing(session, event, event.firedAtMillis, moment);
 
-    case "missed": {
-      const missed = { alarmId: event.alarm.id, dueAt: toIso(event.atMillis) };
-      const effects = recordDue(event, { type: "missed", ...missed }, moment);
-      return { session, effects };
-    }
+    case "missed":
+      return to(session, ...recordDue(event, "missed", moment));
 
     case "questStarted":
       if (heard?.state !== "ringing") return ignored;

@@ -1,4 +1,4 @@
-import type { RingStatus } from "../../../core/device/AlarmScheduler";
+import type { DueAlarm, RingStatus } from "../../../core/device/AlarmScheduler";
 import type { Zone } from "../../../core/device/Clock";
 import { localTime } from "../../../core/time/wallClock";
 import { newAlarm } from "../../../models/Alarm";
@@ -46,6 +46,7 @@ export function resumeRing(
     return { session: alarm && openSession(alarm, "pre", moment.now), effects };
   }
 
+  session = inOrderHeard(session, sounding, moment.now);
   for (const { id } of soundingAlarms(session)) {
     effects.push({ type: "startRinging", alarmId: id });
   }
@@ -56,4 +57,20 @@ export function resumeRing(
   const sinceStart = moment.now - Date.parse(session.startedAt);
   const ringMs = Math.max(session.ringMs, sinceStart);
   return { session: { ...session, state: "ringing", ringMs }, effects };
+}
+
+/** If either side lost its record, the screen follows what the phone plays. */
+function inOrderHeard(
+  session: RingSession,
+  sounding: DueAlarm[],
+  now: number,
+): RingSession {
+  const alarms = soundingAlarms(session);
+  const played = sounding.flatMap(({ alarm }) =>
+    alarms.filter(({ id }) => id === alarm.id),
+  );
+  const [first = session.alarm, ...waiting] = new Set([...played, ...alarms]);
+  const heard =
+    first === session.alarm ? session : openSession(first, "ringing", now);
+  return { ...heard, waiting };
 }

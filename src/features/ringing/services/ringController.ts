@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import type { SchedulerEvent } from "../../../core/device/AlarmScheduler";
 import type { Device } from "../../../core/device/Device";
 import type { AlarmKeeper } from "../../../core/scheduling/alarmKeeper";
-import { type Slot, tryWrite } from "../../../core/storage/slot";
+import { type Slot, untilNextTry } from "../../../core/storage/slot";
 import type { StoredRingSession } from "../../../models/RingSession";
 import { reduceRing } from "./reduceRing";
 import { reviveSession } from "./resumeRing";
@@ -22,8 +22,8 @@ export interface RingController {
   send(event: SleeperEvent): void;
   /** Takes in what the phone has recorded, then lists the sounding alarms. */
   soundingIds(): string[];
-  /** Tries again whatever could not be written. */
-  save(): void;
+  /** Writes whatever is not stored yet. Rejects if that fails. */
+  save(): Promise<void>;
 }
 
 interface Surroundings {
@@ -44,7 +44,8 @@ export function createRingController({
   const inTurn = pLimit(1);
   let applied = 0;
   let acknowledged = 0;
-  let outcomesUnsaved = false;
+  let outcomesRecorded = 0;
+  let outcomesSaved = 0;
   let state: RingState = {
     session: slot.value && reviveSession(slot.value, moment(), clock),
     countedAt: clock.monotonic(),
@@ -79,7 +80,7 @@ export function createRingController({
       case "sendLater":
         return void clock.after(effect.delayMs, () => send(effect.event));
       case "record":
-        outcomesUnsaved = true;
+        outcomesRecorded += 1;
         return keeper.record(effect.outcome);
     }
   }
@@ -87,7 +88,7 @@ export function createRingController({
   function send(event: SleeperEvent): void {
     const before = state.session;
     dispatch([event]);
-    if (state.session !== before) save();
+    if (state.session !== before) saveSoon();
   }
 
   function unseen(events: SchedulerEvent[]): SchedulerEvent[] {
@@ -100,27 +101,25 @@ export function createRingController({
     const fresh = unseen(events);
     if (fresh.length === 0) return;
     dispatch(fresh);
-    save();
+    saveSoon();
   }
 
   /** The phone forgets an event only once all that it caused is in storage. */
-  function save(): void {
-    void inTurn(async () => {
+  function save(): Promise<void> {
+    return inTurn(async () => {
       const { session } = state;
-      const through = applied;
-      if (outcomesUnsaved) {
-        outcomesUnsaved = false;
-        if (!(await keeper.refresh())) {
-          // The old session stays too, for the events to be replayed onto.
-          outcomesUnsaved = true;
-          return;
-        }
-      }
-      if ((await tryWrite(slot, session)) && through > acknowledged) {
-        acknowledged = through;
-        scheduler.acknowledge(through);
-      }
+      const [through, recorded] = [applied, outcomesRecorded];
+      // If this fails the old session stays too, for the events to replay onto.
+      if (recorded > outcomesSaved) await keeper.refresh();
+      outcomesSaved = recorded;
+      await slot.write(session);
+      if (through > acknowledged) scheduler.acknowledge(through);
+      acknowledged = through;
     });
+  }
+
+  function saveSoon(): void {
+    save().catch(untilNextTry);
   }
 
   return {
@@ -128,7 +127,7 @@ export function createRingController({
       scheduler.onEvents(receive);
       const { events, ...status } = scheduler.ringStatus();
       dispatch([...unseen(events), { type: "appStarted", ...status }]);
-      save();
+      saveSoon();
     },
     send,
     soundingIds() {

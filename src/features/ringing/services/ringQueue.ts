@@ -14,10 +14,13 @@ export function soundingAlarms(session: RingSession | null): Alarm[] {
     : [];
 }
 
+/** The saved alarm, at the time that fell due even if an edit has just moved it. */
 export function snapshot(due: DueAlarm, moment: Moment): Alarm {
   const saved = moment.alarms.find(({ id }) => id === due.alarm.id);
   return {
     ...(saved ?? fromMirror(due, moment.settings)),
+    hour: due.alarm.hour,
+    minute: due.alarm.minute,
     nextTriggerAt: toIso(due.atMillis),
   };
 }
@@ -46,13 +49,24 @@ export function openSession(
 /** Records the outcome, after bringing a stranded alarm back to the list. */
 export function recordDue(
   due: DueAlarm,
-  outcome: Outcome,
-  moment: Moment,
+  type: "rang" | "missed",
+  { settings }: Moment,
 ): RingEffect[] {
-  const outcomes: Outcome[] = due.alarm.stranded
-    ? [{ type: "recovered", alarm: snapshot(due, moment) }, outcome]
-    : [outcome];
-  return outcomes.map((each) => ({ type: "record", outcome: each }));
+  const { id: alarmId, occurrence, stranded } = due.alarm;
+  const outcome = record(
+    type === "rang"
+      ? { type, alarmId, occurrence }
+      : { type, alarmId, occurrence, missedAt: toIso(due.atMillis) },
+  );
+  if (!stranded) return [outcome];
+  return [
+    record({ type: "recovered", alarm: fromMirror(due, settings) }),
+    outcome,
+  ];
+}
+
+function record(outcome: Outcome): RingEffect {
+  return { type: "record", outcome };
 }
 
 /** An alarm fired. It rings now, or waits for the one that is ringing. */
@@ -62,13 +76,12 @@ export function joinRing(
   firedAt: number,
   moment: Moment,
 ): Transition {
-  const { id: alarmId, occurrence } = due.alarm;
-  const effects = recordDue(due, { type: "rang", alarmId, occurrence }, moment);
+  const effects = recordDue(due, "rang", moment);
   const alarm = snapshot(due, moment);
   if (!session || !isSounding(session)) {
     return { session: openSession(alarm, "ringing", firedAt), effects };
   }
-  if (soundingAlarms(session).some(({ id }) => id === alarmId)) {
+  if (soundingAlarms(session).some(({ id }) => id === alarm.id)) {
     return { session, effects };
   }
   const waiting = [...session.waiting, alarm];
@@ -84,13 +97,12 @@ export function leaveRing(
 ): Transition {
   const sounding = soundingAlarms(session);
   const leaving = sounding.find(({ id }) => id === alarmId);
-  if (!session || !leaving) return { session, effects: [] };
-
-  const outcome: Outcome =
-    state === "dismissed"
-      ? { type: "dismissed", alarmId }
-      : { type: "missed", alarmId, dueAt: leaving.nextTriggerAt ?? toIso(now) };
-  const effects: RingEffect[] = [{ type: "record", outcome }];
+  const dueAt = leaving?.nextTriggerAt ?? toIso(now);
+  const missedAt = state === "timedOut" ? dueAt : undefined;
+  const effects = [record({ type: "ended", alarmId, missedAt })];
+  // A miss is news even if its session was lost.
+  if (!session || !leaving)
+    return { session, effects: missedAt ? effects : [] };
 
   const [next, ...waiting] = sounding.filter((alarm) => alarm !== leaving);
   if (next) {

@@ -1,0 +1,124 @@
+import { HOUR_MS, MINUTE_MS } from "../../../src/core/time/units";
+import {
+  deleteAlarmAtom,
+  saveAlarmAtom,
+  switchAlarmAtom,
+} from "../../../src/features/alarms/services/alarmActions";
+import { FakePhone, settled } from "../../fakes/FakePhone";
+import { anAlarm, DAILY } from "../../fakes/records";
+
+const alarm = anAlarm({ id: "a" });
+const started = (options) => FakePhone.started({ alarms: [alarm], ...options });
+
+/** The action is written, and the app dies before the phone hears of it. */
+async function killedWhile(phone, action, ...args) {
+  phone.process.beforeCall = (name) => {
+    if (/scheduleExact|cancel/.test(name)) phone.kill();
+  };
+  void phone.act(action, ...args);
+  await settled();
+}
+
+describe("a kill between the write and the request", () => {
+  test("a deleted alarm is cancelled at the next start", async () => {
+    const phone = await started();
+    await killedWhile(phone, deleteAlarmAtom, "a");
+    expect(phone.armed()).toHaveLength(1);
+    await phone.startApp();
+    expect(phone.armed()).toEqual([]);
+  });
+
+  test("an alarm moved earlier is not put off to the next day", async () => {
+    const phone = await started();
+    await killedWhile(phone, saveAlarmAtom, { ...alarm, hour: 6, minute: 10 });
+    await phone.advance(20 * MINUTE_MS);
+    await phone.startApp();
+    expect(phone.session?.state).toBe("ringing");
+  });
+
+  test("an alarm moved later rings then, though its old time rang too", async () => {
+    const phone = await started();
+    await killedWhile(phone, saveAlarmAtom, { ...alarm, hour: 9 });
+    await phone.advance(HOUR_MS);
+    await phone.startApp();
+    expect(phone.session.alarm.hour).toBe(7);
+    await phone.finishChain();
+    expect(phone.armed()).toEqual(["2027-01-11T09:00Z"]);
+  });
+
+  test("a new alarm still follows the wall clock", async () => {
+    const phone = await FakePhone.started();
+    await killedWhile(phone, saveAlarmAtom, alarm);
+    phone.handset.changeClock({ zone: "America/New_York" });
+    await phone.advanceTo("2027-01-11T07:10Z");
+    await phone.startApp();
+    expect([phone.sound, phone.armed()]).toEqual([null, ["2027-01-11T12:00Z"]]);
+  });
+});
+
+test.each(["storage.setItem", "scheduler.scheduleExact"])(
+  "a one-off moved to 09:00 as it fires, before %s, stays on",
+  async (effect) => {
+    const phone = await started({ now: "2027-01-11T06:59:59.999Z" });
+    phone.process.beforeCall = (name) => {
+      if (name === effect) phone.handset.clock.advance(1);
+    };
+    await phone.act(saveAlarmAtom, { ...alarm, hour: 9 });
+    await phone.finishChain();
+    expect(phone.armed()).toEqual(["2027-01-11T09:00Z"]);
+  },
+);
+
+test("a kill during the repair of damaged alarms leaves them armed", async () => {
+  const phone = await started();
+  phone.disk.set("alarms", "[{");
+  phone.beforeCall = (name) => {
+    if (name === "scheduler.scheduleExact") phone.kill();
+  };
+  void phone.startApp();
+  await settled();
+  phone.beforeCall = () => {};
+  await phone.startApp();
+  expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+});
+
+test("a ring that could not be stored is not replayed over a later change", async () => {
+  const phone = await started();
+  phone.handset.failWrites(true);
+  await phone.advance(HOUR_MS);
+  await phone.finishChain();
+  phone.handset.failWrites(false);
+  await phone.store.set(switchAlarmAtom, "a", true);
+  phone.kill();
+  await phone.startApp();
+  expect(phone.armed()).toEqual(["2027-01-12T07:00Z"]);
+});
+
+test("a one-off that times out is off and missed, though its session is lost", async () => {
+  const phone = await started();
+  await phone.advance(HOUR_MS);
+  phone.kill();
+  await phone.advance(HOUR_MS);
+  phone.disk.set("ringSession", "{");
+  await phone.startApp();
+  expect(phone.alarms).toMatchObject([
+    { enabled: false, missedAt: expect.any(String) },
+  ]);
+});
+
+test("a miss stays on its row while an earlier ring resumes", async () => {
+  const phone = await started({ alarms: [anAlarm({ repeatDays: DAILY })] });
+  await phone.advance(HOUR_MS);
+  phone.reboot(26 * HOUR_MS);
+  await phone.startApp();
+  await phone.finishChain();
+  expect(phone.alarms[0].missedAt).toBe("2027-01-12T07:00:00.000Z");
+});
+
+test("if the phone cannot list its requests, each is sent again", async () => {
+  const phone = await started();
+  phone.handset.memory.requests = {};
+  jest.spyOn(phone.handset.scheduler, "rearm").mockRejectedValue(new Error());
+  await phone.startApp();
+  expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+});
