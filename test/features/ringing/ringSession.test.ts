@@ -5,24 +5,17 @@ import {
 } from "../../../src/features/alarms/services/alarmActions";
 import { FakePhone, settled } from "../../fakes/FakePhone";
 import { anAlarm, DAILY, hold } from "../../fakes/records";
-
-async function ringing(...fields) {
-  const phone = await FakePhone.started({
-    alarms: (fields.length ? fields : [{}]).map(anAlarm),
-  });
-  await phone.advanceTo("2027-01-11T07:00Z");
-  return phone;
-}
+import { ringingPhone } from "../../fakes/ringingPhone";
 
 async function atSecondStep() {
-  const phone = await ringing({ quests: [hold(), hold(), hold()] });
+  const phone = await ringingPhone({ quests: [hold(), hold(), hold()] });
   await phone.send({ type: "questStarted" });
   await phone.send({ type: "stepCompleted" });
   return phone;
 }
 
 test("the last step stops the sound, turns a one-off off and times the ring", async () => {
-  const phone = await ringing();
+  const phone = await ringingPhone();
   await phone.advance(20_000);
   phone.handset.setTime(Date.parse("2027-01-11T12:00Z"));
   await phone.finishChain();
@@ -37,7 +30,7 @@ test("the last step stops the sound, turns a one-off off and times the ring", as
 });
 
 test("a step cannot complete twice, or before Start", async () => {
-  const phone = await ringing({ quests: [hold(), hold()] });
+  const phone = await ringingPhone({ quests: [hold(), hold()] });
   await phone.send({ type: "stepCompleted" });
   expect(phone.session.currentStep).toBe(0);
   await phone.send({ type: "questStarted" });
@@ -60,7 +53,7 @@ test("a minute after the last input it rings at full volume, keeping finished st
 });
 
 test("the timeout counts from the last entry into ringing", async () => {
-  const phone = await ringing();
+  const phone = await ringingPhone();
   await phone.advance(HOUR_MS - 1000);
   await phone.send({ type: "questStarted" });
   await phone.advance(MINUTE_MS + HOUR_MS - 1);
@@ -73,7 +66,7 @@ test("the timeout counts from the last entry into ringing", async () => {
 });
 
 test("an alarm that falls due during its own resumed ring gets a full hour", async () => {
-  const phone = await ringing({ repeatDays: DAILY });
+  const phone = await ringingPhone({ repeatDays: DAILY });
   await phone.advance(59 * MINUTE_MS);
   phone.reboot(23 * HOUR_MS + 10 * MINUTE_MS);
   await phone.advance(HOUR_MS - 1);
@@ -88,7 +81,7 @@ test.each([
 ])(
   "a second alarm waits, and rings when the first %s",
   async (_how, endFirst) => {
-    const phone = await ringing(
+    const phone = await ringingPhone(
       { id: "first" },
       { id: "second", minute: 1, soundId: "siren" },
     );

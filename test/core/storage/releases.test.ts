@@ -1,0 +1,57 @@
+import {
+  savedCodesAtom,
+  savedSettingsAtom,
+  storageDamagedAtom,
+} from "../../../src/atoms/saved";
+import { FakePhone } from "../../fakes/FakePhone";
+// People have this on their phones. Add a file for a new shape; never edit it.
+import stored from "../../fixtures/stored-1.0.0.json";
+
+const opened = (data) =>
+  FakePhone.started({
+    now: "2027-01-11T05:40Z",
+    zone: "Europe/Berlin",
+    ...data,
+  });
+
+describe("what 1.0.0 stored", () => {
+  test("opens whole, and stays whole on the disk", async () => {
+    const phone = await opened(stored);
+    expect(phone.store.get(storageDamagedAtom)).toBe(false);
+    expect({
+      alarms: phone.alarms,
+      qrCodes: phone.store.get(savedCodesAtom),
+      settings: phone.store.get(savedSettingsAtom),
+      ringSession: phone.session,
+    }).toMatchObject(stored);
+    for (const [key, value] of Object.entries(stored)) {
+      expect(phone.stored(key)).toMatchObject(value);
+    }
+  });
+
+  test("is armed, and its ring can be finished", async () => {
+    const phone = await opened(stored);
+    expect(phone.armed()).toEqual(["2027-01-11T05:41Z", "2027-01-12T05:30Z"]);
+    expect(phone.armed("pre")).toEqual(["2027-01-12T05:10Z"]);
+    expect(phone.sound.volume).toBe(100);
+    await phone.finishChain();
+    expect(phone.session.alarmId).toBe(stored.alarms[1].id);
+    await phone.finishChain();
+    expect([phone.sound, phone.alarms[1].enabled]).toEqual([null, false]);
+  });
+
+  test("opens without any of its optional fields", async () => {
+    const optional =
+      /^(rungOccurrences|missedAt|testAt|completedAt|alarm|waiting|wentIdle|swap|ringMs|stepMs)$/;
+    const bare = JSON.stringify(stored, (name, value) =>
+      optional.test(name) ? undefined : value,
+    );
+    const phone = await opened(JSON.parse(bare));
+    expect(phone.store.get(storageDamagedAtom)).toBe(false);
+    expect(phone.alarms).toHaveLength(4);
+    expect(phone.session).toMatchObject({
+      currentStep: 2,
+      alarm: { quests: stored.alarms[0].quests },
+    });
+  });
+});
