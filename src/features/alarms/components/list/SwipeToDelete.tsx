@@ -50,6 +50,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
+    // Inset, so that no red shows through the card's smoothed corners.
+    margin: 1,
+    borderRadius: radius.card,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.errorContainer,
   },
