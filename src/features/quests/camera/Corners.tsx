@@ -20,24 +20,21 @@ export function Corners({ color }: { color: ColorName }): ReactNode {
   return (
     <View aria-hidden style={styles.square}>
       {PLACES.map((place, turns) => (
-        <View
+        <Svg
           key={turns}
-          style={[
-            styles.corner,
-            place,
-            { transform: [{ rotate: `${turns * 90}deg` }] },
-          ]}
+          style={[styles.corner, place]}
+          width={ARM}
+          height={ARM}
         >
-          <Svg width={ARM} height={ARM}>
-            <Path
-              d="M2 38V22A20 20 0 0 1 22 2H38"
-              fill="none"
-              stroke={colors[color]}
-              strokeWidth={4}
-              strokeLinecap="round"
-            />
-          </Svg>
-        </View>
+          <Path
+            d="M2 38V22A20 20 0 0 1 22 2H38"
+            transform={`rotate(${turns * 90} ${ARM / 2} ${ARM / 2})`}
+            fill="none"
+            stroke={colors[color]}
+            strokeWidth={4}
+            strokeLinecap="round"
+          />
+        </Svg>
       ))}
     </View>
   );
