@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
   },
   words: { flex: 1 },
-  options: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  options: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

@@ -40,6 +40,7 @@ export function StepList({
       data={chain}
       customHandle
       overDrag="vertical"
+      reorderTriggerOrigin="touch"
       dragActivationDelay={0}
       enableActiveItemSnap={false}
       activeItemScale={1.02}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import { Text } from "../../../ui/components/Text";
@@ -12,15 +12,29 @@ interface Props {
 
 /** What to do, at the top of a quest. Screen readers hear it change. */
 export function QuestPrompt({ title, detail }: Props): ReactNode {
-  const marginTop = useIsCompact() ? 0 : spacing.lg;
+  const isCompact = useIsCompact();
   return (
-    <View aria-live="polite" style={{ marginTop }}>
-      <Text role="heading" variant="headline" centered>
+    <View aria-live="polite" style={!isCompact && styles.roomy}>
+      <Text
+        role="heading"
+        variant="headline"
+        centered
+        maxFontSizeMultiplier={isCompact ? 1 : 1.2}
+      >
         {title}
       </Text>
-      <Text variant="lead" color="muted" centered maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="lead"
+        color="muted"
+        centered
+        maxFontSizeMultiplier={isCompact ? 1.2 : 1.5}
+      >
         {detail}
       </Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  roomy: { marginTop: spacing.lg },
+});

@@ -1,6 +1,7 @@
-import { useIsCompact } from "../../../hooks/useIsCompact";
+import { clamp } from "react-native-reanimated";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-/** The width of a quest's progress ring. */
+/** The width of a quest's progress ring, which leaves a short phone room for words. */
 export function useRingSize(): number {
-  return useIsCompact() ? 216 : 300;
+  return clamp(Math.round(useSafeAreaFrame().height * 0.36), 216, 300);
 }

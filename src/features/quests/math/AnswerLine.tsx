@@ -79,11 +79,11 @@ export function AnswerLine({ drill, size }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   answer: { alignItems: "center" },
-  line: { minWidth: 220, borderBottomWidth: 2 },
+  line: { width: "76%", borderBottomWidth: 2 },
   verdict: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    height: 36,
+    height: 30,
   },
 });

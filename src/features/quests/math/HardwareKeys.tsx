@@ -39,5 +39,10 @@ function padKeyOf(event: KeyEvent): PadKey | null {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, outlineStyle: "solid", outlineWidth: 0 },
+  area: {
+    flex: 1,
+    justifyContent: "space-between",
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
 });

@@ -59,5 +59,5 @@ function useFigureSize(scale: number): {
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 1, justifyContent: "space-evenly" },
+  board: { flex: 1, maxHeight: 370, justifyContent: "space-evenly" },
 });

@@ -80,8 +80,9 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: radius.card,
-    backgroundColor: colors.raised,
+    borderRadius: radius.medium,
+    // See-through, to stand out from every band of the sky alike.
+    backgroundColor: `${colors.text}17`,
   },
   digit: { fontFamily: fonts.regular, userSelect: "none" },
   backspace: { backgroundColor: "transparent" },

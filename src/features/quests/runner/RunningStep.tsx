@@ -1,18 +1,13 @@
 import { type ReactNode, useRef } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { useDevice } from "../../../hooks/useDevice";
 import type { QuestStep, SwapReason } from "../../../models/QuestStep";
-import { spacing } from "../../../ui/tokens";
 import { kindOf } from "../questKinds";
+import { QuestStage } from "./QuestStage";
 import { StepHeader } from "./StepHeader";
 import { SwapNote } from "./SwapNote";
 import { WayOut } from "./WayOut";
-
-/** The share of the screen that a quest keeps, however much the notices have to say. */
-const QUEST_SHARE = 0.675;
 
 export interface RunningStepProps {
   step: QuestStep;
@@ -22,7 +17,7 @@ export interface RunningStepProps {
   swap: SwapReason | null;
   /** The time spent on this step, when it was last counted. */
   stepMs: number;
-  /** Shown above the quest, of which they cover nothing. */
+  /** Shown beside the quest, of which they cover nothing. */
   notices?: ReactNode;
   /** Keep it stable, or the number pad renders again. */
   onInput(): void;
@@ -43,7 +38,6 @@ export function RunningStep({
   ...header
 }: RunningStepProps): ReactNode {
   const { feedback } = useDevice();
-  const minHeight = useSafeAreaFrame().height * QUEST_SHARE;
   const progress = useSharedValue(0);
   const { Quest, needs } = kindOf(step);
 
@@ -60,14 +54,15 @@ export function RunningStep({
   return (
     <>
       <StepHeader {...header} progress={progress} />
-      <ScrollView
-        style={styles.noticeArea}
-        contentContainerStyle={styles.notices}
+      <QuestStage
+        usesHardware={needs !== undefined}
+        notices={
+          <>
+            {notices}
+            {swap && <SwapNote reason={swap} />}
+          </>
+        }
       >
-        {notices}
-        {swap && <SwapNote reason={swap} />}
-      </ScrollView>
-      <View style={[styles.quest, { minHeight }]}>
         <Quest
           step={step}
           progress={progress}
@@ -75,14 +70,8 @@ export function RunningStep({
           onComplete={() => end("completed")}
           onUnavailable={end}
         />
-        {needs && <WayOut stepMs={stepMs} onPress={() => end("gaveUp")} />}
-      </View>
+      </QuestStage>
+      {needs && <WayOut stepMs={stepMs} onPress={() => end("gaveUp")} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  noticeArea: { flexGrow: 0, marginTop: spacing.md },
-  notices: { gap: spacing.sm },
-  quest: { flex: 1 },
-});

@@ -66,11 +66,10 @@ const styles = StyleSheet.create({
   words: { flexDirection: "row", alignItems: "center" },
   step: { flex: 1 },
   close: {
-    marginTop: -spacing.md,
+    marginVertical: -spacing.md,
     marginRight: -spacing.md,
-    marginBottom: -spacing.sm,
   },
-  bars: { flexDirection: "row", gap: 6 },
+  bars: { flexDirection: "row", gap: 6, pointerEvents: "none" },
   bar: {
     flex: 1,
     height: 6,

@@ -16,10 +16,11 @@ interface Props {
 
 /** "I can't do this", once the step has had its three minutes. */
 export function WayOut({ stepMs, onPress }: Props): ReactNode {
-  const leftMs = Math.max(0, WAY_OUT_AFTER_MS - stepMs);
+  const [leftAtStartMs] = useState(Math.max(0, WAY_OUT_AFTER_MS - stepMs));
   const [waited, setWaited] = useState(false);
-  useDelay(leftMs, () => setWaited(true));
-  if (leftMs > 0 && !waited) return null;
+  useDelay(leftAtStartMs, () => setWaited(true));
+  // The timer may pause out of sight, but the session's count does not.
+  if (!waited && stepMs < WAY_OUT_AFTER_MS) return null;
 
   const cost = t("quests.wayOutCost", { amount: WAY_OUT_PROBLEMS });
   return (

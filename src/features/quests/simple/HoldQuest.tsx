@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { interpolate, useDerivedValue } from "react-native-reanimated";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { t } from "../../../core/i18n";
 import { useIsCompact } from "../../../hooks/useIsCompact";
@@ -23,26 +24,30 @@ export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
   const [{ phase, secondsLeft }, hold] = useHold(props);
   const isCompact = useIsCompact();
   const size = useRingSize();
+  const { height } = useSafeAreaFrame();
+  const marginBottom = interpolate(height, [640, 840], [8, 72], "clamp");
   const daylight = useDerivedValue(() =>
     interpolate(progress.get(), [0, 0.2, 1], [FIRST_LIGHT, DAYLIGHT.dawn, 1]),
   );
 
   return (
     <>
-      <QuestPrompt
-        title={t(`simple.${phase}.title`)}
-        detail={t(`simple.${phase}.detail`)}
-      />
-      <View style={styles.countdown}>
-        <Text role="timer" variant={isCompact ? "huge" : "giant"} tabular>
-          {secondsLeft}
-          <Text variant="lead" color="muted" maxFontSizeMultiplier={1.2}>
-            {` ${t("simple.unit")}`}
+      <View style={styles.words}>
+        <QuestPrompt
+          title={t(`simple.${phase}.title`)}
+          detail={t(`simple.${phase}.detail`)}
+        />
+        <View style={styles.countdown}>
+          <Text role="timer" variant={isCompact ? "huge" : "giant"} tabular>
+            {secondsLeft}
+            <Text variant="lead" color="muted" maxFontSizeMultiplier={1.2}>
+              {` ${t("simple.unit")}`}
+            </Text>
           </Text>
-        </Text>
+        </View>
       </View>
       {/* Fixed to the bottom, so that no change of words moves it under the thumb. */}
-      <View style={[styles.ring, isCompact && styles.ringLow]}>
+      <View style={[styles.ring, { marginBottom }]}>
         <HoldTarget hold={hold} seconds={step.holdSeconds} size={size}>
           <ProgressRing size={size} progress={progress}>
             <Sky
@@ -59,7 +64,7 @@ export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  countdown: { flex: 1, alignItems: "center", justifyContent: "center" },
-  ring: { alignItems: "center", marginBottom: 88 },
-  ringLow: { marginBottom: 8 },
+  words: { flex: 1, overflow: "hidden" },
+  countdown: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  ring: { alignItems: "center" },
 });
