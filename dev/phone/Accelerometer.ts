@@ -1,11 +1,23 @@
 import type { Cancel } from "../../src/core/device/Cancel";
 import type { Clock } from "../../src/core/device/Clock";
 import type { Motion, MotionSample } from "../../src/core/device/Motion";
-import { Signal } from "./Signal";
+import { SECOND_MS } from "../../src/core/time/units";
+
+const SAMPLE_MS = 20;
+
+export interface Movement {
+  label: string;
+  peakG: number;
+  peaksPerSecond: number;
+}
+
+type Listener = (sample: MotionSample) => void;
 
 export class Accelerometer implements Motion {
   fitted = true;
-  private readonly sampled = new Signal<MotionSample>();
+  movement: Movement | null = null;
+  private sampling?: ReturnType<typeof setInterval>;
+  private readonly listeners = new Set<Listener>();
 
   constructor(private readonly clock: Pick<Clock, "monotonic">) {}
 
@@ -13,11 +25,34 @@ export class Accelerometer implements Motion {
     return this.fitted;
   }
 
-  onSample(listener: (sample: MotionSample) => void): Cancel {
-    return this.sampled.listen(listener);
+  onSample(listener: Listener): Cancel {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
   }
 
-  accelerate(g: number): void {
-    this.sampled.emit({ g, atMs: this.clock.monotonic() });
+  /** A real sensor draws power for as long as this is true. */
+  isRunning(): boolean {
+    return this.fitted && this.listeners.size > 0;
   }
+
+  accelerate(g: number, atMs: number = this.clock.monotonic()): void {
+    if (!this.fitted) return;
+    [...this.listeners].forEach((listener) => listener({ g, atMs }));
+  }
+
+  /** Keeps the phone moving, in real time. Null puts it down. */
+  move(movement: Movement | null): void {
+    clearInterval(this.sampling);
+    this.movement = movement;
+    if (!movement) return;
+    this.sampling = setInterval(
+      () => this.accelerate(forceAt(movement, this.clock.monotonic())),
+      SAMPLE_MS,
+    );
+  }
+}
+
+function forceAt({ peakG, peaksPerSecond }: Movement, atMs: number): number {
+  const swing = Math.sin((Math.PI * peaksPerSecond * atMs) / SECOND_MS) ** 2;
+  return 1 + (peakG - 1) * swing;
 }
