@@ -50,7 +50,8 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
         (reading) => void (watching && onRead(reading)),
         (error) => void (watching && onError(error)),
       );
-    const stopFilming = repeatPaced(periodMs, () => take(subject));
+    // The view before this one looks away after this one has rendered.
+    const stopFilming = repeatPaced(periodMs, () => take(lens.state().subject));
     const stopListening = lens.glimpsed.listen((seen) => {
       // No frame of the room may come between two scripted ones.
       stopFilming();

@@ -6,7 +6,7 @@ export function browserDetector(): Detector {
   return {
     run: (rgb) =>
       new Promise((resolve, reject) => {
-        worker ??= new Worker(new URL("./detectorWorker.js", import.meta.url));
+        worker ??= new Worker("/model/detectorWorker.js");
         worker.onmessage = ({ data }) => resolve(data);
         worker.onerror = (event) => {
           event.preventDefault();

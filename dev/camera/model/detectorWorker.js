@@ -1,16 +1,11 @@
 // A classic worker, because the runtime loads its parts with importScripts.
 /* global importScripts, self, tf, tflite */
-importScripts(
-  "/model/tf-core.min.js",
-  "/model/tf-backend-cpu.min.js",
-  "/model/tf-tflite.min.js",
-);
+importScripts("tf-core.min.js", "tf-backend-cpu.min.js", "tf-tflite.min.js");
 
 // The runtime has no uint8 tensors, and warns at each conversion to one.
 console.warn = console.debug;
 
-tflite.setWasmPath("/model/");
-const loading = tflite.loadTFLiteModel("/model/detector.tflite", {
+const loading = tflite.loadTFLiteModel("detector.tflite", {
   numThreads: 1,
 });
 

@@ -25,12 +25,14 @@ export function typedPath(path: string): string {
 function filesFor(model: string): Map<string, string> {
   if (!existsSync(model))
     throw new Error(`ROUST_MODEL names ${model}, which does not exist.`);
-  const packages = createRequire(import.meta.url);
+  const require = createRequire(import.meta.url);
   return new Map([
     ["model/detector.tflite", model],
+    // The runtime looks for its wasm beside the worker.
+    ["model/detectorWorker.js", require.resolve("./detectorWorker.js")],
     ...RUNTIME.map((file): [string, string] => [
       `model/${basename(file)}`,
-      packages.resolve(`@tensorflow/${file}`),
+      require.resolve(`@tensorflow/${file}`),
     ]),
   ]);
 }
