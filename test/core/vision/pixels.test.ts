@@ -1,0 +1,75 @@
+import { toneCurve } from "../../../src/core/vision/exposure";
+import { renderView } from "../../../src/core/vision/views";
+import { aFrame } from "../../fakes/vision";
+
+const RED = [250, 10, 20];
+const BLUE = [30, 40, 240];
+const WHITE = [255, 255, 255];
+const GREY = [128, 128, 128];
+const UNCHANGED = new Uint8Array(256).map((_, tone) => tone);
+
+/** Red beside blue, over a white strip. */
+const flag = aFrame((x, y) => (y > 0.9 ? WHITE : x < 0.5 ? RED : BLUE));
+
+function seenWith(fields, tones = UNCHANGED) {
+  const view = { zoom: 1, tiltDegrees: 0, mirrored: false, ...fields };
+  const rgb = renderView(flag, view, tones);
+  expect(rgb.buffer.byteLength).toBe(300 * 300 * 3);
+  return (x, y) => [...rgb.subarray((y * 300 + x) * 3).subarray(0, 3)];
+}
+
+describe("a view", () => {
+  test("shows the whole frame as RGB, corner to corner", () => {
+    const at = seenWith({});
+    expect([at(0, 0), at(149, 0), at(150, 0), at(299, 299)]).toEqual([
+      RED,
+      RED,
+      BLUE,
+      WHITE,
+    ]);
+  });
+
+  test("mirrors left and right only", () => {
+    const at = seenWith({ mirrored: true });
+    expect([at(0, 0), at(299, 0), at(0, 299)]).toEqual([BLUE, RED, WHITE]);
+  });
+
+  test("zooms about the centre, with grey beyond the frame", () => {
+    expect(seenWith({ zoom: 2 })(0, 299)).toEqual(RED);
+    const at = seenWith({ zoom: 0.5 });
+    expect([74, 75, 224, 225].map((x) => at(x, 150))).toEqual([
+      GREY,
+      RED,
+      BLUE,
+      GREY,
+    ]);
+  });
+
+  test("tilts both ways", () => {
+    expect(seenWith({ tiltDegrees: 15 })(150, 30)).toEqual(BLUE);
+    expect(seenWith({ tiltDegrees: -15 })(150, 30)).toEqual(RED);
+  });
+
+  test("passes each channel through the tone curve", () => {
+    const halved = UNCHANGED.map((tone) => tone / 2);
+    expect(seenWith({}, halved)(0, 0)).toEqual([125, 5, 10]);
+  });
+});
+
+describe("the tone curve", () => {
+  const curveAt = (level) => toneCurve(aFrame().fill(level));
+
+  test.each([128, 200, 255])("leaves a frame at level %i alone", (level) => {
+    expect(curveAt(level)).toEqual(UNCHANGED);
+  });
+
+  test("lifts a dim frame to mid grey, whatever its alpha", () => {
+    const curve = toneCurve(aFrame(() => [80, 80, 80]));
+    expect([127, 128]).toContain(curve[80]);
+    expect([curve[0], curve[255]]).toEqual([0, 255]);
+  });
+
+  test("lifts a black frame no more than a dark one", () => {
+    expect(curveAt(0)).toEqual(curveAt(40));
+  });
+});

@@ -1,0 +1,89 @@
+import { watchObjects } from "../../../src/core/vision/watchObjects";
+import { aDetector, aFrame } from "../../fakes/vision";
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+const after = (ms, value) =>
+  new Promise((resolve) => setTimeout(resolve, ms, value));
+const failing = () => jest.fn().mockRejectedValue(new Error("No"));
+
+function watch(parts = {}, detector = aDetector()) {
+  const all = {
+    loadDetector: async () => detector,
+    takeFrame: jest.fn(async () => aFrame()),
+    onLabels: jest.fn(),
+    onFailure: jest.fn(),
+    ...parts,
+  };
+  return { ...all, detector, stop: watchObjects(all) };
+}
+
+test("labels one frame at once, then one a second", async () => {
+  const { onLabels } = watch();
+  await pass(999);
+  expect(onLabels.mock.calls).toEqual([
+    [[{ label: "Cup", confidence: expect.any(Number) }]],
+  ]);
+  await pass(1001);
+  expect(onLabels).toHaveBeenCalledTimes(3);
+});
+
+test("a slow frame delays the next one", async () => {
+  const { takeFrame } = watch({
+    takeFrame: jest.fn(() => after(2500, aFrame())),
+  });
+  await pass(2499);
+  expect(takeFrame).toHaveBeenCalledTimes(1);
+  await pass(1);
+  expect(takeFrame).toHaveBeenCalledTimes(2);
+});
+
+test("stopping drops the frame in hand, and frees the model once", async () => {
+  const { stop, detector, onLabels, takeFrame } = watch({
+    takeFrame: jest.fn(() => after(1500, aFrame())),
+  });
+  await pass(1200);
+  stop();
+  stop();
+  await pass(5000);
+
+  expect(takeFrame).toHaveBeenCalledTimes(1);
+  expect(onLabels).not.toHaveBeenCalled();
+  expect(detector.release).toHaveBeenCalledTimes(1);
+});
+
+test("a model that arrives after the stop is freed unused", async () => {
+  const detector = aDetector();
+  const { stop, takeFrame } = watch({
+    loadDetector: () => after(300, detector),
+  });
+  stop();
+  await pass(300);
+
+  expect(takeFrame).not.toHaveBeenCalled();
+  expect(detector.release).toHaveBeenCalledTimes(1);
+});
+
+test("a model that does not load, or does not run, fails once", async () => {
+  const unloaded = watch({ loadDetector: failing() });
+  const crashed = watch({}, { ...aDetector(), run: failing() });
+  await pass(3000);
+
+  expect(unloaded.onFailure.mock.calls).toEqual([["modelFailed"]]);
+  expect(crashed.onFailure.mock.calls).toEqual([["modelFailed"]]);
+  expect(crashed.detector.release).toHaveBeenCalledTimes(1);
+});
+
+test("the camera fails after five missed frames in a row", async () => {
+  let frames = 0;
+  const { onFailure } = watch({
+    takeFrame: async () => (++frames === 5 ? aFrame() : failing()()),
+  });
+  await pass(8999);
+  expect(onFailure).not.toHaveBeenCalled();
+  await pass(5000);
+  expect(onFailure.mock.calls).toEqual([["cameraFailed"]]);
+  expect(frames).toBe(10);
+});
