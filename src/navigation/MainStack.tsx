@@ -9,6 +9,7 @@ import type { ReactNode } from "react";
 import { EditorScreen } from "../features/alarms/screens/EditorScreen";
 import { CodeScreen } from "../features/codes/screens/CodeScreen";
 import { AboutScreen } from "../features/settings/screens/AboutScreen";
+import { CreditsScreen } from "../features/settings/screens/CreditsScreen";
 import { DefaultChainScreen } from "../features/settings/screens/DefaultChainScreen";
 import { welcomeShowsAtom } from "../features/welcome/atoms";
 import { WelcomeScreen } from "../features/welcome/screens/WelcomeScreen";
@@ -49,6 +50,7 @@ export function MainStack(): ReactNode {
                 component={DefaultChainScreen}
               />
               <Stack.Screen name="About" component={AboutScreen} />
+              <Stack.Screen name="Credits" component={CreditsScreen} />
             </>
           )}
         </Stack.Navigator>

@@ -5,6 +5,7 @@ export type StackRoutes = {
   Code: { codeId: string };
   DefaultChain: undefined;
   About: undefined;
+  Credits: undefined;
 };
 
 export type TabRoutes = {

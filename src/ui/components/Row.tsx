@@ -8,7 +8,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   /** Sets the icon on a tile. */
   tiled?: boolean;
   title: string;
@@ -29,7 +29,7 @@ export function Row({
 }: Props): ReactNode {
   const content = (
     <>
-      {tiled ? <IconTile icon={icon} /> : <Icon name={icon} />}
+      {icon && (tiled ? <IconTile icon={icon} /> : <Icon name={icon} />)}
       <View style={styles.middle}>
         <View style={styles.words}>
           <Text>{title}</Text>
@@ -43,7 +43,11 @@ export function Row({
         </View>
         {children}
       </View>
-      {onPress && children === undefined && <Icon name="chevron-right" />}
+      {onPress && children === undefined && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" />
+        </View>
+      )}
     </>
   );
   return onPress ? (
@@ -71,6 +75,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.sm,
   },
+  // The glyph brings a margin of its own.
+  chevron: { marginLeft: -spacing.md, marginRight: -spacing.xs },
   words: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   // With no width of its own, the detail wraps and never pushes the control down.
   detailLine: { flexDirection: "row" },

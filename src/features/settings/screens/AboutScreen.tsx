@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { version } from "../../../../package.json";
 import { t } from "../../../core/i18n";
+import { Card } from "../../../ui/components/Card";
+import { Row } from "../../../ui/components/Row";
 import { CardColumn, Screen } from "../../../ui/components/Screen";
 import { Text } from "../../../ui/components/Text";
 import { spacing } from "../../../ui/tokens";
@@ -34,6 +36,14 @@ export function AboutScreen(): ReactNode {
             { icon: "shield-lock-outline", ...privacy.storage },
           ]}
         />
+        <Card>
+          <Row
+            icon="scale-balance"
+            title={t("about.licences.title")}
+            detail={t("about.licences.detail")}
+            onPress={() => navigation.navigate("Credits")}
+          />
+        </Card>
       </CardColumn>
     </Screen>
   );
