@@ -1,8 +1,9 @@
 import { type ReactNode, useSyncExternalStore } from "react";
 
-import { clockFace, dateText } from "../../src/core/time/timeText";
+import { clockFace } from "../../src/core/time/timeText";
 import { localTime } from "../../src/core/time/wallClock";
 import type { Handset } from "../phone/Handset";
+import { Cover } from "./Cover";
 import { Glyph } from "./Glyph";
 import { useHandset } from "./useHandset";
 import { useIsFramed } from "./useIsFramed";
@@ -26,50 +27,26 @@ export function SystemLayer({ handset }: Props): ReactNode {
 
 function SystemBars({ handset }: Props): ReactNode {
   useHandset(handset);
-  const { clock, scheduler } = handset;
+  const { clock, display, memory, scheduler } = handset;
   const { digits } = clockFace(
     localTime(clock.now(), clock),
     clock.uses24Hours(),
   );
+  // An app sets the brightness of its own window alone.
+  const brightness = display.foreground() === "app" ? display.brightness : null;
   return (
     <div aria-hidden className="system-bars">
       <div className="status-bar" data-time={digits}>
+        {brightness !== null && (
+          <span data-brightness={Math.round(brightness * 100)}>
+            <Glyph name="brightness-6" />
+          </span>
+        )}
+        {!memory.grants.doNotDisturb && <Glyph name="minus-circle-outline" />}
         {scheduler.mirror.requests().length > 0 && <Glyph name="alarm" />}
         <Glyph name="airplane" />
         <Glyph name="battery-80" />
       </div>
     </div>
-  );
-}
-
-function Cover({ handset }: Props): ReactNode {
-  useHandset(handset);
-  const { clock, display, memory } = handset;
-  const time = localTime(clock.now(), clock);
-  const openApp = (): void => display.setAppOpen(true);
-  return (
-    <section
-      className="cover"
-      aria-label={memory.locked ? "Lock screen" : "Home screen"}
-    >
-      <p className="cover-time">
-        {clockFace(time, clock.uses24Hours()).digits}
-      </p>
-      <p>{dateText(time)}</p>
-      <div className="cover-notifications">
-        {handset.notifications().map((text, index) => (
-          <button key={index} onClick={openApp}>
-            <Glyph name="weather-sunset-up" />
-            {text}
-          </button>
-        ))}
-      </div>
-      <button className="cover-action" onClick={() => display.setLocked(false)}>
-        <Glyph
-          name={memory.locked ? "lock-open-outline" : "weather-sunset-up"}
-        />
-        {memory.locked ? "Unlock" : "Open Roust"}
-      </button>
-    </section>
   );
 }

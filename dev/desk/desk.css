@@ -58,17 +58,9 @@ body {
   }
 }
 
-#screen:has(.cover) #app {
-  visibility: hidden;
-}
-
-.system-bars,
-.cover {
+.system-bars {
   position: absolute;
   inset: 0;
-}
-
-.system-bars {
   pointer-events: none;
 
   &::after {
@@ -97,45 +89,16 @@ body {
   }
 }
 
-.cover {
+[data-brightness] {
   display: flex;
-  flex-direction: column;
   align-items: center;
-  padding: 96px 16px 48px;
-  background: linear-gradient(#0f2233, #1d3b4a 60%, #35606a);
-  font-size: 16px;
-
-  p {
-    margin: 0;
-  }
-
-  button {
-    display: flex;
-    align-items: center;
-    gap: 12px;
-    padding: 16px 24px;
-    border: 0;
-    border-radius: 28px;
-    color: inherit;
-    background: #06070d80;
-    font: inherit;
-    text-align: left;
-    cursor: pointer;
-  }
-}
-
-.cover-time {
-  font: 88px/1.1 Outfit-Light;
-}
-
-.cover-notifications {
-  display: grid;
-  flex: 1;
-  align-content: start;
   gap: 4px;
-  width: 100%;
-  margin: 32px 0;
-  overflow: auto;
+  margin-right: 4px;
+  color: var(--primary);
+
+  &::after {
+    content: attr(data-brightness) "%";
+  }
 }
 
 @media (min-width: 600px) {
