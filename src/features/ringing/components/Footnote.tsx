@@ -17,6 +17,7 @@ export function Footnote({ icon, text }: Props): ReactNode {
       <Text
         variant="caption"
         color="muted"
+        maxFontSizeMultiplier={1.4}
         aria-live="polite"
         style={styles.text}
       >

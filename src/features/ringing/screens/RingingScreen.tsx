@@ -35,7 +35,7 @@ export function RingingScreen({
         daylight={DAYLIGHT.dawn}
         inSky={
           <>
-            <Text variant="lead" centered>
+            <Text variant="lead" centered maxFontSizeMultiplier={1.5}>
               {dateText(local)}
             </Text>
             <ClockText time={local} variant="giant" />

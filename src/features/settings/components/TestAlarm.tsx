@@ -70,11 +70,10 @@ function Countdown({ dueAt }: { dueAt: number }): ReactNode {
         sunAt="80%"
         ground="raised"
       />
-      <Text variant="caption">
-        {t(isLate ? "settings.test.label" : "settings.test.ringsIn")}
-      </Text>
-      <Text variant="headline" tabular>
-        {isLate ? t("settings.test.overdue") : durationText(leftMs)}
+      <Text variant="title" tabular maxFontSizeMultiplier={1.3}>
+        {isLate
+          ? t("settings.test.overdue")
+          : t("settings.test.ringsIn", { countdown: durationText(leftMs) })}
       </Text>
     </View>
   );
@@ -86,7 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.medium,
     backgroundColor: colors.raised,
   },
-  sky: { padding: spacing.base, paddingBottom: spacing.lg },
+  sky: { padding: spacing.base, paddingBottom: 44 },
   ground: {
     flexDirection: "row",
     flexWrap: "wrap",

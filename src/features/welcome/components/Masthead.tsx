@@ -13,7 +13,7 @@ import { spacing } from "../../../ui/tokens";
 export function Masthead(): ReactNode {
   const sunSize = useIsCompact() ? 56 : 104;
   return (
-    <Card style={[styles.card, { paddingBottom: sunSize }]}>
+    <Card style={[styles.card, { paddingBottom: sunSize + spacing.sm }]}>
       <Sky
         progress={DAYLIGHT.dawn}
         sunSize={sunSize}
