@@ -1,0 +1,86 @@
+import {
+  attemptText,
+  lockText,
+} from "../../../src/features/ringing/services/volumeLockText";
+import { FakePhone, settled } from "../../fakes/FakePhone";
+import { anAlarm } from "../../fakes/records";
+
+async function ringing(...alarms) {
+  const phone = await FakePhone.started({
+    alarms: alarms.map((fields) => anAlarm({ volumeLock: true, ...fields })),
+  });
+  await phone.advanceTo("2027-01-11T07:00Z");
+  return phone;
+}
+
+async function turnDown(phone) {
+  phone.handset.press("volumeDown");
+  await settled();
+  const { title, detail } = attemptText(phone.session);
+  return [phone.sound.volume, title, detail];
+}
+
+test("each attempt is undone, counted and explained; the third goes to 100", async () => {
+  const phone = await ringing({ volume: 80 });
+  expect(lockText(phone.session)).toBe("Volume locked at 80%");
+  for (const answer of [
+    [80, "Volume is back at 80%", "2 more tries and it’s 100%."],
+    [80, "Volume is back at 80%", "One more try and it’s 100%."],
+    [100, "Volume raised to 100%", "You turned it down 3 times."],
+    [100, "Volume is back at 100%", "You turned it down 4 times."],
+  ]) {
+    expect(await turnDown(phone)).toEqual(answer);
+  }
+  expect(lockText(phone.session)).toBe("Volume locked at 100% after 4 tries");
+  expect(phone.stored("ringSession").volumeLowerAttempts).toBe(4);
+
+  await phone.finishChain();
+  expect(phone.handset.memory.alarmVolume).toBe(50);
+});
+
+test("an idle return is no attempt, and the lock then holds 100", async () => {
+  const phone = await ringing({});
+  await phone.send({ type: "questStarted" });
+  await phone.advance(60_000);
+  expect(phone.session.volumeLowerAttempts).toBe(0);
+  expect(await turnDown(phone)).toEqual([
+    100,
+    "Volume is back at 100%",
+    "It can’t be turned down.",
+  ]);
+});
+
+test("the third attempt makes a vibration-only alarm sound", async () => {
+  const phone = await ringing({ volume: 0 });
+  await turnDown(phone);
+  await turnDown(phone);
+  expect(lockText(phone.session)).toBe("Volume locked, vibration only");
+  expect(phone.sound.volume).toBe(0);
+  await turnDown(phone);
+  expect(phone.sound.volume).toBe(100);
+});
+
+test("the count outlives a reboot, and a waiting alarm starts its own", async () => {
+  const phone = await ringing({}, { minute: 1, volume: 60 });
+  await turnDown(phone);
+  await turnDown(phone);
+  phone.reboot(60_000);
+  await phone.startApp();
+  await turnDown(phone);
+  expect(phone.sound.volume).toBe(100);
+
+  await phone.finishChain();
+  expect(await turnDown(phone)).toEqual([
+    60,
+    "Volume is back at 60%",
+    "2 more tries and it’s 100%.",
+  ]);
+});
+
+test("with the lock off, the volume can be lowered", async () => {
+  const phone = await ringing({ volumeLock: false });
+  phone.handset.press("volumeDown");
+  await phone.advance(5000);
+  expect(phone.sound.volume).toBeLessThan(80);
+  expect(phone.session.volumeLowerAttempts).toBe(0);
+});

@@ -1,0 +1,35 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { FIRST_SETTINGS } from "../../../src/models/Settings";
+import { FakePhone, settled } from "../../fakes/FakePhone";
+import { renderApp } from "../../fakes/renderApp";
+
+async function press(name, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await act(settled);
+}
+
+test("someone who refuses everything still gets in, and can test an alarm", async () => {
+  const phone = new FakePhone({ settings: FIRST_SETTINGS });
+  const { memory, permissions } = phone.handset;
+  for (const permission in memory.grants) memory.grants[permission] = false;
+  phone.extraParts.permissions = {
+    ...permissions,
+    prompt: async () => "denied",
+    openSettings() {},
+  };
+  await phone.startApp();
+  renderApp(phone);
+
+  await press("Allow Notifications");
+  await press("Allow Exact alarms");
+  await press("Continue");
+  expect(phone.stored("settings").onboardingDone).toBe(true);
+  expect(screen.getAllByRole("alert")).toHaveLength(4);
+
+  await press("Settings", "tab");
+  await press("Test alarm in 1 minute");
+  await act(() => phone.advance(18_000));
+  expect(screen.getByRole("timer")).toHaveTextContent("Test rings in 42 s");
+  expect(screen.getByText(/Without exact alarms/)).toBeOnTheScreen();
+});
