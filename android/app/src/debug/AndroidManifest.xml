@@ -2,6 +2,4 @@
 
     <!-- For Metro. -->
     <uses-permission android:name="android.permission.INTERNET" />
-
-    <application android:usesCleartextTraffic="true" />
 </manifest>
