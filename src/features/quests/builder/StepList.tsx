@@ -35,20 +35,26 @@ export function StepList({
     );
   }
 
+  function pickUp(id: string): void {
+    feedback.haptic("tick");
+    // Open, it would cover the steps that it passes.
+    if (id === openId) onOpen(undefined);
+  }
+
   return (
     <Sortable.Grid
       data={chain}
       customHandle
       overDrag="vertical"
-      reorderTriggerOrigin="touch"
       dragActivationDelay={0}
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       activationAnimationDuration={motion.quick}
       dropAnimationDuration={motion.quick}
       itemEntering={null}
       itemExiting={null}
-      onDragStart={() => feedback.haptic("tick")}
+      onDragStart={({ key }) => pickUp(key)}
       onDragEnd={({ data }) => onChange(data)}
       renderItem={({ item: step, index }) => (
         <StepCard

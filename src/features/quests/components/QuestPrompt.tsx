@@ -14,7 +14,7 @@ interface Props {
 export function QuestPrompt({ title, detail }: Props): ReactNode {
   const isCompact = useIsCompact();
   return (
-    <View aria-live="polite" style={!isCompact && styles.roomy}>
+    <View aria-live="polite" style={isCompact ? styles.tight : styles.roomy}>
       <Text
         role="heading"
         variant="headline"
@@ -36,5 +36,6 @@ export function QuestPrompt({ title, detail }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  tight: { marginTop: spacing.sm },
   roomy: { marginTop: spacing.lg },
 });

@@ -41,8 +41,10 @@ export function AnswerLine({ drill, size }: Props): ReactNode {
   return (
     <View style={styles.answer}>
       <Animated.View
+        accessible
         role="status"
-        aria-label={t("math.answer")}
+        aria-live="polite"
+        aria-label={t("math.answer", { typed })}
         style={[
           styles.line,
           { borderColor: colors[verdict ? tone : "primary"] },
@@ -54,7 +56,6 @@ export function AnswerLine({ drill, size }: Props): ReactNode {
           color="primary"
           centered
           tabular
-          aria-live="polite"
           maxFontSizeMultiplier={1}
           style={[size, { height: size.lineHeight }]}
         >
