@@ -1,0 +1,143 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { FakePhone, settled } from "../../../fakes/FakePhone";
+import { anAlarm, hold } from "../../../fakes/records";
+import { renderApp } from "../../../fakes/renderApp";
+import { answerTo, math, shake } from "../../../fakes/steps";
+
+const findCup = { id: "cup", type: "object", objectClass: "cup" };
+const button = (name) => screen.queryByRole("button", { name });
+const wayOut = () => button("I can’t do this");
+const counter = () => screen.getByRole("progressbar", { name: "Shakes" });
+
+/** `views` collects the props of each camera view that is rendered. */
+async function wakeTo(quests, whileRinging = () => {}) {
+  const phone = new FakePhone({ alarms: [anAlarm({ quests })] });
+  const views = [];
+  const View = (props) => void views.push(props);
+  phone.extraParts = { camera: { CodeScanner: View, ObjectLabeller: View } };
+  await phone.startApp();
+  await phone.advanceTo("2027-01-11T07:00Z");
+  renderApp(phone);
+  whileRinging(phone.handset);
+  fireEvent.press(button("Start quest"));
+  await act(settled);
+  return { phone, views, motion: phone.handset.motion };
+}
+
+function solve() {
+  const problem = screen.getByRole("heading").props.children;
+  for (const key of [...String(answerTo(problem)), "Submit"]) {
+    fireEvent.press(button(key));
+  }
+}
+
+async function struggle(phone, seconds) {
+  for (let left = seconds; left > 0; left -= 50) {
+    await act(() => phone.send({ type: "input" }));
+    await act(() => phone.advance(Math.min(left, 50) * 1000));
+  }
+}
+
+const callsTo = (phone, wanted) =>
+  phone.process.calls
+    .filter(({ name }) => name === wanted)
+    .flatMap(({ args }) => args);
+
+test.each([
+  ["cameraDenied", findCup, ({ memory }) => (memory.grants.camera = false)],
+  ["noAccelerometer", shake(), ({ motion }) => (motion.fitted = false)],
+  ["targetGone", { id: "scan", type: "qr", qrCodeId: "deleted" }, () => {}],
+])("%s swaps the step before it shows", async (reason, step, breakIt) => {
+  const { phone, views } = await wakeTo([step], breakIt);
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/hard math instead/);
+  expect(screen.getByText("0 of 5 correct")).toBeOnTheScreen();
+  expect(phone.stored("ringSession").swap).toBe(reason);
+  expect(views).toEqual([]);
+  expect(callsTo(phone, "motion.onSample")).toEqual([]);
+  expect(callsTo(phone, "permissions.prompt")).toEqual([]);
+});
+
+test("only five right answers end a swapped step, and the next is its own again", async () => {
+  const { phone, views } = await wakeTo([findCup, math("easy", 2)]);
+  const camera = views.at(-1);
+  const cup = [{ label: "Cup", confidence: 1 }];
+  act(() => camera.onFailure("modelFailed"));
+  act(() => [cup, cup].forEach((frame) => camera.onLabels(frame)));
+
+  for (let correct = 0; correct < 5; correct += 1) {
+    expect(screen.getByText(`${correct} of 5 correct`)).toBeOnTheScreen();
+    solve();
+  }
+  expect(screen.getByText("0 of 2 correct")).toBeOnTheScreen();
+  expect(screen.queryByRole("alert")).toBeNull();
+  expect(phone.session).toMatchObject({ currentStep: 1, swap: null });
+});
+
+test("each step waits its own three minutes for a way out, and a hold gets none", async () => {
+  const { phone } = await wakeTo([shake(), shake(), hold()]);
+  for (let step = 0; step < 2; step += 1) {
+    await struggle(phone, 179);
+    expect(wayOut()).toBeNull();
+    await act(() => phone.advance(1000));
+    expect(wayOut()).toBeOnTheScreen();
+    await act(() => phone.send({ type: "stepCompleted" }));
+  }
+  await struggle(phone, 200);
+  expect(wayOut()).toBeNull();
+});
+
+test("a burst of samples ends one step once, and its last swing starts no other", async () => {
+  const { phone, motion } = await wakeTo([shake(), shake()]);
+  act(() => {
+    for (let swing = 1; swing <= 12; swing += 1)
+      motion.accelerate(3, swing * 250);
+  });
+  act(() => motion.accelerate(3, 12 * 250 + 20));
+
+  expect(phone.session.currentStep).toBe(1);
+  expect(counter()).toHaveAccessibilityValue({ now: 0 });
+  expect(callsTo(phone, "feedback.haptic")).toEqual(["success"]);
+});
+
+test("a shake ticks, and other samples neither render nor hold off the idle return", async () => {
+  const { phone, motion } = await wakeTo([shake()]);
+  await act(() => phone.advance(30_000));
+  act(() => motion.accelerate(3));
+  const { onLayout } = counter().props;
+  act(() => motion.accelerate(3));
+  await act(() => phone.advance(20_000));
+  act(() => motion.accelerate(2.5));
+
+  // Any render would have made a new handler.
+  expect(counter().props.onLayout).toBe(onLayout);
+  expect(callsTo(phone, "feedback.haptic")).toEqual(["tick"]);
+  await act(() => phone.advance(39_999));
+  expect(phone.session.state).toBe("questing");
+  await act(() => phone.advance(1));
+  expect(phone.session.state).toBe("ringing");
+});
+
+test("the accelerometer runs only while a Shake step is in sight", async () => {
+  const { phone, motion } = await wakeTo([math(), shake()]);
+  expect(motion.isRunning()).toBe(false);
+  solve();
+  for (const inSight of [true, false, true]) {
+    await act(async () => phone.handset.display.setAppOpen(inSight));
+    expect(motion.isRunning()).toBe(inSight);
+  }
+  await act(() => phone.advance(60_000));
+  expect(motion.isRunning()).toBe(false);
+});
+
+test("typing renders no key of the pad again", async () => {
+  const { phone } = await wakeTo([math("brutal")]);
+  const { children } = button("5").props;
+  await act(() => phone.advance(10_000));
+  fireEvent.press(button("4"));
+  fireEvent.press(button("2"));
+
+  expect(screen.getByText("42")).toBeOnTheScreen();
+  expect(button("5").props.children).toBe(children);
+});
