@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from "node:fs";
+import { readFileSync, statSync } from "node:fs";
 import { createRequire } from "node:module";
 import { basename, extname, resolve } from "node:path";
 
@@ -23,8 +23,10 @@ export function typedPath(path: string): string {
 }
 
 function filesFor(model: string): Map<string, string> {
-  if (!existsSync(model))
-    throw new Error(`ROUST_MODEL names ${model}, which does not exist.`);
+  if (!statSync(model, { throwIfNoEntry: false })?.isFile())
+    throw new Error(`ROUST_MODEL names ${model}, but there is no such file.`);
+  if (readFileSync(model).toString("latin1", 4, 8) !== "TFL3")
+    throw new Error(`ROUST_MODEL names ${model}, which is not a TFLite model.`);
   const require = createRequire(import.meta.url);
   return new Map([
     ["model/detector.tflite", model],
