@@ -49,7 +49,7 @@ function sourceTable({ zoom, tiltDegrees, mirrored }: View): Int32Array {
 export function renderView(
   frame: Frame,
   view: View,
-  tones: Uint8Array,
+  tones: Uint8ClampedArray,
 ): Uint8Array<ArrayBuffer> {
   const sources = sourceTables.get(view) ?? sourceTable(view);
   sourceTables.set(view, sources);
