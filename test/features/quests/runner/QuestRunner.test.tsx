@@ -105,9 +105,9 @@ test("a shake ticks, and other samples neither render nor hold off the idle retu
   const { phone, motion } = await wakeTo([shake()]);
   await act(() => phone.advance(30_000));
   act(() => motion.accelerate(3));
-  const { onLayout } = counter().props;
   act(() => motion.accelerate(3));
   await act(() => phone.advance(20_000));
+  const { onLayout } = counter().props;
   act(() => motion.accelerate(2.5));
 
   // Any render would have made a new handler.
