@@ -1,0 +1,58 @@
+// Compiled here, outside the test's time limit.
+import "../../src/app/App";
+
+import { renderAsync, screen } from "@testing-library/react-native";
+import { AppRegistry, NativeModules } from "react-native";
+
+import { FakePhone, settled } from "../fakes/FakePhone";
+import { anAlarm } from "../fakes/records";
+
+const mockPhone = new FakePhone({ alarms: [anAlarm()] });
+
+jest.mock("@react-native-async-storage/async-storage", () => ({
+  createAsyncStorage: () => ({
+    getItem: async (key) => mockPhone.disk.get(key) ?? null,
+    setItem: async (key, value) => void mockPhone.disk.set(key, value),
+  }),
+}));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+function nativeModules({ scheduler, clock, permissions, display }) {
+  const silent = () => ({ remove() {} });
+  const over = (part, changes) => Object.assign(Object.create(part), changes);
+  return {
+    RoustScheduler: over(scheduler, { onEventsWaiting: silent }),
+    RoustClock: over(clock, { onChange: silent }),
+    RoustPermissions: permissions,
+    RoustDisplay: display,
+    RoustFeedback: {},
+    RoustMotion: {},
+    RoustPrinter: {},
+    RoustDetector: {},
+  };
+}
+
+// The camera, model, crypto and share libraries would throw if they were loaded.
+test("a start by alarm takes in the ring with no screen, and then shows it", async () => {
+  await mockPhone.startApp();
+  mockPhone.kill();
+  await mockPhone.advanceTo("2027-01-11T07:00Z");
+  Object.assign(NativeModules, nativeModules(mockPhone.handset));
+  jest.useFakeTimers({
+    now: mockPhone.handset.clock.now(),
+    doNotFake: ["setImmediate"],
+  });
+  const register = jest.spyOn(AppRegistry, "registerComponent");
+
+  require("../../index");
+  await settled();
+  expect(mockPhone.stored("ringSession").state).toBe("ringing");
+
+  const [, provide] = register.mock.calls.find(([name]) => name === "Roust");
+  const Phone = provide();
+  await renderAsync(<Phone />);
+  expect(screen.getByRole("button", { name: "Start quest" })).toBeVisible();
+});
