@@ -12,7 +12,8 @@ type SharedFields = Omit<
   "soundId" | "rungOccurrences"
 >;
 
-function sharedFields(alarm: SharedFields): SharedFields {
+/** What a saved alarm and the phone's copy of it have in common. */
+export function sharedFields(alarm: SharedFields): SharedFields {
   return {
     id: alarm.id,
     hour: alarm.hour,

@@ -42,10 +42,10 @@ export function applyOutcome(alarms: Alarm[], outcome: Outcome): Alarm[] {
 
 /** A one-off that has rung, and has not been given a new trigger since. */
 export function isUsedUp(alarm: Alarm): boolean {
-  const { enabled, nextTriggerAt, rungOccurrences = [] } = alarm;
-  return (
-    enabled && isOneOff(alarm) && !nextTriggerAt && rungOccurrences.length > 0
-  );
+  const { nextTriggerAt, nativeRequestIds, rungOccurrences = [] } = alarm;
+  const awaitsNothing = !nextTriggerAt && nativeRequestIds.length === 0;
+  const hasRung = rungOccurrences.length > 0;
+  return alarm.enabled && isOneOff(alarm) && hasRung && awaitsNothing;
 }
 
 /** A one-off turns off, and the test alarm goes. */

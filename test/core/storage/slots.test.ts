@@ -2,7 +2,10 @@ import {
   savedSettingsAtom,
   storageDamagedAtom,
 } from "../../../src/atoms/saved";
-import { saveAlarmAtom } from "../../../src/features/alarms/services/alarmActions";
+import {
+  deleteAlarmAtom,
+  saveAlarmAtom,
+} from "../../../src/features/alarms/services/alarmActions";
 import { FIRST_SETTINGS } from "../../../src/models/Settings";
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm, DAILY, hold } from "../../fakes/records";
@@ -45,6 +48,17 @@ test("one bad record or field does not cost the good ones", async () => {
   });
 });
 
+test("a one-off whose trigger cannot be read is armed again", async () => {
+  const alarm = anAlarm({
+    id: "a",
+    nextTriggerAt: "soon",
+    nativeRequestIds: ["a:main"],
+    rungOccurrences: ["2027-01-04T07:00"],
+  });
+  const phone = await FakePhone.started({ alarms: [alarm] });
+  expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+});
+
 test("an alarm lost to damage stays armed, rings the default chain and rejoins the list", async () => {
   const alarm = anAlarm({
     label: "Shift",
@@ -67,6 +81,18 @@ test("an alarm lost to damage stays armed, rings the default chain and rejoins t
     repeatDays: DAILY,
     enabled: true,
   });
+});
+
+test("an alarm that has rejoined the list stays deleted once it is deleted", async () => {
+  const phone = await FakePhone.started({
+    alarms: [anAlarm({ id: "a", repeatDays: DAILY })],
+  });
+  phone.disk.set("alarms", "[{");
+  await phone.startApp();
+  await phone.advanceTo("2027-01-11T07:00Z");
+  await phone.act(deleteAlarmAtom, "a");
+  await phone.startApp();
+  expect([phone.alarms, phone.armed()]).toEqual([[], []]);
 });
 
 test("a damaged value is not replaced until it is backed up", async () => {

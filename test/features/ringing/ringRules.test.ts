@@ -15,6 +15,14 @@ test("the session keeps the chain that its alarm had when it fired", async () =>
   expect(phone.session.alarm.quests).toEqual(quests);
 });
 
+test("a late edit does not quieten a ring, even one whose session is lost", async () => {
+  const phone = await ringingPhone();
+  await phone.act(saveAlarmAtom, { ...phone.alarms[0], volume: 0 });
+  phone.disk.set("ringSession", "{");
+  await phone.startApp();
+  expect(phone.sound.volume).toBe(80);
+});
+
 test("neither a clock change nor a reboot moves the timeout", async () => {
   const phone = await ringingPhone();
   await phone.advance(20 * MINUTE_MS);

@@ -34,22 +34,24 @@ export function resumeRing(
   moment: Moment,
 ): Transition {
   let session = stored;
-  const effects: RingEffect[] = [];
+  // What each fire means for its alarm is recorded from the phone's event.
   for (const due of sounding) {
-    const joined = joinRing(session, due, due.atMillis, moment);
-    session = joined.session;
-    effects.push(...joined.effects);
+    session = joinRing(session, due, due.atMillis, moment).session;
   }
 
   if (!session || !isSounding(session)) {
     const alarm = sunrise && snapshot(sunrise, moment);
-    return { session: alarm && openSession(alarm, "pre", moment.now), effects };
+    return {
+      session: alarm && openSession(alarm, "pre", moment.now),
+      effects: [],
+    };
   }
 
   session = inOrderHeard(session, sounding, moment.now);
-  for (const { id } of soundingAlarms(session)) {
-    effects.push({ type: "startRinging", alarmId: id });
-  }
+  const effects = soundingAlarms(session).map(({ id }): RingEffect => ({
+    type: "startRinging",
+    alarmId: id,
+  }));
   effects.push(applyVolume(session));
   if (session.state === "questing") effects.push(restartTimeout);
 

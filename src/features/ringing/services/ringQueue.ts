@@ -1,5 +1,5 @@
 import type { DueAlarm } from "../../../core/device/AlarmScheduler";
-import { fromMirror } from "../../../core/scheduling/mirror";
+import { fromMirror, sharedFields } from "../../../core/scheduling/mirror";
 import type { Outcome } from "../../../core/scheduling/outcomes";
 import { toIso } from "../../../core/time/units";
 import type { Alarm } from "../../../models/Alarm";
@@ -14,13 +14,12 @@ export function soundingAlarms(session: RingSession | null): Alarm[] {
     : [];
 }
 
-/** The saved alarm, at the time that fell due even if an edit has just moved it. */
+/** The saved alarm as the phone rang it, even if an edit has landed since. */
 export function snapshot(due: DueAlarm, moment: Moment): Alarm {
   const saved = moment.alarms.find(({ id }) => id === due.alarm.id);
   return {
     ...(saved ?? fromMirror(due, moment.settings)),
-    hour: due.alarm.hour,
-    minute: due.alarm.minute,
+    ...sharedFields(due.alarm),
     nextTriggerAt: toIso(due.atMillis),
   };
 }
