@@ -46,24 +46,24 @@ export class AppProcess {
   }
 
   private watched(partName, part) {
+    const methods = new Map();
     return new Proxy(part, {
-      get: (_, method) =>
+      get: (_, method) => {
         // A capital marks a component, whose identity must not change.
-        typeof part[method] === "function" && /^[a-z]/.test(String(method))
-          ? (...args) =>
-              this.call(
-                `${partName}.${method}`,
-                () =>
-                  method === "after"
-                    ? this.startTimer(part, ...args)
-                    : part[method](...args),
-                args,
-              )
-          : part[method],
+        if (
+          !methods.has(method) &&
+          typeof part[method] === "function" &&
+          /^[a-z]/.test(String(method))
+        ) {
+          const name = `${partName}.${method}`;
+          methods.set(method, (...args) => this.call(name, part, method, args));
+        }
+        return methods.get(method) ?? part[method];
+      },
     });
   }
 
-  private call(name, perform, args) {
+  private call(name, part, method, args) {
     if (this.alive) this.beforeCall(name);
     if (
       !this.alive &&
@@ -73,7 +73,10 @@ export class AppProcess {
       return Object.assign(() => {}, { then: () => new Promise(() => {}) });
     }
     if (!name.startsWith("clock.")) this.calls.push({ name, args });
-    const result = perform();
+    const result =
+      name === "clock.after"
+        ? this.startTimer(part, ...args)
+        : part[method](...args);
     if (typeof result === "function") this.subscriptions.add(result);
     return result;
   }

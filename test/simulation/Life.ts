@@ -1,7 +1,7 @@
 import { FakePhone, settled } from "../fakes/FakePhone";
 import { Dice } from "./Dice";
 import { FaultyDisk } from "./FaultyDisk";
-import { wallAt, wallText } from "./model/calendar";
+import { MINUTE, wallAt, wallText } from "./model/calendar";
 import { Model } from "./model/Model";
 import { ZONES } from "./moves/choices";
 
@@ -9,8 +9,6 @@ const STEPS_SHOWN = 30;
 
 /** One phone with the real app on it, and the model that watches both. */
 export class Life {
-  /** Time that has really passed, whatever the phone's clock says. */
-  elapsed = 0;
   /** How far the phone's clock has been set from the true time. */
   clockError = 0;
   /** Called before each effect of the app, during one move. */
@@ -32,6 +30,7 @@ export class Life {
     const zone = this.dice.oneOf(ZONES);
     this.phone = new FakePhone({ now: new Date(now).toISOString(), zone });
     this.handset = this.phone.handset;
+    rememberOffsets(this.handset);
     this.disk = new FaultyDisk(this.phone.disk, this.dice, count);
     this.phone.extraParts.storage = this.disk;
     this.phone.beforeCall = (name) => {
@@ -82,7 +81,6 @@ export class Life {
   }
 
   pass(ms) {
-    this.elapsed += ms;
     this.handset.clock.advance(ms);
     this.model.timePassed(this.now);
   }
@@ -157,4 +155,13 @@ export class Life {
       memory.missed = [];
     });
   }
+}
+
+/** Looking one up is slow, and zones change theirs only on the quarter hour. */
+function rememberOffsets({ clock, memory }) {
+  const lookUp = clock.offsetAt.bind(clock);
+  const known = {};
+  clock.offsetAt = (at) =>
+    ((known[memory.zone] ??= {})[Math.floor(at / (15 * MINUTE))] ??=
+      lookUp(at));
 }

@@ -13,9 +13,14 @@ if (![mornings, seed].every(Number.isSafeInteger) || mornings < 1) {
 
 const grouped = (number) => number.toLocaleString("en");
 
-console.log(`Living ${grouped(mornings)} mornings from seed ${seed}\n`);
-simulate({ mornings, seed }).then(
+function onProgress(lived) {
+  if (lived % 10_000 === 0) console.log(`${grouped(lived)} so far`);
+}
+
+console.log(`Living ${grouped(mornings)} mornings from seed ${seed}`);
+simulate({ mornings, seed, onProgress }).then(
   (counts) => {
+    console.log();
     for (const what of Object.keys(counts).sort()) {
       console.log(`${grouped(counts[what]).padStart(9)}  ${what}`);
     }

@@ -54,13 +54,10 @@ test.each([
     ({ handset }) => tamper(handset.scheduler, "cancel", async () => {}),
   ],
   [
-    "boots in silence",
+    "gives in to the volume key",
     KEEPS_SOUNDING,
-    ({ handset }) =>
-      tamper(handset, "powerCycle", (powerCycle, offForMs) => {
-        handset.memory.ring = null;
-        powerCycle(offForMs);
-      }),
+    ({ handset: { scheduler, memory } }) =>
+      tamper(scheduler.ringer, "pressVolumeDown", () => (memory.ring = null)),
   ],
   [
     "will not stop ringing",

@@ -127,7 +127,8 @@ export class ExpectedRing {
   }
 }
 
+const withoutIds = (chain) => chain.map((step) => ({ ...step, id: "" }));
+
 export function isSameChain(one, other) {
-  const withoutIds = (chain) => chain.map((step) => ({ ...step, id: "" }));
   return equal(one, other) || equal(withoutIds(one), withoutIds(other));
 }

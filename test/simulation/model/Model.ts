@@ -22,6 +22,8 @@ export class Model {
   /** The ring that is heard, then those that wait. */
   rings = [];
   defaultChains = [FIRST_CHAIN];
+  /** Occurrences that have rung or been reported missed. */
+  mornings = 0;
   private questWasCutShort = false;
 
   constructor(
@@ -96,6 +98,7 @@ export class Model {
     if (type === "fired") this.fired(this.alarm(alarmId), wallOf(alarm));
     if (type === "missed") {
       this.alarm(alarmId).answer(wallOf(alarm), false);
+      this.mornings += 1;
       this.count("passed over and reported missed");
     }
     if (type === "stopped" || type === "timedOut") this.ended(alarmId, type);
@@ -109,8 +112,8 @@ export class Model {
     this.alarms.forEach((alarm) => alarm.checkNothingIsOwed());
     if (this.heard) return this.heard.checkSound(sound, appRuns);
     if (sound?.kind === "main") object(NOTHING_ELSE, "no alarm is due");
-    const isRising = ({ sunriseAt }) => sunriseAt <= this.time.now;
-    if (sound && !this.upcoming.some(isRising)) {
+    const { now } = this.time;
+    if (sound && !this.upcoming.some(({ sunriseAt }) => sunriseAt <= now)) {
       object(NOTHING_ELSE, "a sunrise plays outside any lead time");
     }
   }
@@ -153,11 +156,14 @@ export class Model {
     // A save that lands as it fires asks for it again. It is heard as one ring.
     if (own?.wall !== wall) {
       const { oddity } = alarm.answer(wall, true);
+      this.mornings += 1;
       this.count("rings");
       if (oddity) this.count(`rings at a time that daylight saving ${oddity}`);
       if (this.heard) this.count("rings that overlapped another");
     }
-    if (!own) this.rings.push(new ExpectedRing(alarm, wall, this.time));
+    // A ring that stands for two occurrences may be as loud as either.
+    if (own) own.records.push(...alarm.records);
+    else this.rings.push(new ExpectedRing(alarm, wall, this.time));
     if (this.heard.alarm === alarm) this.heard.grantHour();
   }
 

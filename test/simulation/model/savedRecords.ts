@@ -40,9 +40,10 @@ export function checkStored(alarm, found) {
     rebuilt.record = { ...rebuilt.record, quests: found.quests };
     alarm.damaged = false;
   }
-  const isWhole = (version) =>
-    isUsedTest(version) || holds(found, version.record);
-  if (!alarm.damaged && !alarm.versions.some(isWhole)) {
+  const isWhole = alarm.versions.some(
+    (version) => isUsedTest(version) || holds(found, version.record),
+  );
+  if (!alarm.damaged && !isWhole) {
     object(NOTHING_LOST, `${alarm.id} is stored as ${JSON.stringify(found)}`);
   }
 }

@@ -23,7 +23,7 @@ const MISHAPS = [
 
 const IN_SILENCE = [
   ...MISHAPS,
-  [45, waking.sleep],
+  [65, waking.sleep],
   [7, inApp(edits.add)],
   [5, inApp(edits.edit)],
   [4, inApp(edits.toggle)],
@@ -36,11 +36,11 @@ const IN_SILENCE = [
 
 const AT_SUNRISE = [...IN_SILENCE, [20, inApp(waking.tapSunrise)]];
 
-const BEFORE_CLOCKS_CHANGE = [...IN_SILENCE, [40, inApp(edits.edit)]];
+const BEFORE_CLOCKS_CHANGE = [...IN_SILENCE, [150, inApp(edits.edit)]];
 
 const WHILE_RINGING = [
   ...MISHAPS,
-  [22, inApp(waking.finishChain)],
+  [30, inApp(waking.finishChain)],
   [6, inApp(waking.solveStep)],
   [3, inApp(waking.touch)],
   [2, inApp(waking.sendStaleEvent)],

@@ -34,7 +34,6 @@ export async function reboot(life) {
   ]);
   life.tally("reboots", `off for ${offFor} ms`);
   life.kill();
-  life.elapsed += offFor;
   model.timeJumped(life.now + offFor);
   handset.display.setLocked(true);
   life.phone.reboot(offFor);

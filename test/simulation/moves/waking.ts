@@ -56,12 +56,20 @@ export async function touch(life) {
 }
 
 export async function solveStep(life) {
-  const { model, phone, dice } = life;
-  const ring = model.heard;
   if (!(await touch(life))) return;
-  await life.wait(dice.between(2 * SECOND, 50 * SECOND));
-  if (!life.appRuns) return;
+  await life.wait(life.dice.between(2 * SECOND, 50 * SECOND));
+  if (life.appRuns) await completeStep(life);
+}
 
+export async function finishChain(life) {
+  const ring = life.model.heard;
+  await solveStep(life);
+  while (life.appRuns && life.model.heard === ring) await completeStep(life);
+}
+
+async function completeStep(life) {
+  const { model, phone } = life;
+  const ring = model.heard;
   // The model has just checked this chain and this step.
   const { alarm, currentStep } = phone.session;
   life.note("solve", `step ${currentStep + 1} of ${alarm.quests.length}`);
@@ -73,11 +81,6 @@ export async function solveStep(life) {
   }
   ring.finishing = false;
   life.check();
-}
-
-export async function finishChain(life) {
-  const ring = life.model.heard;
-  while (life.appRuns && life.model.heard === ring) await solveStep(life);
 }
 
 /** What a double tap or a late callback would send. None of it may count. */
