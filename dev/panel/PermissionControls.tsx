@@ -10,7 +10,7 @@ const LABELS: [Permission, string][] = [
   ["notifications", "Notifications"],
   ["fullScreen", "Full screen"],
   ["camera", "Camera"],
-  ["returnAfterHome", "Over other apps"],
+  ["returnAfterHome", "Return after Home"],
   ["battery", "Unrestricted battery"],
   ["doNotDisturb", "Through Do Not Disturb"],
 ];

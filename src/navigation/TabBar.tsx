@@ -47,7 +47,13 @@ export function TabBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", backgroundColor: colors.card },
+  bar: {
+    flexDirection: "row",
+    // Cards of the same colour scroll under it.
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
+    backgroundColor: colors.card,
+  },
   tab: {
     flex: 1,
     alignItems: "center",

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { Card } from "../../../ui/components/Card";
 import { Row } from "../../../ui/components/Row";
 import { Sheet } from "../../../ui/components/Sheet";
 import { Text } from "../../../ui/components/Text";
-import { colors, radius, spacing } from "../../../ui/tokens";
+import { spacing } from "../../../ui/tokens";
 import licences from "../licences.json";
 
 interface Work {
@@ -28,14 +29,15 @@ const WORKS: Work[] = licences
 
 export function LicenceList(): ReactNode {
   return (
-    <FlatList
-      data={WORKS}
-      keyExtractor={({ name, licence }) => `${name} ${licence}`}
-      renderItem={({ item }) => <WorkRow {...item} />}
-      initialNumToRender={14}
-      contentContainerStyle={styles.card}
-      style={styles.list}
-    />
+    <Card style={styles.card}>
+      <FlatList
+        data={WORKS}
+        keyExtractor={({ name, licence }) => `${name} ${licence}`}
+        renderItem={({ item }) => <WorkRow {...item} />}
+        initialNumToRender={14}
+        contentContainerStyle={styles.rows}
+      />
+    </Card>
   );
 }
 
@@ -59,11 +61,7 @@ function WorkRow({ name, credit, licence, terms }: Work): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: spacing.base, marginBottom: spacing.base },
-  card: {
-    overflow: "hidden",
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
+  card: { flex: 1, margin: spacing.base, marginTop: 0 },
+  rows: { paddingVertical: spacing.xs },
   terms: { gap: spacing.base, paddingHorizontal: spacing.base },
 });
