@@ -145,6 +145,22 @@ test("a default that cannot be written says so, and its draft is kept", async ({
   ).toBeVisible();
 });
 
+test("a default chain with no code is refused, and the complaint goes with the draft", async ({
+  phone,
+  page,
+}) => {
+  await openSettings(phone);
+  await phone.tap(/Default quest chain/);
+  await phone.tap("Add quest");
+  await phone.tap(/^QR/);
+  await phone.tap("Save");
+  await expect(page.getByRole("status")).toHaveText(/needs a code/);
+  await phone.tap("Close");
+  await phone.tap("Discard");
+  await expect(phone.button(/chain Hold for 3 seconds/)).toBeVisible();
+  expect(await page.getByRole("status").count()).toBe(0);
+});
+
 test("About gives the version, privacy and licences, and Back leads to Alarms", async ({
   phone,
   page,

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { toastAtom } from "../../atoms/toast";
 import { t } from "../../core/i18n";
 import type { LeaveGuard } from "../../hooks/useLeaveGuard";
 import { spacing } from "../tokens";
@@ -27,10 +29,17 @@ export function FormScreen({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const [writeFailed, setWriteFailed] = useState(false);
+  const setToast = useSetAtom(toastAtom);
+
+  function leave(): void {
+    // A complaint about the draft goes with it. An Undo is still worth having.
+    setToast((toast) => (toast?.action ? toast : null));
+    guard.leave();
+  }
 
   async function save(): Promise<void> {
     try {
-      if (await onSave()) guard.leave();
+      if (await onSave()) leave();
     } catch {
       setWriteFailed(true);
     }
@@ -61,7 +70,7 @@ export function FormScreen({
             {
               label: t("common.discard.confirm"),
               tone: "danger",
-              onPress: guard.leave,
+              onPress: leave,
             },
             { label: t("common.discard.keep"), onPress: guard.stay },
           ]}
