@@ -19,6 +19,8 @@ import { Landscape } from "../components/Landscape";
 import { useBrightness } from "../hooks/useBrightness";
 import { sunriseLight } from "../services/sunriseLight";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** Rises from night to the ringing screen's own sky. */
 export function SunriseScreen({
   session,
@@ -53,7 +55,10 @@ export function SunriseScreen({
             >
               {t("sunrise.ringsIn", {
                 name: session.alarm.label || t("sunrise.yourAlarm"),
-                countdown: countdownText(untilAlarmMs),
+                countdown: countdownText(untilAlarmMs).replaceAll(
+                  " ",
+                  NO_BREAK_SPACE,
+                ),
               })}
             </Text>
           </>
