@@ -32,4 +32,9 @@ test("someone who refuses everything still gets in, and can test an alarm", asyn
   await act(() => phone.advance(18_000));
   expect(screen.getByRole("timer")).toHaveTextContent("Test rings in 42 s");
   expect(screen.getByText(/Without exact alarms/)).toBeOnTheScreen();
+
+  // The time comes and goes while Android holds the inexact alarm back.
+  memory.wallOffset += 50_000;
+  await act(() => phone.advance(1000));
+  expect(screen.getByRole("timer")).toHaveTextContent("The test is late");
 });
