@@ -20,7 +20,7 @@ export interface ProductionApp {
   browser: Browser;
   chunks: Rolldown.OutputChunk[];
   /** A blank page, which becomes a phone with this data once it is started. */
-  newPhone(stored: Stored, deviceScaleFactor?: number): Promise<Page>;
+  newPhone(stored: Stored): Promise<Page>;
   close(): Promise<void>;
 }
 
@@ -37,7 +37,7 @@ export async function productionApp(): Promise<ProductionApp> {
   return {
     browser,
     chunks: output.filter((file) => file.type === "chunk"),
-    async newPhone(stored, deviceScaleFactor) {
+    async newPhone(stored) {
       const { origin } = new URL(server.resolvedUrls?.local[0] ?? "");
       const settings = { ...FIRST_SETTINGS, onboardingDone: true };
       const localStorage = Object.entries({ settings, ...stored }).map(
@@ -46,7 +46,6 @@ export async function productionApp(): Promise<ProductionApp> {
       return browser.newPage({
         baseURL: origin,
         viewport: { width: 390, height: 844 },
-        deviceScaleFactor,
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
       });
     },
