@@ -1,7 +1,7 @@
 import { DarkTheme, type Theme } from "@react-navigation/native";
 import {
   configureFonts,
-  MD3DarkTheme,
+  DefaultTheme,
   type MD3Theme,
 } from "react-native-paper";
 
@@ -9,12 +9,13 @@ import { colors } from "./tokens";
 import { fonts } from "./typography";
 
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({
     config: { fontFamily: fonts.regular, fontWeight: "400", letterSpacing: 0 },
   }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     ...colors,
     surface: colors.card,
     surfaceVariant: colors.raised,
