@@ -8,8 +8,8 @@ import { t } from "../../core/i18n";
 import type { LeaveGuard } from "../../hooks/useLeaveGuard";
 import { spacing } from "../tokens";
 import { Button } from "./Button";
+import { DiscardQuestion } from "./DiscardQuestion";
 import { Notice } from "./Notice";
-import { Question } from "./Question";
 import { Screen } from "./Screen";
 
 interface Props {
@@ -63,19 +63,7 @@ export function FormScreen({
       )}
       {children}
       {guard.asking && (
-        <Question
-          title={t("common.discard.title")}
-          detail={t("common.discard.detail")}
-          answers={[
-            {
-              label: t("common.discard.confirm"),
-              tone: "danger",
-              onPress: leave,
-            },
-            { label: t("common.discard.keep"), onPress: guard.stay },
-          ]}
-          onClose={guard.stay}
-        />
+        <DiscardQuestion onDiscard={leave} onKeep={guard.stay} />
       )}
     </Screen>
   );

@@ -89,7 +89,7 @@ export function CardColumn(
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   header: {
     flexDirection: "row",
     alignItems: "center",
