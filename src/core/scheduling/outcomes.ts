@@ -14,7 +14,7 @@ export type Outcome =
   /** A stranded alarm fell due. It rejoins the list, where it can be changed. */
   | { type: "recovered"; alarm: Alarm };
 
-/** A start may tell an outcome again, so a second telling changes nothing. */
+/** After a kill the phone may tell an outcome again, which changes nothing. */
 export function applyOutcome(alarms: Alarm[], outcome: Outcome): Alarm[] {
   if (outcome.type === "recovered") {
     const listed = alarms.some(({ id }) => id === outcome.alarm.id);

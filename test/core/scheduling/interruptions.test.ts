@@ -82,17 +82,23 @@ test("a kill during the repair of damaged alarms leaves them armed", async () =>
   expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
 });
 
-test("a ring that could not be stored is not replayed over a later change", async () => {
-  const phone = await started();
-  phone.handset.failWrites(true);
-  await phone.advance(HOUR_MS);
-  await phone.finishChain();
-  phone.handset.failWrites(false);
-  await phone.store.set(switchAlarmAtom, "a", true);
-  phone.kill();
-  await phone.startApp();
-  expect(phone.armed()).toEqual(["2027-01-12T07:00Z"]);
-});
+test.each([
+  ["ring", (phone) => phone.advance(HOUR_MS).then(() => phone.finishChain())],
+  ["miss", (phone) => phone.handset.setTime(Date.parse("2027-01-11T09:00Z"))],
+])(
+  "a %s that could not be stored is not replayed over a later change",
+  async (_what, happen) => {
+    const phone = await started();
+    phone.handset.failWrites(true);
+    await happen(phone);
+    await settled();
+    phone.handset.failWrites(false);
+    await phone.store.set(switchAlarmAtom, "a", true);
+    phone.kill();
+    await phone.startApp();
+    expect(phone.armed()).toEqual(["2027-01-12T07:00Z"]);
+  },
+);
 
 test("a one-off that times out is off and missed, though its session is lost", async () => {
   const phone = await started();
