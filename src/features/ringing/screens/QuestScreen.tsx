@@ -6,10 +6,12 @@ import type { RingSession } from "../../../models/RingSession";
 import { QuestRunner } from "../../quests/runner/QuestRunner";
 import { sendRingEventAtom } from "../atoms";
 import { QuestNotices } from "../components/QuestNotices";
+import { useCheckpoints } from "../hooks/useCheckpoints";
 
 export function QuestScreen({ session }: { session: RingSession }): ReactNode {
   const send = useAtomValue(sendRingEventAtom);
   const address = { sessionId: session.id, step: session.currentStep };
+  useCheckpoints();
 
   const noteInput = useCallback((): false => {
     send({ type: "input" });

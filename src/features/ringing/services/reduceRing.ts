@@ -23,8 +23,8 @@ import type {
   Transition,
 } from "./ringTypes";
 
-/** Input brings the stored durations up to date at most this often. */
-const CHECKPOINT_MS = 5 * SECOND_MS;
+/** How often a quest brings the stored durations up to date. */
+export const CHECKPOINT_MS = 5 * SECOND_MS;
 
 /** The whole ring session: from a state and an event to a state and effects. */
 export function reduceRing(
@@ -86,6 +86,7 @@ function transition(
       return to({ ...heard, state: "questing" }, awaitIdle(IDLE_LIMIT_MS));
 
     case "input":
+    case "timePassed":
       return ignored;
 
     case "deadlinePassed":

@@ -24,6 +24,7 @@ export interface StepAddress {
 export type SleeperEvent =
   | { type: "questStarted" }
   | { type: "input" }
+  | { type: "timePassed" }
   | ({ type: "stepCompleted" } & StepAddress)
   | ({ type: "stepSwapped"; reason: SwapReason } & StepAddress)
   | { type: "sunriseTapped" }

@@ -88,6 +88,16 @@ test("each step waits its own three minutes for a way out, and a hold gets none"
   expect(wayOut()).toBeNull();
 });
 
+test("time on a step without input survives a restart", async () => {
+  const { phone } = await wakeTo([shake()]);
+  await struggle(phone, 181);
+  screen.unmount();
+  await phone.startApp();
+  renderApp(phone);
+  fireEvent.press(button("Start quest"));
+  expect(wayOut()).toBeOnTheScreen();
+});
+
 test("a burst of samples ends one step once, and its last swing starts no other", async () => {
   const { phone, motion } = await wakeTo([shake(), shake()]);
   act(() => {
