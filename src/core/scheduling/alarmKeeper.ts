@@ -19,7 +19,9 @@ export interface AlarmKeeper {
   change(edit: Edit): Promise<void>;
   /** Holds from the next pass on, even if it cannot be written. */
   record(outcome: Outcome): void;
-  /** Re-arms and recalculates all. Rejects afterwards if storage is behind. */
+  /** Acts on what was recorded. Rejects afterwards if storage is behind. */
+  settle(): Promise<void>;
+  /** Re-arms and recalculates all, then settles. */
   refresh(): Promise<void>;
 }
 
@@ -110,15 +112,20 @@ export function createAlarmKeeper({
     armed = new Map(requests.map((request) => [request.id, request]));
   }
 
+  function settle(): Promise<void> {
+    return write((alarms) => alarms).finally(schedule);
+  }
+
   return {
     change: (edit) => inTurn(() => write(edit).then(schedule)),
     record: (outcome) => void unwritten.push(outcome),
+    settle: () => inTurn(settle),
     refresh: () =>
       inTurn(async () => {
         // With nothing known to be armed, each request is sent again.
         await rearm().catch(() => armed.clear());
         plans = new WeakMap();
-        await write((alarms) => alarms).finally(schedule);
+        await settle();
       }),
   };
 }

@@ -110,7 +110,7 @@ export function createRingController({
       const { session } = state;
       const [through, recorded] = [applied, outcomesRecorded];
       // If this fails the old session stays too, for the events to replay onto.
-      if (recorded > outcomesSaved) await keeper.refresh();
+      if (recorded > outcomesSaved) await keeper.settle();
       outcomesSaved = recorded;
       await slot.write(session);
       if (through > acknowledged) scheduler.acknowledge(through);
