@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { toastAtom } from "../../atoms/toast";
 import { t } from "../../core/i18n";
@@ -38,6 +38,8 @@ export function FormScreen({
   }
 
   async function save(): Promise<void> {
+    // It would hide a complaint at the bottom of the screen.
+    Keyboard.dismiss();
     try {
       if (await onSave()) leave();
     } catch {

@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useEffect } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Portal } from "react-native-paper";
 
 import { ringFlowShowsAtom } from "../../atoms/ring";
@@ -23,7 +23,6 @@ export function Overlay({ title, onClose, children }: Props): ReactNode {
   const dialog = useLayer(title, onClose);
   const ringFlowShows = useAtomValue(ringFlowShowsAtom);
 
-  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (ringFlowShows) onClose();
   }, [ringFlowShows, onClose]);

@@ -1,6 +1,6 @@
 import { atom, useAtom, useAtomValue } from "jotai";
-import { type ReactNode, useEffect, useId } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { type ReactNode, useEffect, useId, useLayoutEffect } from "react";
+import { Keyboard, StyleSheet, View, type ViewProps } from "react-native";
 import { Portal } from "react-native-paper";
 
 import { useBackButton } from "../../hooks/useBackButton";
@@ -24,6 +24,10 @@ export function useLayer(title: string, onClose: () => void): ViewProps {
   const id = useId();
   const [openLayers, setOpenLayers] = useAtom(openLayersAtom);
   const covered = openLayers.slice(0, -1).includes(id);
+
+  // A keyboard that is already up would cover the layer. This runs before the
+  // portal mounts, so a field in the layer can still take the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     setOpenLayers((ids) => [...ids, id]);
