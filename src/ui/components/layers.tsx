@@ -12,7 +12,13 @@ export function LayerHost({ children }: { children: ReactNode }): ReactNode {
   const covered = useAtomValue(openLayersAtom).length > 0;
   return (
     <Portal.Host>
-      <View inert={covered} aria-hidden={covered} style={styles.fill}>
+      {/* Flattened, it would detach every screen each time a layer came or went. */}
+      <View
+        collapsable={false}
+        inert={covered}
+        aria-hidden={covered}
+        style={styles.fill}
+      >
         {children}
       </View>
     </Portal.Host>
