@@ -5,6 +5,7 @@ import { uses24HoursAtom } from "../../atoms/clock";
 import { clockFace } from "../../core/time/timeText";
 import type { TimeOfDay } from "../../core/time/wallClock";
 import type { ColorName } from "../tokens";
+import { Quantity } from "./Quantity";
 import { Text } from "./Text";
 
 interface Props {
@@ -16,9 +17,12 @@ interface Props {
 /** A time in large digits, with a small AM or PM where the phone uses them. */
 export function ClockText({ time, variant, color }: Props): ReactNode {
   const { digits, period } = clockFace(time, useAtomValue(uses24HoursAtom));
+  const standsAlone = variant !== "figure";
   return (
-    <Text variant={variant} color={color} centered={variant !== "figure"}>
-      {digits}
+    <Quantity accessible={standsAlone} centered={standsAlone}>
+      <Text variant={variant} color={color}>
+        {digits}
+      </Text>
       {period !== "" && (
         <Text
           variant={variant === "giant" ? "title" : "body"}
@@ -28,6 +32,6 @@ export function ClockText({ time, variant, color }: Props): ReactNode {
           {` ${period}`}
         </Text>
       )}
-    </Text>
+    </Quantity>
   );
 }

@@ -7,6 +7,7 @@ import { t } from "../../../core/i18n";
 import { useIsCompact } from "../../../hooks/useIsCompact";
 import type { StepOf } from "../../../models/QuestStep";
 import { ProgressRing } from "../../../ui/components/ProgressRing";
+import { Quantity } from "../../../ui/components/Quantity";
 import { Text } from "../../../ui/components/Text";
 import { DAYLIGHT } from "../../../ui/sky/daylight";
 import { Sky } from "../../../ui/sky/Sky";
@@ -38,12 +39,14 @@ export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
           detail={t(`simple.${phase}.detail`)}
         />
         <View style={styles.countdown}>
-          <Text role="timer" variant={isCompact ? "huge" : "giant"} tabular>
-            {secondsLeft}
+          <Quantity accessible role="timer">
+            <Text variant={isCompact ? "huge" : "giant"} tabular>
+              {secondsLeft}
+            </Text>
             <Text variant="lead" color="muted" maxFontSizeMultiplier={1.2}>
               {` ${t("simple.unit")}`}
             </Text>
-          </Text>
+          </Quantity>
         </View>
       </View>
       {/* Fixed to the bottom, so that no change of words moves it under the thumb. */}
