@@ -1,5 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps,
+  type TextStyle,
+  useWindowDimensions,
+} from "react-native";
 
 import { type ColorName, colors } from "../tokens";
 import { maxTextScale, type TextVariant, typography } from "../typography";
@@ -10,6 +16,7 @@ interface Props extends TextProps {
   centered?: boolean;
   /** Digits of one width, for numbers that change. */
   tabular?: boolean;
+  "aria-live"?: "polite" | "assertive";
 }
 
 export function Text({
@@ -17,22 +24,39 @@ export function Text({
   color = "text",
   centered,
   tabular,
+  maxFontSizeMultiplier: cap = maxTextScale[variant],
   style,
   ...props
 }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const isCapped = typeof cap === "number" && fontScale > cap;
+  const look = [
+    variants[variant],
+    { color: colors[color] },
+    centered && styles.centered,
+    tabular && styles.tabular,
+    style,
+  ];
   return (
     <NativeText
-      maxFontSizeMultiplier={maxTextScale[variant]}
+      allowFontScaling={!isCapped}
+      maxFontSizeMultiplier={cap}
+      // Android reads aria-live on a View, but not on a Text.
+      accessibilityLiveRegion={props["aria-live"]}
       {...props}
-      style={[
-        variants[variant],
-        { color: colors[color] },
-        centered && styles.centered,
-        tabular && styles.tabular,
-        style,
-      ]}
+      style={isCapped ? enlarged(StyleSheet.flatten(look), cap) : look}
     />
   );
+}
+
+/** Android's own cap holds the letters back, but lets their lines grow. */
+function enlarged(look: TextStyle, scale: number): TextStyle {
+  const { fontSize, lineHeight } = look;
+  return {
+    ...look,
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+  };
 }
 
 const variants = StyleSheet.create(typography);

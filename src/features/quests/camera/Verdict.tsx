@@ -17,7 +17,10 @@ interface Props {
 export function Verdict({ icon, color, action, ...words }: Props): ReactNode {
   return (
     <>
-      <ScrollView aria-live="polite" contentContainerStyle={styles.verdict}>
+      <ScrollView
+        accessibilityLiveRegion="polite"
+        contentContainerStyle={styles.verdict}
+      >
         <EmptyState
           picture={
             <View style={styles.disc}>
