@@ -1,7 +1,7 @@
 import type { Cancel } from "./Cancel";
 
 export interface Display {
-  /** The app came into sight, or left it. */
+  /** The app came into sight, or left it. Closing the shade says `true` again. */
   onVisibilityChange(listener: (visible: boolean) => void): Cancel;
   /** The newest listener hears Back first, and returns true to keep it. */
   onBack(listener: () => boolean): Cancel;

@@ -20,7 +20,7 @@ export function useAudition(
     if (!playing) return;
     const endings = [
       feedback.audition(playing, Math.max(volume, QUIETEST)),
-      display.onVisibilityChange(() => play(null)),
+      display.onVisibilityChange((visible) => visible || play(null)),
       store.sub(ringFlowShowsAtom, () => play(null)),
     ];
     return () => endings.forEach((end) => end());

@@ -23,7 +23,10 @@ export function useHold({
   const [hold] = useState(() => createHold(holdSeconds, clock, setStatus));
   const { phase, secondsLeft } = status;
 
-  useEffect(() => display.onVisibilityChange(hold.interrupt), [display, hold]);
+  useEffect(
+    () => display.onVisibilityChange((visible) => visible || hold.interrupt()),
+    [display, hold],
+  );
   useEffect(() => hold.interrupt, [hold]);
 
   useEffect(() => {

@@ -1,3 +1,6 @@
+import { AppState } from "react-native";
+
+import { createDisplay } from "../../../../src/core/device/android/display";
 import { createFeedback } from "../../../../src/core/device/android/feedback";
 import { createMotion } from "../../../../src/core/device/android/motion";
 import { createPermissions } from "../../../../src/core/device/android/permissions";
@@ -83,4 +86,25 @@ test.each([
 
   expect(await permissions.prompt("notifications")).toBe(expected);
   expect(request).toHaveBeenCalledWith("android.permission.POST_NOTIFICATIONS");
+});
+
+test("the app is in sight again when the shade closes", () => {
+  const events = { change: nativeEvent(), focus: nativeEvent() };
+  AppState.addEventListener.mockImplementation((name, listener) =>
+    events[name][0](listener),
+  );
+  function emit(name, state) {
+    AppState.currentState = state;
+    events[name][1]();
+  }
+  const listener = jest.fn();
+  const cancel = createDisplay({}).onVisibilityChange(listener);
+
+  emit("focus", "active");
+  emit("change", "background");
+  cancel();
+  emit("change", "active");
+  emit("focus", "active");
+
+  expect(listener.mock.calls).toEqual([[true], [false]]);
 });
