@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
   },
   // The glyph brings a margin of its own.
   chevron: { marginLeft: -spacing.md, marginRight: -spacing.xs },
-  words: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  // If they could shrink too, Yoga would squeeze them and never wrap the control.
+  words: { flexGrow: 1, maxWidth: "100%", paddingVertical: spacing.xs },
   // With no width of its own, the detail wraps and never pushes the control down.
   detailLine: { flexDirection: "row" },
   detail: { width: 0, flexGrow: 1 },

@@ -9,16 +9,13 @@ import { colors, spacing } from "../../../ui/tokens";
 
 /** A printout taped up against the dawn, filling its parent. */
 export function TapedCode(): ReactNode {
+  const size = useIsCompact() ? 48 : 76;
   return (
     <View aria-hidden style={styles.picture}>
       <SkyWash progress={DAYLIGHT.early} />
       <View style={styles.paper}>
-        <Icon
-          name="qrcode"
-          size={useIsCompact() ? 48 : 76}
-          color="background"
-        />
-        <View style={styles.tape} />
+        <Icon name="qrcode" size={size} color="background" />
+        <View style={[styles.tape, { width: size / 2 }]} />
       </View>
     </View>
   );
@@ -37,7 +34,6 @@ const styles = StyleSheet.create({
   tape: {
     position: "absolute",
     top: -7,
-    width: "44%",
     height: 14,
     borderRadius: 2,
     backgroundColor: colors.primary,
