@@ -20,6 +20,16 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+function mockTooEarly() {
+  throw new Error("A start by alarm must not load this library");
+}
+jest.mock("react-native-fast-tflite", () => mockTooEarly());
+jest.mock("react-native-nitro-modules", () => mockTooEarly());
+jest.mock("react-native-qrcode-svg", () => mockTooEarly());
+jest.mock("react-native-quick-crypto/lib/module/random", () => mockTooEarly());
+jest.mock("react-native-share", () => mockTooEarly());
+jest.mock("react-native-vision-camera", () => mockTooEarly());
+
 function nativeModules({ scheduler, clock, permissions, display }) {
   const silent = () => ({ remove() {} });
   const over = (part, changes) => Object.assign(Object.create(part), changes);
@@ -35,7 +45,6 @@ function nativeModules({ scheduler, clock, permissions, display }) {
   };
 }
 
-// The camera, model, crypto and share libraries would throw if they were loaded.
 test("a start by alarm takes in the ring with no screen, and then shows it", async () => {
   await mockPhone.startApp();
   mockPhone.kill();
