@@ -1,4 +1,4 @@
-import { type Atom, useAtomValue, useSetAtom } from "jotai";
+import { type Atom, useAtomValue, useSetAtom, useStore } from "jotai";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Pressable } from "react-native-gesture-handler";
@@ -19,12 +19,11 @@ interface Props {
   onOpen(alarmId: string): void;
 }
 
-function AlarmRowView({ alarmAtom, onOpen }: Props): ReactNode {
-  const alarm = useAtomValue(alarmAtom);
-  const name = alarmName(alarm, useAtomValue(uses24HoursAtom));
-  const switchAlarm = useSetAtom(switchAlarmAtom);
+/** Only its contents follow the alarm, so a change sets up no gesture again. */
+export const AlarmRow = memo(({ alarmAtom, onOpen }: Props): ReactNode => {
+  const { id } = useStore().get(alarmAtom);
   const deleteAlarm = useSetAtom(deleteAlarmAtom);
-  const remove = (): Promise<boolean> => deleteAlarm(alarm.id);
+  const remove = (): Promise<boolean> => deleteAlarm(id);
 
   return (
     <SwipeToDelete onDelete={remove}>
@@ -36,24 +35,30 @@ function AlarmRowView({ alarmAtom, onOpen }: Props): ReactNode {
           onAccessibilityAction={({ nativeEvent }) => {
             if (nativeEvent.actionName === "delete") void remove();
           }}
-          onPress={() => onOpen(alarm.id)}
+          onPress={() => onOpen(id)}
           style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
         >
-          <AlarmSummary alarm={alarm} />
+          <AlarmSummary alarmAtom={alarmAtom} />
         </Pressable>
-        <View style={styles.switch}>
-          <Switch
-            label={name}
-            on={alarm.enabled}
-            onChange={(on) => switchAlarm(alarm.id, on)}
-          />
-        </View>
+        <AlarmSwitch alarmAtom={alarmAtom} />
       </Card>
     </SwipeToDelete>
   );
-}
+});
 
-export const AlarmRow = memo(AlarmRowView);
+function AlarmSwitch({ alarmAtom }: Pick<Props, "alarmAtom">): ReactNode {
+  const alarm = useAtomValue(alarmAtom);
+  const switchAlarm = useSetAtom(switchAlarmAtom);
+  return (
+    <View style={styles.switch}>
+      <Switch
+        label={alarmName(alarm, useAtomValue(uses24HoursAtom))}
+        on={alarm.enabled}
+        onChange={(on) => switchAlarm(alarm.id, on)}
+      />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   summary: {

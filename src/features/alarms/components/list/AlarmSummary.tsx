@@ -1,4 +1,4 @@
-import { useAtomValue } from "jotai";
+import { type Atom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +13,12 @@ import { spacing } from "../../../../ui/tokens";
 import { QuestIcons } from "../../../quests/components/QuestIcons";
 import { RowProblems } from "./RowProblems";
 
-export function AlarmSummary({ alarm }: { alarm: Alarm }): ReactNode {
+export function AlarmSummary({
+  alarmAtom,
+}: {
+  alarmAtom: Atom<Alarm>;
+}): ReactNode {
+  const alarm = useAtomValue(alarmAtom);
   const { label, preAlarmMinutes: minutes } = alarm;
   const ink = alarm.enabled ? "text" : "muted";
   const days = repeatText(alarm.repeatDays, useAtomValue(firstWeekdayAtom));
