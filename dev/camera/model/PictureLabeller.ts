@@ -2,7 +2,6 @@ import pLimit from "p-limit";
 
 import type { FrameLabel } from "../../../src/core/device/Camera";
 import { FRAME_SIDE } from "../../../src/core/vision/Frame";
-import { labelFrame } from "../../../src/core/vision/labelFrame";
 import { drawPicture } from "../scene/drawPicture";
 import { browserDetector } from "./browserDetector";
 
@@ -12,7 +11,8 @@ export class PictureLabeller {
   private readonly inTurn = pLimit(1);
   readonly release = this.detector.release;
 
-  label(image: ImageBitmap | HTMLVideoElement): Promise<FrameLabel[]> {
+  async label(image: ImageBitmap | HTMLVideoElement): Promise<FrameLabel[]> {
+    const { labelFrame } = await import("../../../src/core/vision/labelFrame");
     const pen = new OffscreenCanvas(FRAME_SIDE, FRAME_SIDE).getContext("2d", {
       willReadFrequently: true,
     })!;
