@@ -4,7 +4,7 @@ import {
   type Locator,
   type Page,
 } from "@playwright/test";
-import { build, preview, type Rolldown } from "vite";
+import type { Rolldown } from "vite";
 
 import type { Alarm } from "../src/models/Alarm";
 import type { QrCode } from "../src/models/QrCode";
@@ -19,13 +19,14 @@ export interface Stored {
 export interface ProductionApp {
   browser: Browser;
   chunks: Rolldown.OutputChunk[];
-  /** A blank page, which becomes a phone with this data once it is started. */
-  newPhone(stored: Stored): Promise<Page>;
+  newPage(): Promise<Page>;
   close(): Promise<void>;
 }
 
 /** Builds the dev phone for production, and serves it to a Chromium. */
 export async function productionApp(): Promise<ProductionApp> {
+  // A static import would have tsx rewrite Vite, and the code that it injects.
+  const { build, preview } = await import("vite");
   const config = {
     configFile: "dev/vite.config.mts",
     logLevel: "warn",
@@ -37,18 +38,11 @@ export async function productionApp(): Promise<ProductionApp> {
   return {
     browser,
     chunks: output.filter((file) => file.type === "chunk"),
-    async newPhone(stored) {
-      const { origin } = new URL(server.resolvedUrls?.local[0] ?? "");
-      const settings = { ...FIRST_SETTINGS, onboardingDone: true };
-      const localStorage = Object.entries({ settings, ...stored }).map(
-        ([name, value]) => ({ name, value: JSON.stringify(value) }),
-      );
-      return browser.newPage({
-        baseURL: origin,
+    newPage: () =>
+      browser.newPage({
+        baseURL: server.resolvedUrls?.local[0],
         viewport: { width: 390, height: 844 },
-        storageState: { cookies: [], origins: [{ origin, localStorage }] },
-      });
-    },
+      }),
     async close() {
       await browser.close();
       await server.close();
@@ -56,8 +50,21 @@ export async function productionApp(): Promise<ProductionApp> {
   };
 }
 
-/** Starts the app on a Sunday evening. */
-export async function start(page: Page): Promise<void> {
+/** Starts the app on a Sunday evening, on a phone that holds only this data. */
+export async function start(page: Page, stored: Stored): Promise<void> {
+  const settings = { ...FIRST_SETTINGS, onboardingDone: true };
+  await page.route("/off", (route) => route.fulfill({ body: "" }), {
+    times: 1,
+  });
+  await page.goto("/off");
+  await page.evaluate(
+    (entries) => {
+      localStorage.clear();
+      for (const [key, value] of entries)
+        localStorage.setItem(key, JSON.stringify(value));
+    },
+    Object.entries({ settings, ...stored }),
+  );
   await page.goto("/?now=2027-01-10T22:18:00Z&zone=Europe/Berlin&hours=24");
   await button(page, "Add alarm").waitFor();
 }
