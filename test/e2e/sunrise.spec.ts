@@ -25,8 +25,8 @@ test("check 9: a 10-minute sunrise starts at T−10, and the alarm rings at T", 
   expect((await phone.state()).sound).toEqual({ kind: "pre", volume: 40 });
   await expect(phone.text("Your alarm rings in 1 min")).toBeVisible();
   await phone.advanceTo("2027-01-11T07:00Z");
-  expect((await phone.state()).sound).toEqual({ kind: "main", volume: 80 });
   await expect(phone.button("Start quest")).toBeVisible();
+  expect((await phone.state()).sound).toEqual({ kind: "main", volume: 80 });
 });
 
 test("a tap anywhere silences the sunrise alone, and presses nothing under it", async ({
