@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useDeferredValue, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 
 import { toastAtom } from "../../../atoms/toast";
@@ -28,6 +28,8 @@ export function EditorScreen({ route }: Props): ReactNode {
   const deleteAlarm = useSetAtom(deleteAlarmAtom);
   const showToast = useSetAtom(toastAtom);
   const [triedToSave, setTriedToSave] = useState(false);
+  // The time shows a frame ahead of the rest, so that the tap is answered at once.
+  const showsAll = useDeferredValue(true, false);
   const column = useRef<ScrollView>(null);
 
   function revealError(): void {
@@ -65,18 +67,22 @@ export function EditorScreen({ route }: Props): ReactNode {
           error={errors.label}
           onChangeText={(label) => edit({ label })}
         />
-        <ChainBuilder
-          chain={draft.quests}
-          onChange={(quests) => edit({ quests })}
-        />
-        <SoundCard {...form} />
-        {alarmId !== undefined && (
-          <Button
-            tone="danger"
-            icon="trash-can-outline"
-            label={t("editor.delete")}
-            onPress={remove}
-          />
+        {showsAll && (
+          <>
+            <ChainBuilder
+              chain={draft.quests}
+              onChange={(quests) => edit({ quests })}
+            />
+            <SoundCard {...form} />
+            {alarmId !== undefined && (
+              <Button
+                tone="danger"
+                icon="trash-can-outline"
+                label={t("editor.delete")}
+                onPress={remove}
+              />
+            )}
+          </>
         )}
       </CardColumn>
     </FormScreen>
