@@ -20,7 +20,11 @@ export function Root(): ReactNode {
 
   return (
     <>
-      <View style={ringFlowShows ? styles.hidden : styles.shown}>
+      {/* Flattened, it would make Android detach the screens at each alarm. */}
+      <View
+        collapsable={false}
+        style={ringFlowShows ? styles.hidden : styles.shown}
+      >
         {mainWasShown && mainStack}
       </View>
       {ringFlowShows && <RingFlow />}
