@@ -7,9 +7,10 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { t } from "../../../core/i18n";
+import { MATCH_CONFIDENCE } from "../../../core/vision/confidence";
 import { Text } from "../../../ui/components/Text";
 import { colors, motion, radius, spacing } from "../../../ui/tokens";
-import { MATCH_CONFIDENCE, percentOf } from "./sighting";
+import { percentOf } from "./sighting";
 
 const NEEDED = percentOf(MATCH_CONFIDENCE);
 

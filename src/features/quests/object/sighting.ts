@@ -1,7 +1,7 @@
 import type { FrameLabel } from "../../../core/device/Camera";
+import { MATCH_CONFIDENCE } from "../../../core/vision/confidence";
 import { isAliasOf, type ObjectClass } from "../../../models/ObjectClass";
 
-export const MATCH_CONFIDENCE = 0.7;
 export const FRAMES_TO_MATCH = 2;
 
 export interface Sighting {
