@@ -1,0 +1,76 @@
+import type { Page } from "@playwright/test";
+
+import { SAMPLE_ALARMS, SAMPLE_CODES } from "../dev/sampleData";
+import { colors } from "../src/ui/tokens";
+import {
+  button,
+  type ProductionApp,
+  productionApp,
+  ring,
+  start,
+} from "./productionApp";
+
+type Tour = (page: Page, shoot: () => Promise<void>) => Promise<void>;
+
+const morning: Tour = async (page, shoot) => {
+  await shoot();
+  await ring(page);
+  await shoot();
+  await button(page, "Start quest").click();
+  await button(page, "Hold to dismiss").hover();
+  await page.mouse.down();
+  await page.waitForTimeout(2600);
+  await shoot();
+  await button(page, "Submit").waitFor();
+  await page.mouse.up();
+  await button(page, "4").click();
+  await shoot();
+};
+
+const evening: Tour = async (page, shoot) => {
+  await button(page, /^06:30/).click();
+  await shoot();
+  await button(page, "Close").click();
+  await page.getByRole("tab", { name: "QR Codes" }).click();
+  await button(page, /^Kitchen/).click();
+  await shoot();
+  await button(page, "Test the printout").click();
+  await button(page, "Close").waitFor();
+  await page.waitForTimeout(500);
+  await page.evaluate(() => window.phone.showCode("another code"));
+  await shoot();
+  await button(page, "Close").click();
+  await button(page, "Back").click();
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await shoot();
+};
+
+/** Saves the tour's screens side by side. */
+async function photograph(
+  app: ProductionApp,
+  tour: Tour,
+  path: string,
+): Promise<void> {
+  const page = await app.newPage();
+  const screens: string[] = [];
+  await start(page, { alarms: SAMPLE_ALARMS, qrCodes: SAMPLE_CODES });
+  await tour(page, async () => {
+    await page.waitForTimeout(500);
+    const png = await page.screenshot({ style: "#panel { display: none }" });
+    screens.push(`<img src="data:image/png;base64,${png.toString("base64")}">`);
+  });
+
+  await page.goto("about:blank");
+  await page.setContent(`
+    <style>
+      body { display: flex; gap: 24px; width: max-content }
+      img { border: 2px solid ${colors.track}; border-radius: 32px }
+    </style>${screens.join("")}`);
+  await page.locator("body").screenshot({ path, omitBackground: true });
+}
+
+void productionApp().then(async (app) => {
+  await photograph(app, morning, "docs/morning.png");
+  await photograph(app, evening, "docs/evening.png");
+  await app.close();
+});
