@@ -12,6 +12,7 @@ const LABELS: [Permission, string][] = [
   ["camera", "Camera"],
   ["returnAfterHome", "Return after Home"],
   ["battery", "Unrestricted battery"],
+  ["background", "Background use"],
   ["doNotDisturb", "Through Do Not Disturb"],
 ];
 

@@ -50,6 +50,7 @@ export function freshMemory(overrides: Partial<PhoneMemory>): PhoneMemory {
       camera: true,
       returnAfterHome: true,
       battery: true,
+      background: true,
       doNotDisturb: true,
     },
     locked: false,

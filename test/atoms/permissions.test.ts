@@ -44,6 +44,7 @@ test.each([
   "fullScreen",
   "returnAfterHome",
   "battery",
+  "background",
   "doNotDisturb",
 ])("Fix opens the settings for %s, and assumes nothing", async (permission) => {
   expect(await fix(permission)).toEqual({ seen: [permission], granted: false });

@@ -19,6 +19,7 @@ test("each permission's row follows the phone, both ways", async ({
     ["fullScreen", "Full-screen alarms", "Only a notification shows"],
     ["camera", "Camera", "Scans become hard math"],
     ["returnAfterHome", "Return after Home", "Optional"],
+    ["background", "Background use", "Alarms may not ring"],
     ["doNotDisturb", "Do Not Disturb", "It is silencing alarms"],
   ]) {
     await phone.call("setPermission", permission, false);
@@ -44,12 +45,14 @@ test("the list warns most serious first, and each Fix clears its own", async ({
     "fullScreen",
     "notifications",
     "exactAlarms",
+    "background",
     "doNotDisturb",
   ]) {
     await phone.call("setPermission", permission, false);
   }
   const warnings = new Map([
     ["Do Not Disturb", "Alarms will be silent"],
+    ["Background use", "Alarms may not ring"],
     ["Exact alarms", "Alarms may be late"],
     ["Notifications", "Alarms will ring with no screen"],
     ["Full-screen alarms", "Alarms won’t fill the screen"],

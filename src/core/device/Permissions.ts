@@ -7,6 +7,8 @@ export type Permission =
   | "returnAfterHome"
   /** Exemption from battery optimisation. */
   | "battery"
+  /** Granted unless the app's battery use is set to Restricted. */
+  | "background"
   /** Granted unless Do Not Disturb is blocking alarms. */
   | "doNotDisturb";
 

@@ -9,6 +9,7 @@ export const PERMISSION_ICONS: Record<Permission, IconName> = {
   camera: "camera-outline",
   returnAfterHome: "home-export-outline",
   battery: "battery-heart-outline",
+  background: "battery-lock",
   doNotDisturb: "minus-circle-outline",
 };
 

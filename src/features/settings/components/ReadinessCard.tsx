@@ -11,6 +11,7 @@ import { PermissionRow } from "../../../ui/permissions/PermissionRow";
 import { spacing } from "../../../ui/tokens";
 import { TestAlarm } from "./TestAlarm";
 
+const LISTED_IF_MISSING = ["doNotDisturb", "background"] as const;
 const ALWAYS_LISTED = [
   "exactAlarms",
   "notifications",
@@ -23,9 +24,10 @@ const ALWAYS_LISTED = [
 export function ReadinessCard(): ReactNode {
   const grants = useAtomValue(grantsAtom);
   const fix = useSetAtom(fixPermissionAtom);
-  const listed = grants.doNotDisturb
-    ? ALWAYS_LISTED
-    : (["doNotDisturb", ...ALWAYS_LISTED] as const);
+  const listed = [
+    ...LISTED_IF_MISSING.filter((permission) => !grants[permission]),
+    ...ALWAYS_LISTED,
+  ];
 
   return (
     <Card style={styles.card}>

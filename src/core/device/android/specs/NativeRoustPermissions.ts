@@ -8,6 +8,7 @@ export interface Spec extends TurboModule {
     camera: boolean;
     returnAfterHome: boolean;
     battery: boolean;
+    background: boolean;
     doNotDisturb: boolean;
   };
   openSettings(permission: string): void;

@@ -10,6 +10,7 @@ import { permissionButtonText } from "../../../../ui/permissions/permissionLook"
 /** Most serious first: unheard, late, unseen, and seen only as a notification. */
 const OBSTACLES = [
   { permission: "doNotDisturb", tone: "danger", icon: "volume-off" },
+  { permission: "background", tone: "danger", icon: "battery-lock" },
   { permission: "exactAlarms", tone: "danger", icon: "alert-outline" },
   { permission: "notifications", tone: "warm", icon: "bell-off-outline" },
   { permission: "fullScreen", tone: "warm", icon: "cellphone-lock" },
