@@ -5,7 +5,7 @@ import type { Lens } from "../camera/Lens";
 import type { Handset, PhoneButton } from "../phone/Handset";
 import { checkedZone } from "./loadHandset";
 
-export interface PhoneState {
+interface PhoneState {
   now: number;
   sound: { kind: RequestKind; volume: number } | null;
   requests: { id: string; atMillis: number; kind: RequestKind }[];
@@ -14,7 +14,7 @@ export interface PhoneState {
 }
 
 /** `window.phone`: what the panel and the browser tests do to the phone. */
-export interface PhoneApi {
+interface PhoneApi {
   state(): PhoneState;
   advance(ms: number): void;
   setTime(ms: number): void;

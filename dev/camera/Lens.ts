@@ -9,7 +9,7 @@ export type Subject =
   | { kind: "webcam"; image: HTMLVideoElement; stream: MediaStream };
 
 /** A broken camera fails to open. A stalled one opens and gives no frames. */
-export type Condition = "working" | "broken" | "stalled";
+type Condition = "working" | "broken" | "stalled";
 
 interface LensState {
   condition: Condition;

@@ -1,7 +1,7 @@
-import type { Cancel } from "../../src/core/device/Cancel";
 import type { Clock } from "../../src/core/device/Clock";
 import type { Motion, MotionSample } from "../../src/core/device/Motion";
 import { SECOND_MS } from "../../src/core/time/units";
+import { Signal } from "./Signal";
 
 const SAMPLE_MS = 20;
 
@@ -11,13 +11,12 @@ export interface Movement {
   peaksPerSecond: number;
 }
 
-type Listener = (sample: MotionSample) => void;
-
 export class Accelerometer implements Motion {
   fitted = true;
   movement: Movement | null = null;
   private sampling?: ReturnType<typeof setInterval>;
-  private readonly listeners = new Set<Listener>();
+  private readonly sampled = new Signal<MotionSample>();
+  readonly onSample = this.sampled.listen;
 
   constructor(private readonly clock: Pick<Clock, "monotonic">) {}
 
@@ -25,19 +24,13 @@ export class Accelerometer implements Motion {
     return this.fitted;
   }
 
-  onSample(listener: Listener): Cancel {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  }
-
   /** A real sensor draws power for as long as this is true. */
   isRunning(): boolean {
-    return this.fitted && this.listeners.size > 0;
+    return this.fitted && this.sampled.hasListeners();
   }
 
   accelerate(g: number, atMs: number = this.clock.monotonic()): void {
-    if (!this.fitted) return;
-    [...this.listeners].forEach((listener) => listener({ g, atMs }));
+    if (this.fitted) this.sampled.emit({ g, atMs });
   }
 
   /** Keeps the phone moving, in real time. Null puts it down. */

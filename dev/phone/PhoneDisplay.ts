@@ -3,7 +3,7 @@ import type { Display } from "../../src/core/device/Display";
 import type { PhoneMemory } from "./memory";
 import { Signal } from "./Signal";
 
-export type Foreground = "app" | "lockScreen" | "launcher";
+type Foreground = "app" | "lockScreen" | "launcher";
 
 /** Stands in for the window manager: what is in front, and how bright. */
 export class PhoneDisplay implements Display {

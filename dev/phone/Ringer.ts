@@ -73,7 +73,7 @@ export class Ringer {
 
   setVolume(level: number, locked: boolean): void {
     if (!this.memory.ring) return;
-    Object.assign(this.memory.ring, { level, locked });
+    this.memory.ring.locked = locked;
     this.memory.alarmVolume = level;
   }
 
@@ -143,7 +143,6 @@ export class Ringer {
     this.memory.ring = heard
       ? {
           queue: [heard, ...waiting],
-          level: heard.alarm.volume,
           locked: heard.alarm.volumeLock,
           attempts: 0,
           timeoutAt: this.clock.monotonic() + heard.alarm.timeoutMs,

@@ -8,6 +8,10 @@ export class Signal<Value = void> {
     return () => void this.listeners.delete(listener);
   };
 
+  hasListeners(): boolean {
+    return this.listeners.size > 0;
+  }
+
   emit(value: Value): void {
     [...this.listeners].forEach((listener) => listener(value));
   }

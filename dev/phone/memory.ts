@@ -8,7 +8,6 @@ import type { Grants } from "../../src/core/device/Permissions";
 export interface Ring {
   /** The alarm that is heard, then those that wait. */
   queue: [DueAlarm, ...DueAlarm[]];
-  level: number;
   locked: boolean;
   attempts: number;
   /** On the monotonic clock. */

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import type { Alarm } from "../models/Alarm";
+import { type Alarm, isListed } from "../models/Alarm";
 import { injected } from "./injected";
 import type { Change } from "./saved";
 
@@ -14,7 +14,7 @@ export const changeAlarmsAtom = injected<Change<Alarm[]>>("The alarm keeper");
 
 export const listedAlarmsAtom = atom((get) =>
   get(savedAlarmsAtom)
-    .filter(({ testAt }) => !testAt)
+    .filter(isListed)
     .sort(
       (a, b) =>
         a.hour - b.hour ||

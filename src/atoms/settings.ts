@@ -1,15 +1,14 @@
 import { atom } from "jotai";
 
-import { t } from "../core/i18n";
 import type { Settings } from "../models/Settings";
 import { changeSettingsAtom } from "./saved";
-import { toastAtom } from "./toast";
+import { sayNotSavedAtom } from "./toast";
 
 /** For a change made in one tap. A toast says so if it cannot be written. */
 export const saveSettingsAtom = atom(
   null,
   (get, set, fields: Partial<Settings>) =>
     get(changeSettingsAtom)((settings) => ({ ...settings, ...fields })).catch(
-      () => set(toastAtom, { text: t("common.notSavedToast") }),
+      () => set(sayNotSavedAtom),
     ),
 );

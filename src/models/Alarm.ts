@@ -62,3 +62,8 @@ export function newAlarm(
 export function isOneOff(alarm: Pick<Alarm, "repeatDays">): boolean {
   return alarm.repeatDays.length === 0;
 }
+
+/** All but the test alarm are. */
+export function isListed({ testAt }: Alarm): boolean {
+  return testAt === undefined;
+}

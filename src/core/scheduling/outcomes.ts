@@ -2,7 +2,7 @@ import { type Alarm, isOneOff } from "../../models/Alarm";
 import { occursAt } from "../time/wallClock";
 
 /** Two weeks of a daily alarm: further than a clock is ever put back. */
-export const REMEMBERED_OCCURRENCES = 14;
+const REMEMBERED_OCCURRENCES = 14;
 
 /** What a ring, or the lack of one, means for the saved alarm. */
 export type Outcome =

@@ -9,7 +9,7 @@ import { DAY_MS, MINUTE_MS } from "../time/units";
 import { localTime, occurrenceOn, occursAt } from "../time/wallClock";
 import { toMirror } from "./mirror";
 
-export interface Circumstances {
+interface Circumstances {
   now: number;
   zone: Zone;
   settings: Settings;

@@ -7,7 +7,7 @@ import {
   weekdayOf,
 } from "./wallClock";
 
-export interface AlarmRule extends TimeOfDay {
+interface AlarmRule extends TimeOfDay {
   repeatDays: number[];
   rungOccurrences?: string[];
 }

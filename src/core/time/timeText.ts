@@ -2,7 +2,7 @@ import { t } from "../i18n";
 import { MINUTE_MS, SECOND_MS } from "./units";
 import type { LocalTime, TimeOfDay } from "./wallClock";
 
-export interface ClockFace {
+interface ClockFace {
   digits: string;
   /** AM or PM. Empty on a 24-hour phone. */
   period: string;

@@ -1,5 +1,5 @@
 import type { ObjectClass } from "../../models/ObjectClass";
-import type { Sighting } from "./sightings";
+import type { Detection } from "./detections";
 
 /** What each class's `matchScore` is calibrated to. */
 export const MATCH_CONFIDENCE = 0.7;
@@ -15,11 +15,11 @@ export function calibrated(score: number, matchScore: number): number {
 /** Averages the two best views, so that a fluke in one counts for half. */
 export function confidenceIn(
   { classId, matchScore }: ObjectClass,
-  sightingsByView: Sighting[][],
+  detectionsByView: Detection[][],
 ): number {
-  const [best = 0, second = 0] = sightingsByView
-    .map((sightings) => sightings.filter((seen) => seen.classId === classId))
-    .map((sightings) => Math.max(0, ...sightings.map(({ score }) => score)))
+  const [best = 0, second = 0] = detectionsByView
+    .map((detections) => detections.filter((seen) => seen.classId === classId))
+    .map((detections) => Math.max(0, ...detections.map(({ score }) => score)))
     .sort((a, b) => b - a);
   return calibrated((best + second) / 2, matchScore);
 }

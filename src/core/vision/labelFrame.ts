@@ -1,10 +1,10 @@
 import { OBJECT_CLASSES } from "../../models/ObjectClass";
 import type { FrameLabel } from "../device/Camera";
 import { confidenceIn } from "./confidence";
+import { type Detection, nearDetections } from "./detections";
 import type { Detector } from "./Detector";
 import { toneCurve } from "./exposure";
 import { type Frame, FRAME_SIDE } from "./Frame";
-import { nearSightings, type Sighting } from "./sightings";
 import { renderView, VIEWS } from "./views";
 
 /** The catalogue's objects that the frame shows. */
@@ -16,15 +16,15 @@ export async function labelFrame(
     throw new Error(`A frame is ${FRAME_SIDE} by ${FRAME_SIDE} RGBA pixels`);
 
   const tones = toneCurve(frame);
-  const sightingsByView: Sighting[][] = [];
+  const detectionsByView: Detection[][] = [];
   // The detector has a thread of its own, so this one is free between views.
   for (const view of VIEWS) {
     const outputs = await detector.run(renderView(frame, view, tones));
-    sightingsByView.push(nearSightings(outputs, view.zoom));
+    detectionsByView.push(nearDetections(outputs, view.zoom));
   }
 
   return OBJECT_CLASSES.map((objectClass) => ({
     label: objectClass.name,
-    confidence: confidenceIn(objectClass, sightingsByView),
+    confidence: confidenceIn(objectClass, detectionsByView),
   })).filter(({ confidence }) => confidence > 0);
 }

@@ -2,7 +2,7 @@ import { INPUT_SIDE } from "./Detector";
 import { type Frame, FRAME_SIDE } from "./Frame";
 
 /** One way of showing a frame to the detector. */
-export interface View {
+interface View {
   zoom: number;
   tiltDegrees: number;
   mirrored: boolean;

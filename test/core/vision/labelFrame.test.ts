@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
 import { calibrated } from "../../../src/core/vision/confidence";
+import { nearDetections } from "../../../src/core/vision/detections";
 import { labelFrame } from "../../../src/core/vision/labelFrame";
-import { nearSightings } from "../../../src/core/vision/sightings";
 import { isAliasOf, OBJECT_CLASSES } from "../../../src/models/ObjectClass";
 import { aBox, aDetector, aFrame, outputsFor } from "../../fakes/vision";
 
@@ -33,7 +33,7 @@ test("calibration keeps the order of scores, and passes 0.7 at the match score",
   );
 });
 
-test("a weak sighting matches only when a second view agrees", async () => {
+test("a weak detection matches only when a second view agrees", async () => {
   const weak = [aBox({ score: 0.4 }), aBox({ score: 0.4 })];
   const [alone] = await labelsFor((run) => (run === 0 ? weak : []));
   const [agreed] = await labelsFor((run) => (run % 4 === 0 ? weak : []));
@@ -53,11 +53,11 @@ test.each([
   ["large only when zoomed in", { width: 0.3, height: 0.3 }, 2, 0],
   ["small only when zoomed out", { width: 0.2, height: 0.2 }, 0.5, 1],
 ])("judges the nearness of an object that is %s", (_, size, zoom, kept) => {
-  expect(nearSightings(outputsFor([aBox(size)]), zoom)).toHaveLength(kept);
+  expect(nearDetections(outputsFor([aBox(size)]), zoom)).toHaveLength(kept);
 });
 
 test("slots beyond the count are not read", () => {
-  expect(nearSightings(outputsFor([aBox(), aBox()], 1), 1)).toHaveLength(1);
+  expect(nearDetections(outputsFor([aBox(), aBox()], 1), 1)).toHaveLength(1);
 });
 
 test("outputs are read before the next run overwrites them", async () => {

@@ -2,15 +2,15 @@ import { atom, type Getter, type Setter } from "jotai";
 
 import { changeAlarmsAtom, savedAlarmsAtom } from "../../../atoms/alarms";
 import { uses24HoursAtom } from "../../../atoms/clock";
-import { toastAtom } from "../../../atoms/toast";
+import { sayNotSavedAtom, toastAtom } from "../../../atoms/toast";
 import { t } from "../../../core/i18n";
 import { alarmName } from "../../../core/text/alarmText";
-import { type Alarm, MAX_ALARMS } from "../../../models/Alarm";
+import { type Alarm, isListed, MAX_ALARMS } from "../../../models/Alarm";
 
 class TooManyAlarms extends Error {}
 
 function hasRoom(alarms: Alarm[]): boolean {
-  return alarms.filter(({ testAt }) => !testAt).length < MAX_ALARMS;
+  return alarms.filter(isListed).length < MAX_ALARMS;
 }
 
 /** After a change by the user, no earlier trigger is owed and no miss is news. */
@@ -44,7 +44,7 @@ async function attempt(
     return true;
   } catch (error) {
     if (error instanceof TooManyAlarms) refuseOneMore(set);
-    else set(toastAtom, { text: t("common.notSavedToast") });
+    else set(sayNotSavedAtom);
     return false;
   }
 }

@@ -17,7 +17,7 @@ export interface TypedTime {
 /** Where the digits start on number keypads: Latin, Arabic, Persian, Devanagari, Bengali, full-width. */
 const ZEROS = [0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 
-export function periodOf(hour: number): Period {
+function periodOf(hour: number): Period {
   return hour < 12 ? "am" : "pm";
 }
 

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
 import { changeCodesAtom } from "../../../atoms/saved";
-import { toastAtom } from "../../../atoms/toast";
+import { sayNotSavedAtom, toastAtom } from "../../../atoms/toast";
 import { t } from "../../../core/i18n";
 import type { QrCode } from "../../../models/QrCode";
 
@@ -25,7 +25,7 @@ export const deleteCodeAtom = atom(
       set(toastAtom, { text: t("codes.deleted", { name }) });
       return true;
     } catch {
-      set(toastAtom, { text: t("common.notSavedToast") });
+      set(sayNotSavedAtom);
       return false;
     }
   },

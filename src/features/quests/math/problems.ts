@@ -6,7 +6,7 @@ export interface Problem {
 }
 
 /** Gives a whole number from `min` to `max`, both included. */
-export type Draw = (min: number, max: number) => number;
+type Draw = (min: number, max: number) => number;
 
 const RECIPES: Record<Difficulty, (draw: Draw) => Problem> = {
   easy(draw) {

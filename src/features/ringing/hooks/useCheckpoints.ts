@@ -3,7 +3,7 @@ import { useEffect } from "react";
 
 import { useDevice } from "../../../hooks/useDevice";
 import { sendRingEventAtom } from "../atoms";
-import { CHECKPOINT_MS } from "../services/reduceRing";
+import { CHECKPOINT_MS } from "../services/ringRules";
 
 /** Stores a step's time as it passes, so a restart does not put off the way out. */
 export function useCheckpoints(): void {

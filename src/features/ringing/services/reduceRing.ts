@@ -1,4 +1,3 @@
-import { SECOND_MS } from "../../../core/time/units";
 import { isSounding, type RingSession } from "../../../models/RingSession";
 import { resumeRing } from "./resumeRing";
 import {
@@ -11,6 +10,7 @@ import {
 import {
   applyVolume,
   awaitIdle,
+  CHECKPOINT_MS,
   IDLE_LIMIT_MS,
   restartTimeout,
 } from "./ringRules";
@@ -22,9 +22,6 @@ import type {
   StepAddress,
   Transition,
 } from "./ringTypes";
-
-/** How often a quest brings the stored durations up to date. */
-export const CHECKPOINT_MS = 5 * SECOND_MS;
 
 /** The whole ring session: from a state and an event to a state and effects. */
 export function reduceRing(

@@ -17,7 +17,7 @@ import type {
 } from "./ringTypes";
 
 /** Runs the reducer outside React, stores its session and calls the phone. */
-export interface RingController {
+interface RingController {
   start(): void;
   send(event: SleeperEvent): void;
   /** Takes in what the phone has recorded, then lists the sounding alarms. */

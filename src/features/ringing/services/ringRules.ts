@@ -7,6 +7,8 @@ import type { RingEffect } from "./ringTypes";
 export const IDLE_LIMIT_MS = MINUTE_MS;
 export const ATTEMPTS_TO_FULL_VOLUME = 3;
 const GOOD_MORNING_MS = 10 * SECOND_MS;
+/** How often a quest brings the stored durations up to date. */
+export const CHECKPOINT_MS = 5 * SECOND_MS;
 
 export function ringVolume(session: RingSession): number {
   const raised =

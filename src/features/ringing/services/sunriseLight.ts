@@ -4,7 +4,7 @@ import type { RingSession } from "../../../models/RingSession";
 /** At 0, some phones turn the backlight off altogether. */
 const DIMMEST = 0.01;
 
-export interface SunriseLight {
+interface SunriseLight {
   untilAlarmMs: number;
   /** How much of the lead time has passed, from 0 to 1. */
   risen: number;

@@ -8,11 +8,11 @@ import {
 } from "../../../atoms/alarms";
 import { deviceAtom } from "../../../atoms/device";
 import { savedSettingsAtom } from "../../../atoms/saved";
-import { toastAtom } from "../../../atoms/toast";
+import { sayNotSavedAtom, toastAtom } from "../../../atoms/toast";
 import { t } from "../../../core/i18n";
 import { MINUTE_MS, toIso } from "../../../core/time/units";
 import { localTime } from "../../../core/time/wallClock";
-import { type Alarm, newAlarm } from "../../../models/Alarm";
+import { type Alarm, isListed, newAlarm } from "../../../models/Alarm";
 
 export const TEST_DELAY_MS = MINUTE_MS;
 
@@ -25,8 +25,8 @@ export const testDueAtAtom = atom((get) => {
 /** There is at most one. A toast says so if the change cannot be written. */
 const replaceTestAtom = atom(null, (get, set, test: Alarm | null) =>
   get(changeAlarmsAtom)((alarms) =>
-    alarms.filter(({ testAt }) => !testAt).concat(test ?? []),
-  ).catch(() => set(toastAtom, { text: t("common.notSavedToast") })),
+    alarms.filter(isListed).concat(test ?? []),
+  ).catch(() => set(sayNotSavedAtom)),
 );
 
 export const cancelTestAtom = atom(null, (_get, set) =>

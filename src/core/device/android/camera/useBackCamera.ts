@@ -1,4 +1,10 @@
-import { type RefObject,useEffect, useRef, useState, useSyncExternalStore } from "react";
+import {
+  type RefObject,
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from "react";
 import { AppState, StyleSheet } from "react-native";
 import type {
   CameraRef,
@@ -7,6 +13,7 @@ import type {
 
 import type { CameraViewProps } from "../../Camera";
 import type { Cancel } from "../../Cancel";
+import { cancelOf } from "../cancelOf";
 
 interface BackCamera {
   camera: RefObject<CameraRef | null>;
@@ -15,8 +22,7 @@ interface BackCamera {
 }
 
 function onAppStateChange(listener: () => void): Cancel {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
+  return cancelOf(AppState.addEventListener("change", listener));
 }
 
 export function useBackCamera(props: CameraViewProps): BackCamera {

@@ -1,4 +1,4 @@
-export interface Sighting {
+export interface Detection {
   classId: number;
   score: number;
 }
@@ -7,10 +7,10 @@ export interface Sighting {
 const MIN_SPAN = 0.25;
 
 /** Decodes the detector's outputs for one view, and keeps what is near. */
-export function nearSightings(
+export function nearDetections(
   outputs: Float32Array[],
   zoom: number,
-): Sighting[] {
+): Detection[] {
   const [boxes, classes, scores, count] = outputs;
   if (!boxes || !classes || !scores || !count)
     throw new Error(`A detector has 4 outputs, not ${outputs.length}`);
