@@ -71,7 +71,12 @@ test("a listener gets the events that wait when the news arrives", () => {
 test.each([
   ["a yes", "granted", true, "granted"],
   ["a no", "denied", false, "denied"],
-  ["a prompt that Android no longer shows", "never_ask_again", false, "blocked"],
+  [
+    "a prompt that Android no longer shows",
+    "never_ask_again",
+    false,
+    "blocked",
+  ],
   ["a yes with the alarm's channel off", "granted", false, "blocked"],
 ])("asking for notifications: %s", async (_what, answer, after, expected) => {
   let notifications = false;
