@@ -1,19 +1,17 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { FakePhone, settled } from "../fakes/FakePhone";
+import { FakePhone } from "../fakes/FakePhone";
 import { anAlarm } from "../fakes/records";
-import { renderApp } from "../fakes/renderApp";
-
-const button = (name) => screen.getByRole("button", { name });
-
-async function press(name) {
-  fireEvent.press(button(name));
-  await act(settled);
-}
+import {
+  activateHold,
+  button,
+  press,
+  renderApp,
+  shownApp,
+} from "../fakes/shownApp";
 
 test("an alarm is set, rings and is dismissed on the native components", async () => {
-  const phone = await FakePhone.started();
-  renderApp(phone);
+  const { phone } = await shownApp();
   await press("Add alarm");
   fireEvent.changeText(screen.getByLabelText("Minute"), "15");
   await press("Save");
@@ -21,21 +19,15 @@ test("an alarm is set, rings and is dismissed on the native components", async (
 
   await act(() => phone.advanceTo("2027-01-11T07:15Z"));
   await press("Start quest");
-  const activate = () =>
-    fireEvent(button("Hold to dismiss"), "click", { nativeEvent: {} });
-  activate();
+  await activateHold();
   await act(() => phone.advance(3000));
   expect(phone.sound).not.toBeNull();
-  activate();
-  await act(settled);
+  await activateHold();
 
   expect(screen.getByText("Good morning")).toBeOnTheScreen();
   expect(phone.sound).toBeNull();
-  const haptics = phone.process.calls.filter(
-    ({ name }) => name === "feedback.haptic",
-  );
-  expect(haptics.at(0).args).toEqual(["tick"]);
-  expect(haptics.at(-1).args).toEqual(["success"]);
+  expect(phone.haptics.at(0)).toBe("tick");
+  expect(phone.haptics.at(-1)).toBe("success");
 });
 
 test("a start by alarm mounts the ringing screen and nothing under it", async () => {

@@ -7,6 +7,7 @@ function viewOf(camera) {
   return function CameraView(props) {
     useEffect(() => {
       camera.view = props;
+      camera.wasUsed = true;
       return () => void (camera.view = null);
     });
     return null;
@@ -17,6 +18,7 @@ function viewOf(camera) {
 export class FakeCamera {
   /** The props of the view that holds the camera, or null while it is free. */
   view = null;
+  wasUsed = false;
   CodeScanner = viewOf(this);
   ObjectLabeller = viewOf(this);
 

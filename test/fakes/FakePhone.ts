@@ -127,6 +127,17 @@ export class FakePhone {
       );
   }
 
+  /** The arguments of each call that this process has made to the device. */
+  callsTo(method) {
+    return this.process.calls
+      .filter(({ name }) => name === method)
+      .map(({ args }) => args);
+  }
+
+  get haptics() {
+    return this.callsTo("feedback.haptic").flat();
+  }
+
   stored(key) {
     return JSON.parse(this.disk.get(key));
   }

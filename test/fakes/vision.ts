@@ -1,6 +1,6 @@
 import { FRAME_SIDE } from "../../src/core/vision/Frame";
 
-export const CUP_ID = 46;
+const CUP_ID = 46;
 
 /** `paint` gives the red, green and blue at x and y, which run from 0 to 1. */
 export function aFrame(paint = null) {

@@ -1,4 +1,4 @@
-import { NOTHING_LOST, object } from "./model/promises";
+import { NOTHING_LOST, raiseObjection } from "./model/promises";
 
 /** Storage whose reads and writes each fail as often as they are told to. */
 export class FaultyDisk {
@@ -49,7 +49,7 @@ export class FaultyDisk {
     for (const [key, text] of this.corrupt) {
       if (this.values.get(key) === text) continue;
       if (this.values.get(`${key}_backup`) !== text) {
-        object(NOTHING_LOST, `${key} was replaced without a backup`);
+        raiseObjection(NOTHING_LOST, `${key} was replaced without a backup`);
       }
       this.corrupt.delete(key);
     }

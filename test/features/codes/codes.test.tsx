@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { usersText } from "../../../src/features/codes/services/codeUsers";
-import { cameraApp, press } from "../../fakes/cameraApp";
 import { aCode } from "../../fakes/codes";
+import { press, shownApp } from "../../fakes/shownApp";
 
 async function namingACode(qrCodes) {
-  const { phone } = await cameraApp({ qrCodes });
+  const { phone } = await shownApp({ qrCodes });
   await press("QR Codes", "tab");
   await press("New code");
   return phone;

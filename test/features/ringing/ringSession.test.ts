@@ -3,7 +3,7 @@ import {
   deleteAlarmAtom,
   switchAlarmAtom,
 } from "../../../src/features/alarms/services/alarmActions";
-import { FakePhone, settled } from "../../fakes/FakePhone";
+import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm, DAILY, hold } from "../../fakes/records";
 import { ringingPhone } from "../../fakes/ringingPhone";
 
@@ -160,6 +160,5 @@ test("a muted phone rings at the alarm's volume, and is muted again afterwards",
   await phone.advance(HOUR_MS);
   expect(phone.sound.volume).toBe(80);
   await phone.finishChain();
-  await settled();
   expect(phone.handset.memory.alarmVolume).toBe(0);
 });

@@ -1,16 +1,16 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { MINUTE_MS } from "../../../src/core/time/units";
 import {
   deleteAlarmAtom,
   saveAlarmAtom,
   switchAlarmAtom,
 } from "../../../src/features/alarms/services/alarmActions";
 import { sunriseLight } from "../../../src/features/ringing/services/sunriseLight";
-import { FakePhone, settled } from "../../fakes/FakePhone";
+import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm } from "../../fakes/records";
-import { renderApp } from "../../fakes/renderApp";
+import { button, press, renderApp } from "../../fakes/shownApp";
 
-const MINUTE = 60_000;
 const withSunrise = (fields) => anAlarm({ preAlarmMinutes: 10, ...fields });
 const light = (phone) => sunriseLight(phone.session, phone.handset.clock.now());
 
@@ -26,7 +26,7 @@ test.each([10, 20, 30])(
     const phone = await FakePhone.started({
       alarms: [anAlarm({ preAlarmMinutes })],
     });
-    await phone.advance((60 - preAlarmMinutes) * MINUTE - 1);
+    await phone.advance((60 - preAlarmMinutes) * MINUTE_MS - 1);
     expect(phone.session).toBeNull();
     await phone.advance(1);
     expect(light(phone)).toMatchObject({ risen: 0, brightness: 0.01 });
@@ -34,7 +34,7 @@ test.each([10, 20, 30])(
 
     for (let minute = 1; minute < preAlarmMinutes; minute += 1) {
       const before = { ...light(phone), ...phone.sound };
-      await phone.advance(MINUTE);
+      await phone.advance(MINUTE_MS);
       expect(light(phone).risen).toBeCloseTo(minute / preAlarmMinutes);
       expect(light(phone).brightness).toBeGreaterThan(before.brightness);
       expect(phone.sound.volume).toBeGreaterThan(before.volume);
@@ -68,7 +68,7 @@ test("it hands over across midnight without leaving the lock screen", async () =
 
 test("after a reboot it resumes part-way", async () => {
   const phone = await halfWayThrough();
-  phone.reboot(2 * MINUTE);
+  phone.reboot(2 * MINUTE_MS);
   await phone.startApp();
   expect(light(phone).risen).toBeCloseTo(0.7);
   expect(phone.sound.kind).toBe("pre");
@@ -102,7 +102,7 @@ test.each([
 test("it is skipped for an alarm saved inside its lead time", async () => {
   const phone = await FakePhone.started({ now: "2027-01-11T06:55Z" });
   await phone.act(saveAlarmAtom, withSunrise());
-  await phone.advance(MINUTE);
+  await phone.advance(MINUTE_MS);
   expect([phone.session, phone.sound]).toEqual([null, null]);
   expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
 });
@@ -134,17 +134,14 @@ describe("the screen", () => {
     expect(display.brightness).toBe(light(phone).brightness);
 
     await act(() => phone.advanceTo("2027-01-11T07:00Z"));
-    expect(
-      screen.getByRole("button", { name: "Start quest" }),
-    ).toBeOnTheScreen();
+    expect(button("Start quest")).toBeOnTheScreen();
     expect(display.brightness).toBeNull();
   });
 
   test("a tap gives the brightness back", async () => {
     const phone = await halfWayThrough();
     renderApp(phone);
-    fireEvent.press(screen.getByRole("button", { name: /Tap to silence/ }));
-    await act(settled);
+    await press(/Tap to silence/);
     expect(phone.handset.display.brightness).toBeNull();
     expect(phone.sound).toBeNull();
   });

@@ -2,16 +2,11 @@ import {
   attemptText,
   lockText,
 } from "../../../src/features/ringing/services/volumeLockText";
-import { FakePhone, settled } from "../../fakes/FakePhone";
-import { anAlarm } from "../../fakes/records";
+import { settled } from "../../fakes/FakePhone";
+import { ringingPhone } from "../../fakes/ringingPhone";
 
-async function ringing(...alarms) {
-  const phone = await FakePhone.started({
-    alarms: alarms.map((fields) => anAlarm({ volumeLock: true, ...fields })),
-  });
-  await phone.advanceTo("2027-01-11T07:00Z");
-  return phone;
-}
+const ringing = (...alarms) =>
+  ringingPhone(...alarms.map((fields) => ({ volumeLock: true, ...fields })));
 
 async function turnDown(phone) {
   phone.handset.press("volumeDown");

@@ -42,6 +42,12 @@ test("it keeps its instant through a zone change and a reboot", async () => {
   phone.reboot(30_000);
   await phone.startApp();
   expect(phone.armed()).toEqual([DUE]);
+
+  phone.kill();
+  await phone.advanceTo(DUE);
+  await phone.startApp();
+  await phone.finishChain();
+  expect(phone.stored("alarms")).toEqual([]);
 });
 
 test("a second test replaces the first, and Cancel leaves the other alarms", async () => {

@@ -1,13 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { FIRST_SETTINGS } from "../../../src/models/Settings";
-import { FakePhone, settled } from "../../fakes/FakePhone";
-import { renderApp } from "../../fakes/renderApp";
-
-async function press(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await act(settled);
-}
+import { FakePhone } from "../../fakes/FakePhone";
+import { press, renderApp, tabsAtRest } from "../../fakes/shownApp";
 
 test("someone who refuses everything still gets in, and can test an alarm", async () => {
   const phone = new FakePhone({ settings: FIRST_SETTINGS });
@@ -24,8 +19,9 @@ test("someone who refuses everything still gets in, and can test an alarm", asyn
   await press("Allow Notifications");
   await press("Allow Exact alarms");
   await press("Continue");
+  await tabsAtRest();
   expect(phone.stored("settings").onboardingDone).toBe(true);
-  expect(screen.getAllByRole("alert")).toHaveLength(4);
+  expect(screen.getAllByRole("alert")).toHaveLength(5);
 
   await press("Settings", "tab");
   await press("Test alarm in 1 minute");

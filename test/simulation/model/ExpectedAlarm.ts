@@ -1,5 +1,5 @@
 import { HOUR, occurrenceAfter, wallText, whenWallShows } from "./calendar";
-import { NOTHING_ELSE, object, RINGS } from "./promises";
+import { NOTHING_ELSE, raiseObjection, RINGS } from "./promises";
 
 /** One alarm as its owner understands it, and the rings that it owes. */
 export class ExpectedAlarm {
@@ -79,13 +79,16 @@ export class ExpectedAlarm {
     const { now } = this.time;
     const name = `${this.id} of ${wallText(wall)}`;
     const due = this.due.find((each) => each.wall === wall);
-    if (!due) object(NOTHING_ELSE, `${name} was not due`);
+    if (!due) raiseObjection(NOTHING_ELSE, `${name} was not due`);
     if (rang !== now - due.at < HOUR) {
       const verb = rang ? "rang" : "was given up";
-      object(RINGS, `${name} ${verb} ${now - due.at} ms after its time`);
+      raiseObjection(
+        RINGS,
+        `${name} ${verb} ${now - due.at} ms after its time`,
+      );
     }
     if (due.certain && now !== due.noticedAt) {
-      object(RINGS, `${name} came ${now - due.noticedAt} ms late`);
+      raiseObjection(RINGS, `${name} came ${now - due.noticedAt} ms late`);
     }
     this.due = this.due.filter((other) => other !== due);
     // In doubt, a ring by either version answers for the other's.
@@ -97,7 +100,8 @@ export class ExpectedAlarm {
 
   checkNothingIsOwed() {
     const owed = this.due.find(({ certain }) => certain);
-    if (owed) object(RINGS, `${this.id} of ${wallText(owed.wall)} did neither`);
+    if (owed)
+      raiseObjection(RINGS, `${this.id} of ${wallText(owed.wall)} did neither`);
   }
 
   private after(instant, record) {

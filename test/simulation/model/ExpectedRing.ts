@@ -1,7 +1,7 @@
 import equal from "fast-deep-equal";
 
 import { HOUR, MINUTE } from "./calendar";
-import { CAN_FINISH, KEEPS_SOUNDING, object } from "./promises";
+import { CAN_FINISH, KEEPS_SOUNDING, raiseObjection } from "./promises";
 
 /** One sounding alarm. Its times are on `time.uptime`, which nobody can set. */
 export class ExpectedRing {
@@ -75,23 +75,27 @@ export class ExpectedRing {
 
   checkTimeout() {
     const early = this.earliestTimeout - this.time.uptime;
-    if (early > 0) object(KEEPS_SOUNDING, `it timed out ${early} ms early`);
+    if (early > 0)
+      raiseObjection(KEEPS_SOUNDING, `it timed out ${early} ms early`);
     const late = this.time.uptime - this.latestTimeout;
-    if (late > 0) object(CAN_FINISH, `it timed out ${late} ms late`);
+    if (late > 0) raiseObjection(CAN_FINISH, `it timed out ${late} ms late`);
   }
 
   checkSound(sound, appRuns) {
     if (sound?.kind !== "main") {
-      object(KEEPS_SOUNDING, `${this.alarm.id} is silent`);
+      raiseObjection(KEEPS_SOUNDING, `${this.alarm.id} is silent`);
     }
     if (this.time.uptime >= this.latestTimeout) {
-      object(CAN_FINISH, `${this.alarm.id} has outlasted its timeout`);
+      raiseObjection(CAN_FINISH, `${this.alarm.id} has outlasted its timeout`);
     }
     const least = Math.min(
       ...this.records.map((record) => this.leastVolume(record, appRuns)),
     );
     if (sound.volume < least) {
-      object(KEEPS_SOUNDING, `the volume is ${sound.volume}, not ${least}`);
+      raiseObjection(
+        KEEPS_SOUNDING,
+        `the volume is ${sound.volume}, not ${least}`,
+      );
     }
   }
 
@@ -100,22 +104,28 @@ export class ExpectedRing {
     const state = this.questing ? "questing" : "ringing";
     if (session?.alarmId !== this.alarm.id || session.state !== state) {
       const shown = session ? `${session.alarmId} ${session.state}` : "nothing";
-      object(CAN_FINISH, `${this.alarm.id} is ${state}, and ${shown} shows`);
+      raiseObjection(
+        CAN_FINISH,
+        `${this.alarm.id} is ${state}, and ${shown} shows`,
+      );
     }
     const { currentStep, alarm } = session;
     const chains = this.shaken
       ? [...this.chains, ...this.laterChains, ...fallbacks]
       : this.chains;
     if (!chains.some((chain) => isSameChain(chain, alarm.quests))) {
-      object(KEEPS_SOUNDING, `${this.alarm.id} asks for another chain`);
+      raiseObjection(KEEPS_SOUNDING, `${this.alarm.id} asks for another chain`);
     }
-    if (!alarm.quests[currentStep]) object(CAN_FINISH, "no step shows");
+    if (!alarm.quests[currentStep]) raiseObjection(CAN_FINISH, "no step shows");
     // A step that was never stored is done again. None may be skipped.
     if (this.shaken && currentStep <= this.furthestStep)
       this.step = currentStep;
     if (currentStep !== this.step) {
       const promise = currentStep > this.step ? KEEPS_SOUNDING : CAN_FINISH;
-      object(promise, `${currentStep} steps count as done, not ${this.step}`);
+      raiseObjection(
+        promise,
+        `${currentStep} steps count as done, not ${this.step}`,
+      );
     }
   }
 

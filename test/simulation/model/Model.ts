@@ -5,7 +5,7 @@ import {
   KEEPS_SOUNDING,
   NOTHING_ELSE,
   NOTHING_LOST,
-  object,
+  raiseObjection,
   RINGS,
 } from "./promises";
 import { checkRow, checkStored } from "./savedRecords";
@@ -104,27 +104,30 @@ export class Model {
     if (type === "stopped" || type === "timedOut") this.ended(alarmId, type);
     if (type === "sunriseStarted") this.count("sunrises");
     if (["missed", "timedOut"].includes(type) && !notified.includes(alarmId)) {
-      object(RINGS, `no notification says that ${alarmId} was missed`);
+      raiseObjection(RINGS, `no notification says that ${alarmId} was missed`);
     }
   }
 
   checkSound(sound, appRuns) {
     this.alarms.forEach((alarm) => alarm.checkNothingIsOwed());
     if (this.heard) return this.heard.checkSound(sound, appRuns);
-    if (sound?.kind === "main") object(NOTHING_ELSE, "no alarm is due");
+    if (sound?.kind === "main") raiseObjection(NOTHING_ELSE, "no alarm is due");
     const { now } = this.time;
     if (sound && !this.upcoming.some(({ sunriseAt }) => sunriseAt <= now)) {
-      object(NOTHING_ELSE, "a sunrise plays outside any lead time");
+      raiseObjection(NOTHING_ELSE, "a sunrise plays outside any lead time");
     }
   }
 
   checkScreen(session, sound) {
     if (this.heard) return this.heard.checkScreen(session, this.defaultChains);
     if (["ringing", "questing"].includes(session?.state)) {
-      object(NOTHING_ELSE, `the screen shows ${session.alarmId} ringing`);
+      raiseObjection(
+        NOTHING_ELSE,
+        `the screen shows ${session.alarmId} ringing`,
+      );
     }
     if ((session?.state === "pre") !== (sound !== null)) {
-      object(NOTHING_ELSE, "the sunrise and its screen disagree");
+      raiseObjection(NOTHING_ELSE, "the sunrise and its screen disagree");
     }
   }
 
@@ -138,7 +141,7 @@ export class Model {
   checkList(rows) {
     const stranger = rows.find(({ id }) => !this.alarms.has(id));
     if (stranger)
-      object(NOTHING_LOST, `${stranger.id} came back from deletion`);
+      raiseObjection(NOTHING_LOST, `${stranger.id} came back from deletion`);
     for (const alarm of this.alarms.values()) {
       const row = rows.find(({ id }) => id === alarm.id);
       const sounding = this.rings.some((ring) => ring.alarm === alarm);
@@ -170,13 +173,16 @@ export class Model {
   private ended(alarmId, how) {
     const ring = this.rings.shift();
     if (ring?.alarm.id !== alarmId) {
-      object(KEEPS_SOUNDING, `${alarmId} ended without being heard`);
+      raiseObjection(KEEPS_SOUNDING, `${alarmId} ended without being heard`);
     }
     if (how === "timedOut") {
       ring.checkTimeout();
       ring.alarm.missed = true;
     } else if (!ring.finishing) {
-      object(KEEPS_SOUNDING, `${alarmId} stopped with its chain unfinished`);
+      raiseObjection(
+        KEEPS_SOUNDING,
+        `${alarmId} stopped with its chain unfinished`,
+      );
     }
     this.count(how === "timedOut" ? "timeouts" : "chains finished");
     this.heard?.grantHour();

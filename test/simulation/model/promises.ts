@@ -7,6 +7,6 @@ export const NOTHING_LOST = "No saved alarm is lost";
 
 export class Objection extends Error {}
 
-export function object(promise, detail) {
+export function raiseObjection(promise, detail) {
   throw new Objection(`${promise}: ${detail}`);
 }

@@ -1,5 +1,5 @@
 import { isSameChain } from "./ExpectedRing";
-import { NOTHING_LOST, object, RINGS } from "./promises";
+import { NOTHING_LOST, raiseObjection, RINGS } from "./promises";
 
 const CHOICES = [
   "hour",
@@ -44,16 +44,25 @@ export function checkStored(alarm, found) {
     (version) => isUsedTest(version) || holds(found, version.record),
   );
   if (!alarm.damaged && !isWhole) {
-    object(NOTHING_LOST, `${alarm.id} is stored as ${JSON.stringify(found)}`);
+    raiseObjection(
+      NOTHING_LOST,
+      `${alarm.id} is stored as ${JSON.stringify(found)}`,
+    );
   }
 }
 
 export function checkRow(alarm, row, sounding) {
   if (alarm.damaged && !row) return;
   if (!isListedAs(row, alarm.versions[0], alarm, sounding)) {
-    object(NOTHING_LOST, `${alarm.id} is listed as ${JSON.stringify(row)}`);
+    raiseObjection(
+      NOTHING_LOST,
+      `${alarm.id} is listed as ${JSON.stringify(row)}`,
+    );
   }
   if (alarm.missed && row && !row.missedAt && !alarm.damaged) {
-    object(RINGS, `the row of ${alarm.id} does not say that it was missed`);
+    raiseObjection(
+      RINGS,
+      `the row of ${alarm.id} does not say that it was missed`,
+    );
   }
 }

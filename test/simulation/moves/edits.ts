@@ -8,7 +8,7 @@ import {
 import { startTestAtom } from "../../../src/features/settings/services/testAlarm";
 import { anAlarm } from "../../fakes/records";
 import { MINUTE, SECOND } from "../model/calendar";
-import { NOTHING_LOST, object } from "../model/promises";
+import { NOTHING_LOST, raiseObjection } from "../model/promises";
 import { holds } from "../model/savedRecords";
 import { someChain, someChoices, SOUNDS } from "./choices";
 
@@ -35,7 +35,8 @@ async function change(life, id, record, action) {
   await life.run();
 
   if (life.appRuns) {
-    if (!saved && disk.healthy) object(NOTHING_LOST, `${id} was not saved`);
+    if (!saved && disk.healthy)
+      raiseObjection(NOTHING_LOST, `${id} was not saved`);
     if (!saved) life.tally("changes refused for a storage fault");
     alarm.decide(saved);
   } else {
@@ -123,7 +124,7 @@ export async function setTestAlarm(life) {
     model.alarm(test.id).propose(test);
     if (life.appRuns) model.alarm(test.id).decide(true);
   } else if (life.appRuns && disk.healthy) {
-    object(NOTHING_LOST, "the test alarm was not saved");
+    raiseObjection(NOTHING_LOST, "the test alarm was not saved");
   }
 }
 

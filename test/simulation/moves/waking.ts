@@ -1,5 +1,10 @@
 import { HOUR, MINUTE, SECOND } from "../model/calendar";
-import { CAN_FINISH, NOTHING_ELSE, object, RINGS } from "../model/promises";
+import {
+  CAN_FINISH,
+  NOTHING_ELSE,
+  raiseObjection,
+  RINGS,
+} from "../model/promises";
 
 /** Until the next sunrise or alarm, or to some time short of it. */
 export async function sleep(life) {
@@ -17,7 +22,7 @@ export async function sleep(life) {
   const begins = ({ at, sunriseAt, inDoubt }) =>
     sunriseAt === life.now && at > sunriseAt && !inDoubt;
   if (upcoming.some(begins) && !phone.sound) {
-    object(RINGS, "a sunrise did not begin");
+    raiseObjection(RINGS, "a sunrise did not begin");
   }
 }
 
@@ -39,7 +44,7 @@ export async function tapSunrise(life) {
   life.tally("sunrises tapped");
   await life.run(life.phone.send({ type: "sunriseTapped" }));
   if (life.appRuns && life.phone.sound) {
-    object(NOTHING_ELSE, "a tap did not silence the sunrise");
+    raiseObjection(NOTHING_ELSE, "a tap did not silence the sunrise");
   }
 }
 
@@ -77,7 +82,7 @@ async function completeStep(life) {
   ring.stepDone();
   await life.run(phone.send({ type: "stepCompleted" }));
   if (ring.finishing && life.appRuns && model.heard === ring) {
-    object(CAN_FINISH, "the last step did not stop the sound");
+    raiseObjection(CAN_FINISH, "the last step did not stop the sound");
   }
   ring.finishing = false;
   life.check();

@@ -1,27 +1,21 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
-import { FakePhone, settled } from "../../../fakes/FakePhone";
-import { renderApp } from "../../../fakes/renderApp";
+import { button, press, shownApp } from "../../../fakes/shownApp";
 
-const button = (name) => screen.getByRole("button", { name });
-
-async function press(...names) {
-  for (const name of names) {
-    fireEvent.press(button(name));
-    await act(settled);
-  }
+async function addQuest(name) {
+  await press("Add quest");
+  await press(name);
 }
 
 async function openEditor() {
-  const phone = await FakePhone.started();
-  renderApp(phone);
+  const { phone } = await shownApp();
   await press("Add alarm");
   return phone;
 }
 
 test("TalkBack is offered the moves that are possible, and they reorder", async () => {
   const phone = await openEditor();
-  await press("Add quest", /^Math/);
+  await addQuest(/^Math/);
   const handle = button("Reorder Math, step 2 of 2");
   expect(handle.props.accessibilityActions).toEqual([
     { name: "moveUp", label: "Move up" },
@@ -42,9 +36,9 @@ test("each step says what it lacks, and only Fix leaves for the system settings"
   handset.motion.fitted = false;
   handset.permissions.prompt = jest.fn(async () => "blocked");
   await act(async () => handset.setPermission("camera", false));
-  await press("Add quest", /^Shake/);
+  await addQuest(/^Shake/);
   expect(handset.permissions.prompt).not.toHaveBeenCalled();
-  await press("Add quest", /^QR code/);
+  await addQuest(/^QR code/);
 
   const scan = within(screen.getByLabelText("QR code"));
   expect(handset.permissions.prompt).toHaveBeenCalledWith("camera");

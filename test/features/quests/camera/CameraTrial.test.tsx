@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { cameraApp, press } from "../../../fakes/cameraApp";
 import { anAlarm } from "../../../fakes/records";
+import { press, shownApp } from "../../../fakes/shownApp";
 
 async function inTheBuilder() {
-  const app = await cameraApp({ alarms: [anAlarm()] });
+  const app = await shownApp({ alarms: [anAlarm()] });
   await press("Add alarm");
   await press("Add quest");
   await press(/Object/);

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { press, questing } from "../../../fakes/cameraApp";
 import { aCode, find, scan } from "../../../fakes/codes";
+import { press, questing } from "../../../fakes/shownApp";
 
 const kitchen = aCode("Kitchen");
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { questing } from "../../../fakes/cameraApp";
 import { find } from "../../../fakes/codes";
+import { questing } from "../../../fakes/shownApp";
 
 test.each([
   ["two frames at exactly 0.7", [{ Cup: 0.7 }, { Cup: 0.7 }], true],

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { questing } from "../../../fakes/cameraApp";
 import { aCode, scan } from "../../../fakes/codes";
+import { questing } from "../../../fakes/shownApp";
 
 const kitchen = aCode("Kitchen");
 const hall = aCode("Hall");
@@ -41,10 +41,7 @@ test("Wrong code stays through missed frames, buzzes once, and then clears", asy
     await wait(1500);
     expect(screen.getByText("Wrong code")).toBeOnTheScreen();
   }
-  const buzzes = phone.process.calls.filter(
-    ({ args }) => args[0] === "failure",
-  );
-  expect(buzzes).toHaveLength(1);
+  expect(phone.haptics).toEqual(["failure"]);
   await wait(500);
   expect(screen.queryByText("Wrong code")).toBeNull();
 });

@@ -1,29 +1,18 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { FakePhone, settled } from "../../../fakes/FakePhone";
-import { anAlarm, hold } from "../../../fakes/records";
-import { renderApp } from "../../../fakes/renderApp";
+import { aCode, find, scan } from "../../../fakes/codes";
+import { hold } from "../../../fakes/records";
+import {
+  button,
+  press,
+  questing,
+  renderApp,
+  ringing,
+} from "../../../fakes/shownApp";
 import { answerTo, math, shake } from "../../../fakes/steps";
 
-const findCup = { id: "cup", type: "object", objectClass: "cup" };
-const button = (name) => screen.queryByRole("button", { name });
-const wayOut = () => button("I can’t do this");
+const wayOut = () => screen.queryByRole("button", { name: "I can’t do this" });
 const counter = () => screen.getByRole("progressbar", { name: "Shakes" });
-
-/** `views` collects the props of each camera view that is rendered. */
-async function wakeTo(quests, whileRinging = () => {}) {
-  const phone = new FakePhone({ alarms: [anAlarm({ quests })] });
-  const views = [];
-  const View = (props) => void views.push(props);
-  phone.extraParts = { camera: { CodeScanner: View, ObjectLabeller: View } };
-  await phone.startApp();
-  await phone.advanceTo("2027-01-11T07:00Z");
-  renderApp(phone);
-  whileRinging(phone.handset);
-  fireEvent.press(button("Start quest"));
-  await act(settled);
-  return { phone, views, motion: phone.handset.motion };
-}
 
 function solve() {
   const problem = screen.getByRole("heading").props.children;
@@ -39,32 +28,30 @@ async function struggle(phone, seconds) {
   }
 }
 
-const callsTo = (phone, wanted) =>
-  phone.process.calls
-    .filter(({ name }) => name === wanted)
-    .flatMap(({ args }) => args);
-
 test.each([
-  ["cameraDenied", findCup, ({ memory }) => (memory.grants.camera = false)],
+  ["cameraDenied", find("cup"), ({ memory }) => (memory.grants.camera = false)],
   ["noAccelerometer", shake(), ({ motion }) => (motion.fitted = false)],
-  ["targetGone", { id: "scan", type: "qr", qrCodeId: "deleted" }, () => {}],
+  ["targetGone", scan(aCode("Deleted")), () => {}],
+  ["targetGone", find("unicorn"), () => {}],
 ])("%s swaps the step before it shows", async (reason, step, breakIt) => {
-  const { phone, views } = await wakeTo([step], breakIt);
+  const { phone, camera } = await ringing([step]);
+  breakIt(phone.handset);
+  await press("Start quest");
 
   expect(screen.getByRole("alert")).toHaveTextContent(/hard math instead/);
   expect(screen.getByText("0 of 5 correct")).toBeOnTheScreen();
   expect(phone.stored("ringSession").swap).toBe(reason);
-  expect(views).toEqual([]);
-  expect(callsTo(phone, "motion.onSample")).toEqual([]);
-  expect(callsTo(phone, "permissions.prompt")).toEqual([]);
+  expect(camera.wasUsed).toBe(false);
+  expect(phone.callsTo("motion.onSample")).toEqual([]);
+  expect(phone.callsTo("permissions.prompt")).toEqual([]);
 });
 
 test("only five right answers end a swapped step, and the next is its own again", async () => {
-  const { phone, views } = await wakeTo([findCup, math("easy", 2)]);
-  const camera = views.at(-1);
+  const { phone, camera } = await questing([find("cup"), math("easy", 2)]);
+  const { view } = camera;
   const cup = [{ label: "Cup", confidence: 1 }];
-  act(() => camera.onFailure("modelFailed"));
-  act(() => [cup, cup].forEach((frame) => camera.onLabels(frame)));
+  act(() => view.onFailure("modelFailed"));
+  act(() => [cup, cup].forEach((frame) => view.onLabels(frame)));
 
   for (let correct = 0; correct < 5; correct += 1) {
     expect(screen.getByText(`${correct} of 5 correct`)).toBeOnTheScreen();
@@ -76,7 +63,7 @@ test("only five right answers end a swapped step, and the next is its own again"
 });
 
 test("each step waits its own three minutes for a way out, and a hold gets none", async () => {
-  const { phone } = await wakeTo([shake(), shake(), hold()]);
+  const { phone } = await questing([shake(), shake(), hold()]);
   for (let step = 0; step < 2; step += 1) {
     await struggle(phone, 179);
     expect(wayOut()).toBeNull();
@@ -89,7 +76,7 @@ test("each step waits its own three minutes for a way out, and a hold gets none"
 });
 
 test("time on a step without input survives a restart", async () => {
-  const { phone } = await wakeTo([shake()]);
+  const { phone } = await questing([shake()]);
   await struggle(phone, 181);
   screen.unmount();
   await phone.startApp();
@@ -99,7 +86,8 @@ test("time on a step without input survives a restart", async () => {
 });
 
 test("a burst of samples ends one step once, and its last swing starts no other", async () => {
-  const { phone, motion } = await wakeTo([shake(), shake()]);
+  const { phone } = await questing([shake(), shake()]);
+  const { motion } = phone.handset;
   act(() => {
     for (let swing = 1; swing <= 12; swing += 1)
       motion.accelerate(3, swing * 250);
@@ -108,11 +96,12 @@ test("a burst of samples ends one step once, and its last swing starts no other"
 
   expect(phone.session.currentStep).toBe(1);
   expect(counter()).toHaveAccessibilityValue({ now: 0 });
-  expect(callsTo(phone, "feedback.haptic")).toEqual(["success"]);
+  expect(phone.haptics).toEqual(["success"]);
 });
 
 test("a shake ticks, and other samples neither render nor hold off the idle return", async () => {
-  const { phone, motion } = await wakeTo([shake()]);
+  const { phone } = await questing([shake()]);
+  const { motion } = phone.handset;
   await act(() => phone.advance(30_000));
   act(() => motion.accelerate(3));
   act(() => motion.accelerate(3));
@@ -122,7 +111,7 @@ test("a shake ticks, and other samples neither render nor hold off the idle retu
 
   // Any render would have made a new handler.
   expect(counter().props.onLayout).toBe(onLayout);
-  expect(callsTo(phone, "feedback.haptic")).toEqual(["tick"]);
+  expect(phone.haptics).toEqual(["tick"]);
   await act(() => phone.advance(39_999));
   expect(phone.session.state).toBe("questing");
   await act(() => phone.advance(1));
@@ -130,7 +119,8 @@ test("a shake ticks, and other samples neither render nor hold off the idle retu
 });
 
 test("the accelerometer runs only while a Shake step is in sight", async () => {
-  const { phone, motion } = await wakeTo([math(), shake()]);
+  const { phone } = await questing([math(), shake()]);
+  const { motion } = phone.handset;
   expect(motion.isRunning()).toBe(false);
   solve();
   for (const inSight of [true, false, true]) {
@@ -142,7 +132,7 @@ test("the accelerometer runs only while a Shake step is in sight", async () => {
 });
 
 test("typing renders no key of the pad again", async () => {
-  const { phone } = await wakeTo([math("brutal")]);
+  const { phone } = await questing([math("brutal")]);
   const { children } = button("5").props;
   await act(() => phone.advance(10_000));
   fireEvent.press(button("4"));
