@@ -1,7 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { deleteCodeAtom } from "../../../src/features/codes/services/codeActions";
 import { usersText } from "../../../src/features/codes/services/codeUsers";
-import { aCode } from "../../fakes/codes";
+import { aCode, scan } from "../../fakes/codes";
+import { FakePhone } from "../../fakes/FakePhone";
+import { anAlarm } from "../../fakes/records";
 import { press, shownApp } from "../../fakes/shownApp";
 
 async function namingACode(qrCodes) {
@@ -37,4 +40,15 @@ test("a typed name survives a failed write and a slip of the thumb", async () =>
   await press("Close");
   await press("Keep editing");
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Kitchen");
+});
+
+test("only a code that nothing uses can be deleted", async () => {
+  const [used, unused] = [aCode("Kitchen"), aCode("Hall")];
+  const phone = await FakePhone.started({
+    qrCodes: [used, unused],
+    alarms: [anAlarm({ enabled: false, quests: [scan(used)] })],
+  });
+  await phone.act(deleteCodeAtom, used);
+  await phone.act(deleteCodeAtom, unused);
+  expect(phone.stored("qrCodes")).toEqual([used]);
 });

@@ -4,6 +4,7 @@ import { changeCodesAtom } from "../../../atoms/saved";
 import { sayNotSavedAtom, toastAtom } from "../../../atoms/toast";
 import { t } from "../../../core/i18n";
 import type { QrCode } from "../../../models/QrCode";
+import { usersOfCodeAtom } from "./codeUsers";
 
 /** The payload stays, so the printout still works. Rejects if the write fails. */
 export const renameCodeAtom = atom(
@@ -18,6 +19,10 @@ export const renameCodeAtom = atom(
 export const deleteCodeAtom = atom(
   null,
   async (get, set, { id, name }: QrCode) => {
+    if (get(usersOfCodeAtom)(id).length > 0) {
+      set(toastAtom, { text: t("codes.inUse.title") });
+      return false;
+    }
     try {
       await get(changeCodesAtom)((codes) =>
         codes.filter((code) => code.id !== id),
