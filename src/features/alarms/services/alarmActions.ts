@@ -57,10 +57,14 @@ export const claimRoomAtom = atom(null, (get, set) => {
 });
 
 /** Saving enables the alarm. Rejects, with nothing scheduled, if the write fails. */
-export const saveAlarmAtom = atom(null, (get, _set, alarm: Alarm) =>
+export const saveAlarmAtom = atom(null, (get, set, alarm: Alarm) =>
   get(changeAlarmsAtom)((alarms) =>
     withAlarm(alarms, rescheduled(alarm, true)),
-  ),
+  ).catch((error: unknown) => {
+    // An Undo can take the last place while the editor is open.
+    if (error instanceof TooManyAlarms) refuseOneMore(set);
+    throw error;
+  }),
 );
 
 export const switchAlarmAtom = atom(null, (get, set, id: string, on: boolean) =>
