@@ -14,6 +14,8 @@ export const settled = () => new Promise((resolve) => setImmediate(resolve));
 /** The real app, without its screens, on an in-memory phone whose time stands still. */
 export class FakePhone {
   disk = new Map();
+  /** What a listen button is playing. */
+  auditioned = null;
   /** Device parts that a test adds, such as a scripted camera. */
   extraParts = {};
   /** The `beforeCall` that each new process starts with. */
@@ -56,7 +58,13 @@ export class FakePhone {
       permissions,
       display,
       motion,
-      feedback: { haptic() {}, audition: () => () => {} },
+      feedback: {
+        haptic() {},
+        audition: (soundId, volume) => {
+          this.auditioned = { soundId, volume };
+          return () => (this.auditioned = null);
+        },
+      },
       storage: this.handset.storageOver({
         getItem: async (key) => this.disk.get(key) ?? null,
         setItem: async (key, value) => void this.disk.set(key, value),

@@ -7,6 +7,7 @@ import {
   saveAlarmAtom,
   switchAlarmAtom,
 } from "../../../src/features/alarms/services/alarmActions";
+import { FIRST_SETTINGS } from "../../../src/models/Settings";
 import { FakePhone, settled } from "../../fakes/FakePhone";
 import { anAlarm } from "../../fakes/records";
 
@@ -16,100 +17,164 @@ const schedulingCalls = (phone) =>
     .map(({ name }) => name)
     .filter((name) => /scheduleExact|cancel|rearm/.test(name));
 
-describe("edits", () => {
-  test("a Monday alarm saved on a Wednesday is armed for Monday", async () => {
-    const phone = await FakePhone.started({ now: "2027-01-13T06:00Z" });
-    await phone.act(saveAlarmAtom, anAlarm({ id: "a", repeatDays: [1] }));
-    expect(phone.armed()).toEqual(["2027-01-18T07:00Z"]);
-    expect(phone.stored("alarms")).toMatchObject([
-      {
-        nextTriggerAt: "2027-01-18T07:00:00.000Z",
-        nativeRequestIds: ["a:main"],
-      },
-    ]);
+const fullList = () => Array.from({ length: 200 }, () => anAlarm());
+
+test("a Monday alarm saved on a Wednesday is armed for Monday", async () => {
+  const phone = await FakePhone.started({ now: "2027-01-13T06:00Z" });
+  await phone.act(saveAlarmAtom, anAlarm({ id: "a", repeatDays: [1] }));
+  expect(phone.armed()).toEqual(["2027-01-18T07:00Z"]);
+  expect(phone.stored("alarms")).toMatchObject([
+    {
+      nextTriggerAt: "2027-01-18T07:00:00.000Z",
+      nativeRequestIds: ["a:main"],
+    },
+  ]);
+});
+
+test("an old disabled alarm is armed for its next occurrence when switched on", async () => {
+  const alarm = anAlarm({
+    enabled: false,
+    nextTriggerAt: "2026-03-01T07:00:00.000Z",
   });
+  const phone = await FakePhone.started({ alarms: [alarm] });
+  await phone.act(switchAlarmAtom, alarm.id, true);
+  expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+  await phone.act(switchAlarmAtom, alarm.id, false);
+  expect(phone.armed()).toEqual([]);
+});
 
-  test("an old disabled alarm is armed for its next occurrence when switched on", async () => {
-    const alarm = anAlarm({
-      enabled: false,
-      nextTriggerAt: "2026-03-01T07:00:00.000Z",
-    });
-    const phone = await FakePhone.started({ alarms: [alarm] });
-    await phone.act(switchAlarmAtom, alarm.id, true);
-    expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
-    await phone.act(switchAlarmAtom, alarm.id, false);
-    expect(phone.armed()).toEqual([]);
+test("07:15 with a sunrise, edited to 08:15, leaves nothing at the old times", async () => {
+  const alarm = anAlarm({ minute: 15, preAlarmMinutes: 10 });
+  const phone = await FakePhone.started({ alarms: [alarm] });
+  await phone.act(saveAlarmAtom, { ...alarm, hour: 8 });
+  expect(phone.armed("pre")).toEqual(["2027-01-11T08:05Z"]);
+  expect(phone.armed()).toEqual(["2027-01-11T08:15Z"]);
+});
+
+test("deleting cancels at once, and Undo restores the alarm whole", async () => {
+  const phone = await FakePhone.started({
+    alarms: [anAlarm({ id: "a", preAlarmMinutes: 20 })],
   });
+  const before = phone.stored("alarms");
+  await phone.act(deleteAlarmAtom, "a");
+  expect([...phone.armed(), ...phone.armed("pre")]).toEqual([]);
 
-  test("07:15 with a sunrise, edited to 08:15, leaves nothing at the old times", async () => {
-    const alarm = anAlarm({ minute: 15, preAlarmMinutes: 10 });
-    const phone = await FakePhone.started({ alarms: [alarm] });
-    await phone.act(saveAlarmAtom, { ...alarm, hour: 8 });
-    expect(phone.armed("pre")).toEqual(["2027-01-11T08:05Z"]);
-    expect(phone.armed()).toEqual(["2027-01-11T08:15Z"]);
+  phone.store.get(toastAtom).action.onPress();
+  await settled();
+  expect(phone.stored("alarms")).toEqual(before);
+  expect(phone.armed("pre")).toEqual(["2027-01-11T06:40Z"]);
+});
+
+test("a failed write schedules and shows nothing", async () => {
+  const phone = await FakePhone.started();
+  phone.handset.failWrites(true);
+  await expect(phone.act(saveAlarmAtom, anAlarm())).rejects.toThrow("full");
+  expect([phone.armed(), phone.alarms]).toEqual([[], []]);
+});
+
+test("a refused request marks its row, and is retried at the next start even if overdue", async () => {
+  const phone = await FakePhone.started();
+  jest
+    .spyOn(phone.handset.scheduler, "scheduleExact")
+    .mockRejectedValueOnce(new Error());
+  await phone.act(saveAlarmAtom, anAlarm({ id: "a" }));
+  expect(phone.store.get(refusedAlarmIdsAtom)).toEqual(["a"]);
+
+  phone.kill();
+  await phone.advanceTo("2027-01-11T07:10Z");
+  await phone.startApp();
+  expect(phone.store.get(refusedAlarmIdsAtom)).toEqual([]);
+  expect(phone.session.state).toBe("ringing");
+});
+
+test("the 201st alarm is refused with the reason", async () => {
+  const phone = await FakePhone.started({ alarms: fullList() });
+  expect(phone.store.set(claimRoomAtom)).toBe(false);
+  expect(phone.store.get(toastAtom).text).toMatch("up to 200 alarms");
+});
+
+test("only the difference is sent, and a return to the app makes one call", async () => {
+  const phone = await FakePhone.started({
+    alarms: [anAlarm({ id: "a" }), anAlarm(), anAlarm()],
   });
+  schedulingCalls(phone);
+  await phone.act(switchAlarmAtom, "a", false);
+  expect(schedulingCalls(phone)).toEqual(["scheduler.cancel"]);
+  phone.handset.display.resumeApp();
+  await settled();
+  expect(schedulingCalls(phone)).toEqual(["scheduler.rearm"]);
+});
 
-  test("deleting cancels at once, and Undo restores the alarm whole", async () => {
-    const phone = await FakePhone.started({
-      alarms: [anAlarm({ id: "a", preAlarmMinutes: 20 })],
-    });
-    const before = phone.stored("alarms");
-    await phone.act(deleteAlarmAtom, "a");
-    expect([...phone.armed(), ...phone.armed("pre")]).toEqual([]);
+test("a Save that an Undo has left no room for gives the reason", async () => {
+  const phone = await FakePhone.started({ alarms: fullList() });
+  await phone.act(deleteAlarmAtom, phone.alarms[0].id);
+  expect(phone.store.set(claimRoomAtom)).toBe(true);
+  await phone.store.get(toastAtom).action.onPress();
 
-    phone.store.get(toastAtom).action.onPress();
-    await settled();
-    expect(phone.stored("alarms")).toEqual(before);
-    expect(phone.armed("pre")).toEqual(["2027-01-11T06:40Z"]);
+  await expect(phone.act(saveAlarmAtom, anAlarm())).rejects.toThrow();
+  expect(phone.store.get(toastAtom).text).toMatch("200");
+  expect(phone.stored("alarms")).toHaveLength(200);
+});
+
+test("saving turns an alarm on: it is written, then scheduled, then shown", async () => {
+  const alarm = anAlarm({ enabled: false });
+  const phone = await FakePhone.started({ alarms: [alarm] });
+  const isOn = () => ({
+    stored: phone.stored("alarms")[0].enabled,
+    shown: phone.alarms[0].enabled,
   });
+  let whenScheduled;
+  phone.process.beforeCall = (name) => {
+    if (name === "scheduler.scheduleExact") whenScheduled = isOn();
+  };
+  await phone.act(saveAlarmAtom, alarm);
+  expect(whenScheduled).toEqual({ stored: true, shown: false });
+  expect(isOn()).toEqual({ stored: true, shown: true });
+});
 
-  test("a failed write schedules and shows nothing", async () => {
-    const phone = await FakePhone.started();
-    phone.handset.failWrites(true);
-    await expect(phone.act(saveAlarmAtom, anAlarm())).rejects.toThrow("full");
-    expect([phone.armed(), phone.alarms]).toEqual([[], []]);
-  });
+test.each([
+  { label: "Gym" },
+  { repeatDays: [1] },
+  { soundId: "siren" },
+  { volume: 35 },
+  { vibrate: false },
+  { volumeLock: true },
+])("%j reaches the phone, though the trigger stays", async (change) => {
+  const alarm = anAlarm();
+  const phone = await FakePhone.started({ alarms: [alarm] });
+  await phone.act(saveAlarmAtom, { ...alarm, ...change });
+  expect(phone.handset.scheduler.mirror.requests()).toMatchObject([
+    { alarm: change },
+  ]);
+});
 
-  test("a refused request marks its row, and is retried at the next start even if overdue", async () => {
-    const phone = await FakePhone.started();
-    jest
-      .spyOn(phone.handset.scheduler, "scheduleExact")
-      .mockRejectedValueOnce(new Error());
-    await phone.act(saveAlarmAtom, anAlarm({ id: "a" }));
-    expect(phone.store.get(refusedAlarmIdsAtom)).toEqual(["a"]);
+test("a refused cancel marks its row, and is retried on return", async () => {
+  const phone = await FakePhone.started({ alarms: [anAlarm({ id: "a" })] });
+  jest
+    .spyOn(phone.handset.scheduler, "cancel")
+    .mockRejectedValueOnce(new Error());
+  await phone.act(switchAlarmAtom, "a", false);
+  expect(phone.store.get(refusedAlarmIdsAtom)).toEqual(["a"]);
 
-    phone.kill();
-    await phone.advanceTo("2027-01-11T07:10Z");
-    await phone.startApp();
-    expect(phone.store.get(refusedAlarmIdsAtom)).toEqual([]);
-    expect(phone.session.state).toBe("ringing");
-  });
+  phone.handset.display.resumeApp();
+  await settled();
+  expect([phone.store.get(refusedAlarmIdsAtom), phone.armed()]).toEqual([
+    [],
+    [],
+  ]);
+});
 
-  test("the 201st alarm is refused with the reason", async () => {
-    const phone = await FakePhone.started({
-      alarms: Array.from({ length: 200 }, () => anAlarm()),
-    });
-    expect(phone.store.set(claimRoomAtom)).toBe(false);
-    expect(phone.store.get(toastAtom).text).toMatch("up to 200 alarms");
-  });
-
-  test("only the difference is sent, and a return to the app makes one call", async () => {
-    const phone = await FakePhone.started({
-      alarms: [anAlarm({ id: "a" }), anAlarm(), anAlarm()],
-    });
-    schedulingCalls(phone);
-    await phone.act(switchAlarmAtom, "a", false);
-    expect(schedulingCalls(phone)).toEqual(["scheduler.cancel"]);
-    phone.handset.display.resumeApp();
-    await settled();
-    expect(schedulingCalls(phone)).toEqual(["scheduler.rearm"]);
-  });
-
-  test("an unknown sound plays the default one", async () => {
+test.each([
+  ["siren", "siren"],
+  ["bugle", "pulse"],
+])(
+  "with %s as the default, an unknown sound plays %s",
+  async (defaultSoundId, file) => {
     const phone = await FakePhone.started({
       alarms: [anAlarm({ soundId: "gong" })],
+      settings: { ...FIRST_SETTINGS, defaultSoundId },
     });
     await phone.advance(HOUR_MS);
-    expect(phone.sound.file).toBe("pulse");
-  });
-});
+    expect(phone.sound.file).toBe(file);
+  },
+);

@@ -1,8 +1,11 @@
 import {
   countdownText,
+  dayText,
   durationText,
   timeText,
 } from "../../../src/core/time/timeText";
+import { DAY_MS } from "../../../src/core/time/units";
+import { localTime } from "../../../src/core/time/wallClock";
 
 test.each([
   ["2027-01-10T23:00:01Z", "7 h"],
@@ -31,4 +34,20 @@ test.each([
 ])("hour %d reads %s or %s", (hour, twelve, twentyFour) => {
   expect(timeText({ hour, minute: 5 }, false)).toBe(twelve);
   expect(timeText({ hour, minute: 5 }, true)).toBe(twentyFour);
+});
+
+test.each([
+  [-2, "Saturday"],
+  [-1, "Yesterday"],
+  [0, "Today"],
+  [1, "Tomorrow"],
+  [6, "Sunday"],
+  [7, "Monday 18 January"],
+])("%d days from a Monday is %s", (days, text) => {
+  const [time, today] = [days, 0].map((ahead) =>
+    localTime(Date.parse("2027-01-11T06:00Z") + ahead * DAY_MS, {
+      offsetAt: () => 0,
+    }),
+  );
+  expect(dayText(time, today)).toBe(text);
 });

@@ -4,6 +4,7 @@ import {
   draftOf,
 } from "../../../src/features/alarms/services/alarmDraft";
 import { FIRST_SETTINGS } from "../../../src/models/Settings";
+import { aCode, find, scan } from "../../fakes/codes";
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm } from "../../fakes/records";
 
@@ -69,3 +70,13 @@ test("volume 0 needs vibration", () => {
     "nothing would wake you",
   );
 });
+
+test.each([scan(aCode("Deleted")), find("unicorn")])(
+  "a $type step needs a target that exists",
+  (step) => {
+    expect(check({ quests: [find("cup"), step] })).toMatchObject({
+      alarm: null,
+      errors: { quests: expect.any(String) },
+    });
+  },
+);

@@ -13,3 +13,16 @@ test("the prompt takes the right article", () => {
   expect(findText({ name: "Cup" })).toBe("Find a cup");
   expect(findText({ name: "Oven" })).toBe("Find an oven");
 });
+
+test("the catalogue has the six household objects", () => {
+  expect(OBJECT_CLASSES.map(({ key }) => key)).toEqual(
+    expect.arrayContaining([
+      "cup",
+      "bottle",
+      "toothbrush",
+      "sink",
+      "toilet",
+      "plant",
+    ]),
+  );
+});
