@@ -8,7 +8,7 @@ const VITE = "vite --config dev/vite.config.mts";
 export default defineConfig({
   testDir: "test/e2e",
   fullyParallel: true,
-  workers: "100%",
+  workers: 2,
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: "list",
