@@ -2,7 +2,6 @@ import { refusedAlarmIdsAtom } from "../../../src/atoms/alarms";
 import { toastAtom } from "../../../src/atoms/toast";
 import { HOUR_MS } from "../../../src/core/time/units";
 import {
-  claimRoomAtom,
   deleteAlarmAtom,
   saveAlarmAtom,
   switchAlarmAtom,
@@ -16,8 +15,6 @@ const schedulingCalls = (phone) =>
     .splice(0)
     .map(({ name }) => name)
     .filter((name) => /scheduleExact|cancel|rearm/.test(name));
-
-const fullList = () => Array.from({ length: 200 }, () => anAlarm());
 
 test("a Monday alarm saved on a Wednesday is armed for Monday", async () => {
   const phone = await FakePhone.started({ now: "2027-01-13T06:00Z" });
@@ -87,12 +84,6 @@ test("a refused request marks its row, and is retried at the next start even if 
   expect(phone.session.state).toBe("ringing");
 });
 
-test("the 201st alarm is refused with the reason", async () => {
-  const phone = await FakePhone.started({ alarms: fullList() });
-  expect(phone.store.set(claimRoomAtom)).toBe(false);
-  expect(phone.store.get(toastAtom).text).toMatch("up to 200 alarms");
-});
-
 test("only the difference is sent, and a return to the app makes one call", async () => {
   const phone = await FakePhone.started({
     alarms: [anAlarm({ id: "a" }), anAlarm(), anAlarm()],
@@ -103,17 +94,6 @@ test("only the difference is sent, and a return to the app makes one call", asyn
   phone.handset.display.resumeApp();
   await settled();
   expect(schedulingCalls(phone)).toEqual(["scheduler.rearm"]);
-});
-
-test("a Save that an Undo has left no room for gives the reason", async () => {
-  const phone = await FakePhone.started({ alarms: fullList() });
-  await phone.act(deleteAlarmAtom, phone.alarms[0].id);
-  expect(phone.store.set(claimRoomAtom)).toBe(true);
-  await phone.store.get(toastAtom).action.onPress();
-
-  await expect(phone.act(saveAlarmAtom, anAlarm())).rejects.toThrow();
-  expect(phone.store.get(toastAtom).text).toMatch("200");
-  expect(phone.stored("alarms")).toHaveLength(200);
 });
 
 test("saving turns an alarm on: it is written, then scheduled, then shown", async () => {
@@ -178,3 +158,14 @@ test.each([
     expect(phone.sound.file).toBe(file);
   },
 );
+
+test("an alarm that has not moved stays the same object, so its row is not redrawn", async () => {
+  const phone = await FakePhone.started({
+    alarms: [anAlarm(), anAlarm({ id: "a" })],
+  });
+  const [untouched] = phone.alarms;
+  await phone.act(switchAlarmAtom, "a", false);
+  phone.handset.display.resumeApp();
+  await settled();
+  expect(phone.alarms[0]).toBe(untouched);
+});

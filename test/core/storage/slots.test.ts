@@ -106,3 +106,30 @@ test("a damaged value is not replaced until it is backed up", async () => {
   await expect(phone.act(saveAlarmAtom, anAlarm())).rejects.toThrow("I/O");
   expect(phone.disk.get("alarms")).toBe("[{");
 });
+
+test("a second record with the same id goes to the backup", async () => {
+  const alarms = [anAlarm({ id: "a" }), anAlarm({ id: "a", hour: 9 })];
+  const phone = await FakePhone.started({ alarms });
+  expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+  expect(phone.stored("alarms_backup")).toEqual(alarms);
+});
+
+test("a session whose alarm is gone resumes within the default chain", async () => {
+  const phone = await FakePhone.started({
+    ringSession: {
+      id: "ring",
+      alarmId: "gone",
+      startedAt: "2027-01-11T05:55:00.000Z",
+      state: "questing",
+      currentStep: 3,
+      volumeLowerAttempts: 0,
+    },
+  });
+  expect(phone.session).toMatchObject({
+    currentStep: 0,
+    alarm: { quests: FIRST_SETTINGS.defaultQuests },
+  });
+  expect(phone.sound).not.toBeNull();
+  await phone.finishChain();
+  expect(phone.sound).toBeNull();
+});

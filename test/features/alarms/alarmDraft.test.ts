@@ -80,3 +80,10 @@ test.each([scan(aCode("Deleted")), find("unicorn")])(
     });
   },
 );
+
+test("an unknown sound opens as the default one", () => {
+  const settings = { ...FIRST_SETTINGS, defaultSoundId: "siren" };
+  expect(draftOf(anAlarm({ soundId: "gong" }), true, settings).soundId).toBe(
+    "siren",
+  );
+});

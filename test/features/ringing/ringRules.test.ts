@@ -81,3 +81,54 @@ test("with its session lost, the screen still follows the alarm that is heard", 
     waiting: [{ id: "second" }],
   });
 });
+
+test("a late camera failure does not make the way out cheaper", async () => {
+  const phone = await ringingPhone();
+  await phone.send({ type: "questStarted" });
+  await phone.send({ type: "stepSwapped", reason: "gaveUp" });
+  await phone.send({ type: "stepSwapped", reason: "cameraFailed" });
+  expect(phone.session.swap).toBe("gaveUp");
+});
+
+test("sleeping through the ring brings the way out no nearer", async () => {
+  const phone = await ringingPhone();
+  await phone.advance(10 * MINUTE_MS);
+  await phone.send({ type: "questStarted" });
+  expect(phone.session.stepMs).toBe(0);
+});
+
+test("the time taken includes what rang before the app started", async () => {
+  const phone = await FakePhone.started({ alarms: [anAlarm()] });
+  phone.reboot();
+  await phone.advanceTo("2027-01-11T07:05Z");
+  await phone.startApp();
+  await phone.finishChain();
+  expect(phone.session.ringMs).toBe(5 * MINUTE_MS);
+});
+
+test("one Good morning's timer does not close the next", async () => {
+  const phone = await ringingPhone({}, { minute: 1 });
+  for (const ms of [55_000, 5000]) {
+    await phone.advance(ms);
+    await phone.finishChain();
+  }
+  await phone.advance(9999);
+  expect(phone.session?.state).toBe("dismissed");
+});
+
+test("a restart during a quest is an entry into ringing, with its own hour", async () => {
+  const phone = await ringingPhone();
+  await phone.send({ type: "questStarted" });
+  await phone.startApp();
+  await phone.advance(HOUR_MS - 1);
+  expect([phone.session.state, phone.sound.volume]).toEqual(["ringing", 80]);
+  await phone.advance(1);
+  expect(phone.session.state).toBe("timedOut");
+});
+
+test("word of a sunrise never takes the screen from a ring", async () => {
+  const phone = await ringingPhone({}, { hour: 8, preAlarmMinutes: 10 });
+  const [request] = phone.handset.scheduler.mirror.requests();
+  await phone.send({ type: "sunriseStarted", ...request });
+  expect(phone.session.state).toBe("ringing");
+});

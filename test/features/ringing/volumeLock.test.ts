@@ -72,8 +72,9 @@ test("the count outlives a reboot, and a waiting alarm starts its own", async ()
   ]);
 });
 
-test("with the lock off, the volume can be lowered", async () => {
+test("with the lock off, the volume can be lowered, after a restart too", async () => {
   const phone = await ringing({ volumeLock: false });
+  await phone.startApp();
   phone.handset.press("volumeDown");
   await phone.advance(5000);
   expect(phone.sound.volume).toBeLessThan(80);

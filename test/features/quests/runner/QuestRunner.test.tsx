@@ -141,3 +141,16 @@ test("typing renders no key of the pad again", async () => {
   expect(screen.getByText("42")).toBeOnTheScreen();
   expect(button("5").props.children).toBe(children);
 });
+
+test("a Math step never opens with the problem that ended the last", async () => {
+  const random = jest.spyOn(Math, "random").mockReturnValue(0);
+  await questing([math(), math()]);
+  expect(screen.getByRole("heading")).toHaveTextContent("1 + 1");
+
+  fireEvent.press(button("2"));
+  const submit = button("Submit");
+  random.mockReturnValue(0.5).mockReturnValueOnce(0).mockReturnValueOnce(0);
+  fireEvent.press(submit);
+  random.mockRestore();
+  expect(screen.getByRole("heading")).toHaveTextContent("11 + 11");
+});
