@@ -33,13 +33,14 @@ export function Sky({
     position: "absolute",
     left: sunAt,
     marginLeft: -glowRadius,
-    bottom: groundHeight + HORIZON_CURVE - glowRadius,
+    bottom: HORIZON_CURVE - glowRadius,
   };
   const sun = { sunSize, onHorizon };
 
   return (
     <View aria-hidden style={styles.picture}>
-      <View style={styles.sky}>
+      {/* Behind the ground, the sky would show as a fringe at rounded edges. */}
+      <View style={[styles.sky, { bottom: groundHeight }]}>
         {typeof progress === "number" ? (
           <StillSky {...sun} progress={progress} />
         ) : (

@@ -13,12 +13,12 @@ import { spacing } from "../../../ui/tokens";
 export function Masthead(): ReactNode {
   const sunSize = useIsCompact() ? 56 : 104;
   return (
-    <Card style={[styles.card, { paddingBottom: sunSize + spacing.sm }]}>
+    <Card style={[styles.card, { paddingBottom: sunSize + spacing.md }]}>
       <Sky
         progress={DAYLIGHT.dawn}
         sunSize={sunSize}
         ground="card"
-        groundHeight={spacing.md}
+        groundHeight={spacing.base}
       />
       <Text role="heading" variant="display" centered>
         {t("common.appName")}

@@ -11,14 +11,20 @@ import { Card } from "../../../../ui/components/Card";
 import { Text } from "../../../../ui/components/Text";
 import { DAYLIGHT } from "../../../../ui/sky/daylight";
 import { Sky } from "../../../../ui/sky/Sky";
-import { spacing } from "../../../../ui/tokens";
+import { colors, spacing } from "../../../../ui/tokens";
 
 export function CountdownCard(): ReactNode {
   const nextRing = useAtomValue(nextRingAtom);
   const daylight = nextRing === null ? DAYLIGHT.night : DAYLIGHT.early;
   return (
     <Card style={styles.card}>
-      <Sky progress={daylight} sunSize={68} sunAt="82%" ground="card" />
+      <Sky
+        progress={daylight}
+        sunSize={68}
+        sunAt="82%"
+        ground="card"
+        groundHeight={spacing.base}
+      />
       {nextRing === null ? (
         <View>
           <Text variant="title">{t("alarms.allOff.title")}</Text>
@@ -47,6 +53,13 @@ function Countdown({ atMillis }: { atMillis: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 132, padding: spacing.base, paddingBottom: 40 },
+  card: {
+    minHeight: 140,
+    padding: spacing.base,
+    paddingBottom: 44,
+    // The night sky starts in the screen's own colour.
+    borderWidth: 1,
+    borderColor: colors.card,
+  },
   clearOfSun: { maxWidth: "70%" },
 });
