@@ -2,11 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { t } from "../../core/i18n";
-import { spacing } from "../tokens";
-import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
-import { Text } from "./Text";
+import { TitleBar } from "./TitleBar";
 
 interface Props {
   title: string;
@@ -20,21 +17,7 @@ export function OverlayPage({ title, onClose, children }: Props): ReactNode {
   return (
     <Overlay title={title} onClose={onClose}>
       <View style={[styles.fill, { marginTop: top, marginBottom: bottom }]}>
-        <View style={styles.header}>
-          <IconButton
-            icon="close"
-            label={t("common.close")}
-            onPress={onClose}
-          />
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            style={styles.fill}
-          >
-            {title}
-          </Text>
-        </View>
+        <TitleBar title={title} exit={{ kind: "close", onPress: onClose }} />
         {children}
       </View>
     </Overlay>
@@ -43,12 +26,4 @@ export function OverlayPage({ title, onClose, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-    minHeight: 64,
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.base,
-  },
 });

@@ -8,11 +8,9 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { t } from "../../core/i18n";
 import { colors, radius, spacing } from "../tokens";
 import { Button, type ButtonProps } from "./Button";
-import { IconButton } from "./IconButton";
-import { Text } from "./Text";
+import { type Exit, TitleBar } from "./TitleBar";
 import { Toast } from "./Toast";
 
 /** The bottom padding that lets a list scroll clear of the main action. */
@@ -21,7 +19,7 @@ export const MAIN_ACTION_CLEARANCE = 96;
 interface Props {
   title: string;
   /** How to leave a screen that covers the tabs. A tab has none. */
-  exit?: { kind: "back" | "close"; onPress(): void };
+  exit?: Exit;
   headerActions?: ReactNode;
   /** Floats at the bottom right. */
   mainAction?: ButtonProps;
@@ -42,25 +40,9 @@ export function Screen({
     <View
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottom }]}
     >
-      <View style={styles.header}>
-        {exit && (
-          <IconButton
-            icon={exit.kind === "back" ? "arrow-left" : "close"}
-            label={t(`common.${exit.kind}`)}
-            onPress={exit.onPress}
-            style={styles.exit}
-          />
-        )}
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          style={styles.fill}
-        >
-          {title}
-        </Text>
+      <TitleBar title={title} exit={exit}>
         {headerActions}
-      </View>
+      </TitleBar>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {children}
       </KeyboardAvoidingView>
@@ -89,15 +71,7 @@ export function CardColumn(
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  fill: { flex: 1, minWidth: 0 },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-    minHeight: 64,
-    paddingHorizontal: spacing.base,
-  },
-  exit: { marginLeft: -spacing.md },
+  fill: { flex: 1 },
   floating: {
     position: "absolute",
     left: 0,
