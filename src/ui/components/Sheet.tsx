@@ -14,6 +14,7 @@ import { colors, radius, spacing } from "../tokens";
 import { Appear } from "./Appear";
 import { IconButton } from "./IconButton";
 import { useLayer } from "./layers";
+import { TapShield } from "./TapShield";
 import { Text } from "./Text";
 
 interface Props {
@@ -48,7 +49,12 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.fill}>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton
@@ -66,6 +72,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           </ScrollView>
         </Appear>
       </KeyboardAvoidingView>
+      <TapShield />
     </Portal>
   );
 }
@@ -87,5 +94,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
+  title: { flex: 1, minWidth: 0 },
   content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.base },
 });
