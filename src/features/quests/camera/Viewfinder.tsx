@@ -62,8 +62,7 @@ export function Viewfinder({
 
 const styles = StyleSheet.create({
   viewfinder: {
-    flexBasis: 420,
-    flexShrink: 1,
+    flex: 1,
     minHeight: TOUCH_TARGET + 2 * spacing.md,
     alignItems: "center",
     marginTop: spacing.base,

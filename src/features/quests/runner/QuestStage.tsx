@@ -36,15 +36,29 @@ export function QuestStage({
       >
         {notices}
       </ScrollView>
-      <View style={[styles.quest, { minHeight }]}>{children}</View>
+      <View
+        style={[
+          styles.quest,
+          noticesBelow && styles.aboveNotices,
+          { minHeight },
+        ]}
+      >
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1, marginTop: spacing.md },
-  reversed: { flexDirection: "column-reverse", gap: spacing.sm },
+  reversed: {
+    flexDirection: "column-reverse",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
   noticeArea: { flexGrow: 0, borderRadius: radius.card },
   notices: { gap: spacing.sm },
   quest: { flex: 1 },
+  // Leaves them room, so that a viewfinder keeps its size when one comes.
+  aboveNotices: { maxHeight: 620 },
 });
