@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 
 import { ringSessionAtom } from "../../atoms/ring";
 import { useBackButton } from "../../hooks/useBackButton";
+import { sendRingEventAtom } from "./atoms";
 import { GoodMorningScreen } from "./screens/GoodMorningScreen";
 import { QuestScreen } from "./screens/QuestScreen";
 import { RingingScreen } from "./screens/RingingScreen";
@@ -12,7 +13,13 @@ import { SunriseScreen } from "./screens/SunriseScreen";
 /** The screen follows the session. Nothing navigates into this flow or out. */
 export function RingFlow(): ReactNode {
   const session = useAtomValue(ringSessionAtom);
-  useBackButton(() => true);
+  const send = useAtomValue(sendRingEventAtom);
+  useBackButton(() => {
+    if (session?.state === "dismissed") {
+      send({ type: "closed", sessionId: session.id });
+    }
+    return true;
+  });
   useEffect(() => Keyboard.dismiss(), []);
 
   switch (session?.state) {
