@@ -35,7 +35,12 @@ export function ChainTags({ chain, stepsDone }: Props): ReactNode {
               name={isDone ? "check" : icon}
               color={isDone ? "success" : "text"}
             />
-            <Text variant="caption" numberOfLines={1} style={styles.name}>
+            <Text
+              variant="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.name}
+            >
               {name}
             </Text>
           </View>
@@ -51,7 +56,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "center",
     gap: 6,
-    marginTop: spacing.lg,
+    marginTop: spacing.base,
   },
   tag: {
     flexDirection: "row",

@@ -27,7 +27,7 @@ export function Landscape({
   footer,
 }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const sun = useIsCompact() ? sunSize * 0.6 : sunSize;
+  const sun = useIsCompact() ? sunSize / 2 : sunSize;
   return (
     <View style={styles.screen}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.grow}>

@@ -9,6 +9,7 @@ import { durationText, timeText } from "../../../core/time/timeText";
 import { localTime } from "../../../core/time/wallClock";
 import { useDayAndTime } from "../../../hooks/useDayAndTime";
 import { useDevice } from "../../../hooks/useDevice";
+import { useIsCompact } from "../../../hooks/useIsCompact";
 import type { RingSession } from "../../../models/RingSession";
 import { Button } from "../../../ui/components/Button";
 import { Text } from "../../../ui/components/Text";
@@ -26,6 +27,7 @@ export function GoodMorningScreen({
   const { clock } = useDevice();
   const send = useAtomValue(sendRingEventAtom);
   const nextRing = useAtomValue(nextRingAtom);
+  const isCompact = useIsCompact();
   const upAt = localTime(
     Date.parse(session.completedAt ?? session.startedAt),
     clock,
@@ -39,10 +41,14 @@ export function GoodMorningScreen({
       sunRoom={1.5}
       inSky={
         <>
-          <Text role="heading" variant="display" centered>
+          <Text
+            role="heading"
+            variant={isCompact ? "headline" : "display"}
+            centered
+          >
             {t("ringing.morning.title")}
           </Text>
-          <Text variant="lead" centered>
+          <Text variant="lead" centered maxFontSizeMultiplier={1.4}>
             {t("ringing.morning.upAt", { time })}
           </Text>
         </>
@@ -50,7 +56,7 @@ export function GoodMorningScreen({
       onGround={
         <View style={styles.summary}>
           <View>
-            <Text color="muted" centered>
+            <Text color="muted" centered maxFontSizeMultiplier={1.4}>
               {t("ringing.morning.taken")}
             </Text>
             <Text variant="figure" centered>
@@ -74,7 +80,7 @@ export function GoodMorningScreen({
 
 function NextAlarm({ atMillis }: { atMillis: number }): ReactNode {
   return (
-    <Text variant="caption" color="muted" centered>
+    <Text variant="caption" color="muted" centered maxFontSizeMultiplier={1.4}>
       {t("ringing.morning.next", { when: useDayAndTime(atMillis) })}
     </Text>
   );
@@ -85,7 +91,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.base,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
   },
 });

@@ -40,7 +40,12 @@ export function RingingScreen({
             </Text>
             <ClockText time={local} variant="giant" />
             {alarm.label !== "" && (
-              <Text role="heading" variant="title" centered>
+              <Text
+                role="heading"
+                variant="title"
+                centered
+                maxFontSizeMultiplier={1.25}
+              >
                 {alarm.label}
               </Text>
             )}
