@@ -51,7 +51,9 @@ export function FormScreen({
     <Screen
       title={title}
       exit={{ kind: "close", onPress: navigation.goBack }}
-      headerActions={<Button label={t("common.save")} onPress={save} />}
+      headerActions={
+        <Button label={t("common.save")} onPress={save} style={styles.save} />
+      }
     >
       {writeFailed && (
         <View style={styles.failure}>
@@ -72,5 +74,6 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
+  save: { minWidth: 92 },
   failure: { marginHorizontal: spacing.base, marginBottom: spacing.md },
 });

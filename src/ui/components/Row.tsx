@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../tokens";
+import { radius, spacing } from "../tokens";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingHorizontal: spacing.base,
     paddingVertical: spacing.xs,
+    borderRadius: radius.card,
   },
   middle: {
     flex: 1,

@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     alignItems: "center",
     justifyContent: "center",
+    // Lines the track up with the margin, and not the target around it.
+    marginHorizontal: -4,
     borderRadius: radius.round,
   },
   track: {

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginVertical: spacing.xs,
   },
-  button: { minWidth: 64, marginVertical: 2 },
+  button: { minWidth: 72, marginVertical: 2 },
 });

@@ -40,5 +40,7 @@ export function DefaultsCard(): ReactNode {
 
 function chainText(chain: QuestStep[], codes: QrCode[]): string {
   const wording = chain.length === 1 ? "summary" : "tag";
-  return chain.map((step) => kindOf(step)[wording](step, codes)).join(" · ");
+  return chain
+    .map((step) => kindOf(step)[wording](step, codes))
+    .join(t("common.separator"));
 }

@@ -12,6 +12,7 @@ import { inPeriod, toTyped } from "../../services/typedTime";
 import { Dial } from "./Dial";
 import { PeriodChoice } from "./PeriodChoice";
 import type { TimePart } from "./TimeFields";
+import { useDigitVariant } from "./useDigitVariant";
 
 interface Props {
   time: TimeOfDay;
@@ -27,6 +28,7 @@ export function DialSheet({
   onClose,
 }: Props): ReactNode {
   const [setting, setSetting] = useState<TimePart>("hour");
+  const digits = useDigitVariant();
   const { period, ...shown } = toTyped(time, uses24Hours);
 
   const readout = (part: TimePart): ReactNode => (
@@ -36,7 +38,7 @@ export function DialSheet({
       style={[styles.part, part === setting && styles.partInUse]}
     >
       <Text
-        variant="huge"
+        variant={digits}
         color={part === setting ? "onPrimaryContainer" : "text"}
       >
         {shown[part]}
@@ -49,7 +51,7 @@ export function DialSheet({
       <View style={styles.content}>
         <View style={styles.readout}>
           {readout("hour")}
-          <Text aria-hidden variant="huge">
+          <Text aria-hidden variant={digits}>
             :
           </Text>
           {readout("minute")}

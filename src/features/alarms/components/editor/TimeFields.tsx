@@ -8,6 +8,7 @@ import { typography } from "../../../../ui/typography";
 import type { DraftErrors } from "../../services/alarmDraft";
 import { tidied, type TypedTime } from "../../services/typedTime";
 import { PeriodChoice } from "./PeriodChoice";
+import { useDigitVariant } from "./useDigitVariant";
 
 export type TimePart = "hour" | "minute";
 
@@ -27,6 +28,7 @@ export function TimeFields({
   onChange,
 }: Props): ReactNode {
   const minuteField = useRef<TextInput>(null);
+  const digits = useDigitVariant();
 
   const field = (part: TimePart): TextInputProps => ({
     "aria-label": t(`editor.${part}`),
@@ -42,6 +44,7 @@ export function TimeFields({
       onChange(tidied(time));
     },
     style: [
+      typography[digits],
       styles.field,
       focused === part && styles.focused,
       errors[part] !== undefined && styles.wrong,
@@ -56,7 +59,7 @@ export function TimeFields({
         submitBehavior="submit"
         onSubmitEditing={() => minuteField.current?.focus()}
       />
-      <Text aria-hidden variant="huge">
+      <Text aria-hidden variant={digits}>
         :
       </Text>
       <TextInput ref={minuteField} {...field("minute")} />
@@ -79,7 +82,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.base,
   },
   field: {
-    ...typography.huge,
     flex: 1,
     minWidth: 0,
     maxWidth: 120,

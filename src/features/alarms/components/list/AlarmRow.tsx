@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   pressed: { backgroundColor: colors.raised },
-  switch: { position: "absolute", top: spacing.base, right: spacing.md },
+  switch: { position: "absolute", top: spacing.base, right: spacing.base },
 });

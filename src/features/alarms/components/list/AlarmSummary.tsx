@@ -29,7 +29,7 @@ export function AlarmSummary({
         {label !== "" && (
           <>
             <Text color={ink}>{label}</Text>
-            {" · "}
+            {t("common.separator")}
           </>
         )}
         <Text color="muted">{days}</Text>
