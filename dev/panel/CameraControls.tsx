@@ -93,8 +93,9 @@ export function CameraControls({ lens, store }: Props): ReactNode {
       )}
       {!import.meta.env.HAS_MODEL && (
         <p className="camera-note">
-          Without ROUST_MODEL, pictures and the webcam are read for codes only.
-          “Point at” has scripted labels.
+          “Point at” shows the camera a code or an object. A picture or the
+          webcam is read for codes only, unless you set ROUST_MODEL
+          (docs/objects.md).
         </p>
       )}
     </Group>

@@ -18,9 +18,9 @@ export function Readout({ handset }: { handset: Handset }): ReactNode {
 
   const facts = {
     Clock: when(clock.now()),
-    "Next request": next ? when(next.atMillis) : "None",
+    "Next alarm or sunrise": next ? when(next.atMillis) : "None",
     Speaker: sound ? `${sound.file} at ${sound.volume}` : "Silent",
-    Shade: handset.notifications()[0] ?? "Empty",
+    Notification: handset.notifications()[0] ?? "None",
   };
   return (
     <dl className="readout">

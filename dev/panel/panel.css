@@ -3,7 +3,7 @@
   align-content: start;
   gap: 16px;
   box-sizing: border-box;
-  max-width: 480px;
+  max-width: 720px;
   max-height: 100dvh;
   padding: 24px 4px;
   overflow: auto;
@@ -32,7 +32,7 @@
 
 .readout {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(max(150px, 40%), 1fr));
   gap: 8px 16px;
   padding: 12px 16px;
   border-radius: 16px;
