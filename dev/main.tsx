@@ -14,6 +14,7 @@ import { downloads } from "./browser/sharing";
 import { connectSpeaker } from "./browser/speaker";
 import { browserCamera } from "./camera/browserCamera";
 import { Lens } from "./camera/Lens";
+import { keepFocus } from "./desk/keepFocus";
 import { PhoneSafeArea } from "./desk/PhoneSafeArea";
 import { SystemLayer } from "./desk/SystemLayer";
 import { ButtonControls } from "./panel/ButtonControls";
@@ -45,6 +46,7 @@ const phone = phoneApi(handset, lens);
 window.phone = phone;
 
 connectInput(handset);
+keepFocus(element("screen"));
 
 const store = await startRoust({
   scheduler: handset.scheduler,

@@ -34,6 +34,7 @@ body {
 #screen {
   position: relative;
   flex: 1;
+  min-width: 0;
   overflow: clip;
   background: #0d0f1c;
 }
@@ -46,10 +47,21 @@ body {
 
   * {
     scrollbar-width: none;
+    /* As on Android, content that grows pushes down what follows it. */
+    overflow-anchor: none;
   }
   :focus-visible {
     outline-offset: -2px;
+
+    > * {
+      z-index: -1;
+    }
   }
+  /* Sets the ring apart from an orange fill. */
+  button:focus-visible {
+    box-shadow: inset 0 0 0 4px var(--card);
+  }
+
   input:focus-visible {
     outline: none;
   }
