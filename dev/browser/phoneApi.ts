@@ -53,7 +53,8 @@ export function phoneApi(handset: Handset, lens: Lens): PhoneApi {
     },
     advance(ms) {
       clock.advance(ms);
-      handset.changed.emit();
+      // The wall clock is whole milliseconds, so it can be due just before its timer.
+      scheduler.update();
     },
     setTime: (ms) => handset.setTime(ms),
     setTimeZone: (zone) => handset.changeClock({ zone: checkedZone(zone) }),
