@@ -11,7 +11,7 @@ import type { QrCode } from "../src/models/QrCode";
 import { FIRST_SETTINGS } from "../src/models/Settings";
 import { chromiumPath } from "./chromium";
 
-export interface Stored {
+interface Stored {
   alarms: Alarm[];
   qrCodes: QrCode[];
 }

@@ -10,8 +10,11 @@ const paths = sources.map((source) => relative(".", source));
 
 if (!paths.includes("src/app/startRoust.ts")) fault("The bundle lacks the app");
 for (const path of paths) {
-  if (/^(dev|test|bench|scripts)\//.test(path)) fault(`The bundle holds ${path}`);
+  if (/^(dev|test|bench|scripts)\//.test(path))
+    fault(`The bundle holds ${path}`);
 }
 
 const bytes = statSync(`${bundle}.hbc`).size;
-console.log(`${paths.length} modules, ${(bytes / 1e6).toFixed(2)} MB of bytecode`);
+console.log(
+  `${paths.length} modules, ${(bytes / 1e6).toFixed(2)} MB of bytecode`,
+);

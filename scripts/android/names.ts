@@ -33,12 +33,16 @@ for (const id of SOUND_IDS) {
   if (!named.has(`raw/${id}`)) fault(`Kotlin cannot play the sound ${id}`);
 }
 
-const classes = captures(read(MANIFEST), /android:name="([.\w]*)\.(\w+)"/g).filter(
-  ([folder = ""]) => folder === "" || folder.startsWith("."),
-);
+const classes = captures(
+  read(MANIFEST),
+  /android:name="([.\w]*)\.(\w+)"/g,
+).filter(([folder = ""]) => folder === "" || folder.startsWith("."));
 for (const [folder = "", name] of classes) {
   const path = `${KOTLIN}${folder.replaceAll(".", "/")}/${name}.kt`;
-  const declaration = new RegExp(`^package app.roust${folder}\n.*\nclass ${name}\\b`, "s");
+  const declaration = new RegExp(
+    `^package app.roust${folder}\n.*\nclass ${name}\\b`,
+    "s",
+  );
   if (!existsSync(path) || !declaration.test(read(path))) {
     fault(`${MANIFEST}: no such class ${folder}.${name}`);
   }

@@ -14,7 +14,10 @@ const FORMATS: TargetBarcodeFormat[] = ["qr-code"];
 /** Single frames fail, such as the one in hand when the camera pauses. */
 const MAX_FAILURES_IN_A_ROW = 10;
 
-export function CodeScanner({ onCodes, ...props }: CodeScannerProps): ReactNode {
+export function CodeScanner({
+  onCodes,
+  ...props
+}: CodeScannerProps): ReactNode {
   const { nativeProps } = useBackCamera(props);
   const failures = useRef(0);
   const scanner = useBarcodeScannerOutput({
