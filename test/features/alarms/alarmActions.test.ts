@@ -84,7 +84,7 @@ describe("the limit of 200", () => {
     expect(phone.store.set(claimRoomAtom)).toBe(true);
     await undo(phone);
 
-    await expect(phone.act(saveAlarmAtom, anAlarm())).rejects.toThrow();
+    expect(await phone.store.set(saveAlarmAtom, anAlarm())).toBe(false);
     expect(toastOn(phone).text).toMatch("200");
     expect(phone.stored("alarms")).toHaveLength(200);
   });

@@ -41,9 +41,9 @@ export function EditorScreen({ route }: Props): ReactNode {
   }
 
   async function save(): Promise<boolean> {
-    if (alarm) await saveAlarm(alarm);
-    else revealError();
-    return alarm !== null;
+    if (alarm) return saveAlarm(alarm);
+    revealError();
+    return false;
   }
 
   async function remove(): Promise<void> {

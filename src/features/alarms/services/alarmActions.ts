@@ -56,15 +56,22 @@ export const claimRoomAtom = atom(null, (get, set) => {
   return fits;
 });
 
-/** Saving enables the alarm. Rejects, with nothing scheduled, if the write fails. */
+/**
+ * Saving enables the alarm. Resolves to whether there was room for it.
+ * Rejects, with nothing scheduled, if the write fails.
+ */
 export const saveAlarmAtom = atom(null, (get, set, alarm: Alarm) =>
   get(changeAlarmsAtom)((alarms) =>
     withAlarm(alarms, rescheduled(alarm, true)),
-  ).catch((error: unknown) => {
-    // An Undo can take the last place while the editor is open.
-    if (error instanceof TooManyAlarms) refuseOneMore(set);
-    throw error;
-  }),
+  ).then(
+    () => true,
+    (error: unknown) => {
+      if (!(error instanceof TooManyAlarms)) throw error;
+      // An Undo can take the last place while the editor is open.
+      refuseOneMore(set);
+      return false;
+    },
+  ),
 );
 
 export const switchAlarmAtom = atom(null, (get, set, id: string, on: boolean) =>
