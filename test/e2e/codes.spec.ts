@@ -167,3 +167,14 @@ test("the printout is pure black on white, with a quiet zone and room for the wi
   expect(name).toContain(BLACK);
   expect(margins).toEqual(Array(6).fill([WHITE]));
 });
+
+test("Test the printout passes only its own code", async ({ phone }) => {
+  await phone.start({ qrCodes: [kitchen] });
+  await openCode(phone, "Kitchen");
+  await phone.tap("Test the printout");
+  await expect(phone.text("Scan Kitchen")).toBeVisible();
+  await phone.call("showCode", aCode("Hall").payload);
+  await expect(phone.text("Wrong code")).toBeVisible();
+  await phone.call("showCode", kitchen.payload);
+  await expect(phone.text("The printout works")).toBeVisible();
+});

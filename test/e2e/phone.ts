@@ -5,7 +5,7 @@ import { FIRST_SETTINGS } from "../../src/models/Settings";
 export { expect };
 
 /** A Monday, an hour before the tests' usual 07:00 alarm. */
-export const MONDAY_6AM = "2027-01-11T06:00:00Z";
+const MONDAY_6AM = "2027-01-11T06:00:00Z";
 
 /** Drives the app as its user does, and the phone through `window.phone`. */
 export class Phone {
