@@ -29,42 +29,44 @@ export function SoundSheet({
   const [playing, play] = useAudition(volume);
   return (
     <Sheet title={title} onClose={onClose}>
-      {SOUND_IDS.map((id) => {
-        const name = t(`sounds.${id}.name`);
-        const isPlaying = id === playing;
-        return (
-          <View key={id} style={styles.row}>
-            <Touchable
-              role="radio"
-              aria-checked={id === soundId}
-              onPress={() => {
-                onChange(id);
-                onClose();
-              }}
-              style={styles.choice}
-            >
-              {id === soundId ? (
-                <Icon name="radiobox-marked" color="primary" />
-              ) : (
-                <Icon name="radiobox-blank" />
-              )}
-              <View style={styles.words}>
-                <Text>{name}</Text>
-                <Text variant="caption" color="muted">
-                  {t(`sounds.${id}.feel`)}
-                </Text>
-              </View>
-            </Touchable>
-            <IconButton
-              icon={isPlaying ? "stop" : "play"}
-              color={isPlaying ? "onPrimary" : "onSecondaryContainer"}
-              label={t(isPlaying ? "sounds.stop" : "sounds.listen", { name })}
-              onPress={() => play(isPlaying ? null : id)}
-              style={isPlaying ? styles.playing : styles.listen}
-            />
-          </View>
-        );
-      })}
+      <View role="radiogroup" aria-label={title}>
+        {SOUND_IDS.map((id) => {
+          const name = t(`sounds.${id}.name`);
+          const isPlaying = id === playing;
+          return (
+            <View key={id} style={styles.row}>
+              <Touchable
+                role="radio"
+                aria-checked={id === soundId}
+                onPress={() => {
+                  onChange(id);
+                  onClose();
+                }}
+                style={styles.choice}
+              >
+                {id === soundId ? (
+                  <Icon name="radiobox-marked" color="primary" />
+                ) : (
+                  <Icon name="radiobox-blank" />
+                )}
+                <View style={styles.words}>
+                  <Text>{name}</Text>
+                  <Text variant="caption" color="muted">
+                    {t(`sounds.${id}.feel`)}
+                  </Text>
+                </View>
+              </Touchable>
+              <IconButton
+                icon={isPlaying ? "stop" : "play"}
+                color={isPlaying ? "onPrimary" : "onSecondaryContainer"}
+                label={t(isPlaying ? "sounds.stop" : "sounds.listen", { name })}
+                onPress={() => play(isPlaying ? null : id)}
+                style={isPlaying ? styles.playing : styles.listen}
+              />
+            </View>
+          );
+        })}
+      </View>
     </Sheet>
   );
 }
