@@ -6,6 +6,7 @@ import { type ReactNode, useState, useSyncExternalStore } from "react";
 import type { Store } from "../../src/app/Store";
 import { ringSessionAtom } from "../../src/atoms/ring";
 import { savedCodesAtom } from "../../src/atoms/saved";
+import { codeOf } from "../../src/features/quests/qr/codeOf";
 import type { Lens, Subject } from "../camera/Lens";
 import { pictureIn, webcam } from "../camera/subjects";
 import { Control, Group, Toggle } from "./controls";
@@ -29,10 +30,7 @@ export function CameraControls({ lens, store }: Props): ReactNode {
   const [problem, setProblem] = useState<string | null>(null);
 
   const step = ring?.alarm.quests[ring.currentStep];
-  const rightCode =
-    step?.type === "qr"
-      ? codes.find(({ id }) => id === step.qrCodeId)
-      : codes.at(-1);
+  const rightCode = step?.type === "qr" ? codeOf(step, codes) : codes.at(-1);
 
   function pointAt(opening: Promise<Subject>, ifItFails: string): void {
     setProblem(null);
