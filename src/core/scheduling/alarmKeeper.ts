@@ -108,6 +108,8 @@ export function createAlarmKeeper({
   }
 
   async function rearm(): Promise<void> {
+    // An old plan would ask again for what the phone has since used up.
+    plans = new WeakMap();
     const requests = await scheduler.rearm();
     armed = new Map(requests.map((request) => [request.id, request]));
   }
@@ -124,7 +126,6 @@ export function createAlarmKeeper({
       inTurn(async () => {
         // With nothing known to be armed, each request is sent again.
         await rearm().catch(() => armed.clear());
-        plans = new WeakMap();
         await settle();
       }),
   };

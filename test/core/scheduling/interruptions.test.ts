@@ -128,3 +128,19 @@ test("if the phone cannot list its requests, each is sent again", async () => {
   await phone.startApp();
   expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
 });
+
+test("a repair that keeps failing does not bring back a silenced sunrise", async () => {
+  const alarms = [anAlarm(), anAlarm({ hour: 9, preAlarmMinutes: 10 })];
+  const phone = await FakePhone.started({ alarms });
+  phone.disk.set("alarms", JSON.stringify([...phone.alarms, { id: "bad" }]));
+  phone.handset.failWrites(true);
+  await phone.startApp();
+  await phone.advanceTo("2027-01-11T07:00Z");
+  await phone.finishChain();
+
+  await phone.advanceTo("2027-01-11T08:50Z");
+  await phone.advance(1000);
+  expect(phone.sound.kind).toBe("pre");
+  await phone.send({ type: "sunriseTapped" });
+  expect(phone.sound).toBeNull();
+});
