@@ -24,7 +24,7 @@ const worklets: Plugin = {
       id: {
         include: /\.[jt]sx?$/,
         exclude:
-          /node_modules\/(?!react-native-(reanimated|worklets|gesture-handler|sortables)\/)/,
+          /node_modules\/(?!react-native-(reanimated|worklets|gesture-handler)\/)/,
       },
       code: /worklet|reanimated|gesture-handler/i,
     },

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { t } from "../../../core/i18n";
@@ -19,7 +19,7 @@ interface Props {
   onChange(chain: QuestStep[]): void;
 }
 
-export function ChainBuilder({ chain, onChange }: Props): ReactNode {
+export const ChainBuilder = memo(({ chain, onChange }: Props): ReactNode => {
   const [openId, setOpenId] = useState(
     chain.length === 1 ? chain[0]?.id : undefined,
   );
@@ -107,7 +107,7 @@ export function ChainBuilder({ chain, onChange }: Props): ReactNode {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.sm },

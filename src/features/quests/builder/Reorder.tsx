@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Sortable from "react-native-sortables";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
 import { t } from "../../../core/i18n";
 import { Button } from "../../../ui/components/Button";
@@ -14,9 +14,16 @@ const MOVES = [
 
 type Move = (typeof MOVES)[number];
 
+export interface Grip {
+  pickUp(): void;
+  drag(distance: number): void;
+  drop(distance: number): void;
+}
+
 export interface Place {
   index: number;
   total: number;
+  grip: Grip;
   onMove(to: number): void;
 }
 
@@ -29,7 +36,16 @@ export function DragHandle({
   name,
   ...place
 }: Place & { name: string }): ReactNode {
-  const { index, total, onMove } = place;
+  const { index, total, grip, onMove } = place;
+  const pan = usePanGesture({
+    runOnJS: true,
+    // Less than a scroll needs, so that the handle wins.
+    minDistance: 2,
+    onActivate: () => grip.pickUp(),
+    onUpdate: ({ translationY }) => grip.drag(translationY),
+    onDeactivate: ({ canceled, translationY }) =>
+      grip.drop(canceled ? 0 : translationY),
+  });
   const moves = MOVES.filter((move) => allows(place, move));
 
   function obey(command: string): boolean {
@@ -56,9 +72,11 @@ export function DragHandle({
       }}
       style={styles.target}
     >
-      <Sortable.Handle style={styles.handle}>
-        <Icon name="drag-vertical" />
-      </Sortable.Handle>
+      <GestureDetector gesture={pan}>
+        <View style={styles.handle}>
+          <Icon name="drag-vertical" />
+        </View>
+      </GestureDetector>
     </View>
   );
 }

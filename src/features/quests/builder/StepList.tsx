@@ -1,13 +1,15 @@
-import type { ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
-import Sortable from "react-native-sortables";
+import { atom, useSetAtom } from "jotai";
+import { type ReactNode, useState } from "react";
+import { AccessibilityInfo, View } from "react-native";
 
 import { t } from "../../../core/i18n";
 import { useDevice } from "../../../hooks/useDevice";
 import type { QuestStep } from "../../../models/QuestStep";
-import { motion } from "../../../ui/tokens";
 import { kindOf } from "../questKinds";
+import { type Drag, dragged } from "./drag";
+import type { Grip } from "./Reorder";
 import { StepCard } from "./StepCard";
+import { StepSlot } from "./StepSlot";
 
 interface Props {
   chain: QuestStep[];
@@ -24,6 +26,9 @@ export function StepList({
   onChange,
 }: Props): ReactNode {
   const { feedback } = useDevice();
+  const [heights] = useState(() => new Map<string, number>());
+  const [dragAtom] = useState(() => atom<Drag | null>(null));
+  const setDrag = useSetAtom(dragAtom);
   const without = (step: QuestStep): QuestStep[] =>
     chain.filter((other) => other !== step);
 
@@ -35,41 +40,52 @@ export function StepList({
     );
   }
 
-  function pickUp(id: string): void {
-    feedback.haptic("tick");
-    // Open, it would cover the steps that it passes.
-    if (id === openId) onOpen(undefined);
+  function gripOn(step: QuestStep, from: number): Grip {
+    const draggedBy = (distance: number): Drag =>
+      dragged(
+        chain.map(({ id }) => heights.get(id) ?? 0),
+        from,
+        distance,
+      );
+    return {
+      pickUp() {
+        feedback.haptic("tick");
+        // Open, it would cover the steps that it passes.
+        if (step.id === openId) onOpen(undefined);
+      },
+      drag: (distance) => setDrag(draggedBy(distance)),
+      drop(distance) {
+        const { to } = draggedBy(distance);
+        setDrag(null);
+        if (to !== from) move(step, to);
+      },
+    };
   }
 
   return (
-    <Sortable.Grid
-      data={chain}
-      customHandle
-      overDrag="vertical"
-      dragActivationDelay={0}
-      dragActivationFailOffset={Infinity}
-      enableActiveItemSnap={false}
-      activeItemScale={1.02}
-      activationAnimationDuration={motion.quick}
-      dropAnimationDuration={motion.quick}
-      itemEntering={null}
-      itemExiting={null}
-      onDragStart={({ key }) => pickUp(key)}
-      onDragEnd={({ data }) => onChange(data)}
-      renderItem={({ item: step, index }) => (
-        <StepCard
-          step={step}
+    <View>
+      {chain.map((step, index) => (
+        <StepSlot
+          key={step.id}
           index={index}
-          total={chain.length}
-          isOpen={step.id === openId}
-          onToggle={() => onOpen(step.id === openId ? undefined : step.id)}
-          onChange={(edited) =>
-            onChange(chain.map((old) => (old === step ? edited : old)))
-          }
-          onMove={(to) => move(step, to)}
-          onRemove={() => onChange(without(step))}
-        />
-      )}
-    />
+          dragAtom={dragAtom}
+          onHeight={(height) => heights.set(step.id, height)}
+        >
+          <StepCard
+            step={step}
+            index={index}
+            total={chain.length}
+            grip={gripOn(step, index)}
+            isOpen={step.id === openId}
+            onToggle={() => onOpen(step.id === openId ? undefined : step.id)}
+            onChange={(edited) =>
+              onChange(chain.map((old) => (old === step ? edited : old)))
+            }
+            onMove={(to) => move(step, to)}
+            onRemove={() => onChange(without(step))}
+          />
+        </StepSlot>
+      ))}
+    </View>
   );
 }
