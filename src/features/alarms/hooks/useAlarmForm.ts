@@ -1,6 +1,6 @@
 import equal from "fast-deep-equal";
 import { useStore } from "jotai";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { savedAlarmsAtom } from "../../../atoms/alarms";
 import { savedCodesAtom, savedSettingsAtom } from "../../../atoms/saved";
@@ -33,11 +33,15 @@ export function useAlarmForm(
     return draftOf(alarm, clock.uses24Hours(), settings);
   });
   const [draft, setDraft] = useState(original);
+  const edit = useCallback<AlarmForm["edit"]>(
+    (fields) => setDraft((current) => ({ ...current, ...fields })),
+    [],
+  );
 
   return {
     draft,
     ...checkDraft(draft, store.get(savedCodesAtom)),
     hasChanges: !equal(draft, original),
-    edit: (fields) => setDraft((current) => ({ ...current, ...fields })),
+    edit,
   };
 }

@@ -1,12 +1,19 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import { type ReactNode, useDeferredValue, useRef, useState } from "react";
+import {
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from "react";
 import type { ScrollView } from "react-native";
 
 import { toastAtom } from "../../../atoms/toast";
 import { t } from "../../../core/i18n";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { MAX_LABEL_LENGTH } from "../../../models/Alarm";
+import type { QuestStep } from "../../../models/QuestStep";
 import { Button } from "../../../ui/components/Button";
 import { FormScreen } from "../../../ui/components/FormScreen";
 import { CardColumn } from "../../../ui/components/Screen";
@@ -31,6 +38,10 @@ export function EditorScreen({ route }: Props): ReactNode {
   // The time shows a frame ahead of the rest, so that the tap is answered at once.
   const showsAll = useDeferredValue(true, false);
   const column = useRef<ScrollView>(null);
+  const editChain = useCallback(
+    (quests: QuestStep[]) => edit({ quests }),
+    [edit],
+  );
 
   function revealError(): void {
     setTriedToSave(true);
@@ -69,11 +80,16 @@ export function EditorScreen({ route }: Props): ReactNode {
         />
         {showsAll && (
           <>
-            <ChainBuilder
-              chain={draft.quests}
-              onChange={(quests) => edit({ quests })}
+            <ChainBuilder chain={draft.quests} onChange={editChain} />
+            <SoundCard
+              soundId={draft.soundId}
+              volume={draft.volume}
+              vibrate={draft.vibrate}
+              volumeLock={draft.volumeLock}
+              preAlarmMinutes={draft.preAlarmMinutes}
+              error={errors.volume}
+              edit={edit}
             />
-            <SoundCard {...form} />
             {alarmId !== undefined && (
               <Button
                 tone="danger"

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { t } from "../../../../core/i18n";
@@ -14,8 +14,17 @@ import { Text } from "../../../../ui/components/Text";
 import { SoundRow } from "../../../../ui/sounds/SoundRow";
 import { spacing } from "../../../../ui/tokens";
 import type { AlarmForm } from "../../hooks/useAlarmForm";
+import type { AlarmDraft } from "../../services/alarmDraft";
 
-export function SoundCard({ draft, errors, edit }: AlarmForm): ReactNode {
+interface Props extends Pick<
+  AlarmDraft,
+  "soundId" | "volume" | "vibrate" | "volumeLock" | "preAlarmMinutes"
+> {
+  error: string | undefined;
+  edit: AlarmForm["edit"];
+}
+
+export const SoundCard = memo(({ error, edit, ...draft }: Props): ReactNode => {
   const isMuted = draft.volume === 0;
   return (
     <Card>
@@ -38,7 +47,7 @@ export function SoundCard({ draft, errors, edit }: AlarmForm): ReactNode {
           {draft.volume}
         </Text>
       </View>
-      <FieldError message={errors.volume} style={styles.error} />
+      <FieldError message={error} style={styles.error} />
       <Row
         icon="vibrate"
         title={t("editor.vibrate")}
@@ -79,7 +88,7 @@ export function SoundCard({ draft, errors, edit }: AlarmForm): ReactNode {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   volume: {
