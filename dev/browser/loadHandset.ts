@@ -33,15 +33,18 @@ export function loadHandset(): Handset {
   });
 
   const handset = new Handset(memory, crystal);
-  const save = (): void =>
+  let isSaved = true;
+  function save(): void {
+    if (isSaved) return;
+    isSaved = true;
     localStorage.setItem(MEMORY_KEY, JSON.stringify({ memory, query }));
-  let saving: Promise<void> | null = null;
+  }
+  // Android writes its mirror on another thread, so no frame waits for this.
   handset.changed.listen(() => {
-    saving ??= Promise.resolve().then(() => {
-      saving = null;
-      save();
-    });
+    if (isSaved) requestAnimationFrame(() => setTimeout(save));
+    isSaved = false;
   });
+  addEventListener("pagehide", save);
   handset.scheduler.update();
   return handset;
 }

@@ -30,7 +30,8 @@ export function DataControls({ handset, store }: Props): ReactNode {
   }
 
   function wipe(): void {
-    localStorage.clear();
+    // Last, since the phone saves itself as the page goes.
+    addEventListener("pagehide", () => localStorage.clear());
     location.reload();
   }
 
