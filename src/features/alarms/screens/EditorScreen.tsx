@@ -1,12 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import {
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useRef,
-  useState,
-} from "react";
+import { type ReactNode, useCallback, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 
 import { toastAtom } from "../../../atoms/toast";
@@ -35,8 +29,6 @@ export function EditorScreen({ route }: Props): ReactNode {
   const deleteAlarm = useSetAtom(deleteAlarmAtom);
   const showToast = useSetAtom(toastAtom);
   const [triedToSave, setTriedToSave] = useState(false);
-  // The time shows a frame ahead of the rest, so that the tap is answered at once.
-  const showsAll = useDeferredValue(true, false);
   const column = useRef<ScrollView>(null);
   const editChain = useCallback(
     (quests: QuestStep[]) => edit({ quests }),
@@ -78,27 +70,24 @@ export function EditorScreen({ route }: Props): ReactNode {
           error={errors.label}
           onChangeText={(label) => edit({ label })}
         />
-        {showsAll && (
-          <>
-            <ChainBuilder chain={draft.quests} onChange={editChain} />
-            <SoundCard
-              soundId={draft.soundId}
-              volume={draft.volume}
-              vibrate={draft.vibrate}
-              volumeLock={draft.volumeLock}
-              preAlarmMinutes={draft.preAlarmMinutes}
-              error={errors.volume}
-              edit={edit}
-            />
-            {alarmId !== undefined && (
-              <Button
-                tone="danger"
-                icon="trash-can-outline"
-                label={t("editor.delete")}
-                onPress={remove}
-              />
-            )}
-          </>
+
+        <ChainBuilder chain={draft.quests} onChange={editChain} />
+        <SoundCard
+          soundId={draft.soundId}
+          volume={draft.volume}
+          vibrate={draft.vibrate}
+          volumeLock={draft.volumeLock}
+          preAlarmMinutes={draft.preAlarmMinutes}
+          error={errors.volume}
+          edit={edit}
+        />
+        {alarmId !== undefined && (
+          <Button
+            tone="danger"
+            icon="trash-can-outline"
+            label={t("editor.delete")}
+            onPress={remove}
+          />
         )}
       </CardColumn>
     </FormScreen>
