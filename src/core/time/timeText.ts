@@ -32,11 +32,15 @@ export function timeText(time: TimeOfDay, uses24Hours: boolean): string {
   return period ? `${digits} ${period}` : digits;
 }
 
+// Once, because i18next translates every item of a list on each call.
+const WEEKDAYS = t("time.weekdays", { returnObjects: true });
+const MONTHS = t("time.months", { returnObjects: true });
+
 export function weekdayName(
   weekday: number,
-  length: "long" | "short" | "initial",
+  length: keyof typeof WEEKDAYS,
 ): string {
-  return t(`time.weekdays.${length}`, { returnObjects: true })[weekday] ?? "";
+  return WEEKDAYS[length][weekday] ?? "";
 }
 
 export function weekFrom(firstWeekday: number): number[] {
@@ -47,7 +51,7 @@ export function dateText({ weekday, dayOfMonth, month }: LocalTime): string {
   return t("time.date", {
     weekday: weekdayName(weekday, "long"),
     day: dayOfMonth,
-    month: t("time.months", { returnObjects: true })[month],
+    month: MONTHS[month],
   });
 }
 
