@@ -38,7 +38,7 @@ function upwardFrom(folder) {
     .filter((other) => other !== folder)
     .map((other) => other.replace("features/", "(features/)?"));
   return {
-    regex: `^(\\.\\./)+(${names.join("|")})(/|$)`,
+    regex: `^(#/|(\\.\\./)+)(${names.join("|")})(/|$)`,
     message: `${folder} imports only from the folders below it.`,
   };
 }
@@ -64,7 +64,7 @@ module.exports = [
   },
   {
     files: ["**/*.{ts,tsx,mts}"],
-    ignores: ["test/**"],
+    ignores: ["test/!(phone)/**", "test/*"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/explicit-module-boundary-types": "error",

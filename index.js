@@ -2,10 +2,11 @@ import { use } from "react";
 import { AppRegistry, StatusBar } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { App } from "#/app/App";
+import { startRoust } from "#/app/startRoust";
+import { createAndroidDevice } from "#/core/device/android";
+
 import { name } from "./app.json";
-import { App } from "./src/app/App";
-import { startRoust } from "./src/app/startRoust";
-import { createAndroidDevice } from "./src/core/device/android";
 
 // At once, not on first render: an alarm may start JavaScript with no screen.
 const starting = startRoust(createAndroidDevice());

@@ -1,3 +1,5 @@
+const alias = require("./scripts/sourceAlias");
+
 const transformed = [
   "@?react-native",
   "@react-navigation",
@@ -9,6 +11,7 @@ module.exports = {
   preset: "@react-native/jest-preset",
   roots: ["<rootDir>/test"],
   testMatch: ["**/*.test.ts?(x)"],
+  moduleNameMapper: { [alias.pattern]: alias.target },
   maxWorkers: 2,
   // On a cold cache, the first test to draw a screen also compiles React Native.
   testTimeout: 180_000,

@@ -1,5 +1,8 @@
 const { getDefaultConfig, mergeConfig } = require("@react-native/metro-config");
 
+const alias = require("./scripts/sourceAlias");
+
+const SOURCE = new RegExp(alias.pattern);
 const ICONS = "@react-native-vector-icons/material-design-icons";
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
@@ -8,7 +11,7 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest(
         context,
-        name === ICONS ? `${ICONS}/static` : name,
+        name === ICONS ? `${ICONS}/static` : name.replace(SOURCE, alias.target),
         platform,
       ),
   },

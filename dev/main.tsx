@@ -5,8 +5,9 @@ import "./panel/panel.css";
 import type { ReactNode } from "react";
 import { createRoot } from "react-dom/client";
 
-import { App } from "../src/app/App";
-import { startRoust } from "../src/app/startRoust";
+import { App } from "#/app/App";
+import { startRoust } from "#/app/startRoust";
+
 import { connectInput } from "./browser/input";
 import { loadHandset } from "./browser/loadHandset";
 import { phoneApi } from "./browser/phoneApi";

@@ -1,6 +1,6 @@
-import { type Alarm, newAlarm } from "../src/models/Alarm";
-import type { QrCode } from "../src/models/QrCode";
-import { FIRST_SETTINGS } from "../src/models/Settings";
+import { type Alarm, newAlarm } from "#/models/Alarm";
+import type { QrCode } from "#/models/QrCode";
+import { FIRST_SETTINGS } from "#/models/Settings";
 
 const createdAt = "2027-01-01T12:00:00.000Z";
 

@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url";
 import { transformAsync } from "@babel/core";
 import { defineConfig, type Plugin } from "vite";
 
+import sourceAlias from "../scripts/sourceAlias.js";
 import { modelFiles } from "./camera/model/modelFiles.mts";
 
 const projectPath = (path: string): string =>
@@ -56,7 +57,16 @@ export default defineConfig(({ mode }) => {
     root: projectPath("dev"),
     plugins: [worklets, modelFiles()],
     define,
-    resolve: { extensions, alias: { "react-native": "react-native-web" } },
+    resolve: {
+      extensions,
+      alias: [
+        { find: "react-native", replacement: "react-native-web" },
+        {
+          find: new RegExp(sourceAlias.pattern),
+          replacement: sourceAlias.target,
+        },
+      ],
+    },
     optimizeDeps: {
       rolldownOptions: {
         plugins: [worklets],

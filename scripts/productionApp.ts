@@ -6,9 +6,10 @@ import {
 } from "@playwright/test";
 import type { Rolldown } from "vite";
 
-import type { Alarm } from "../src/models/Alarm";
-import type { QrCode } from "../src/models/QrCode";
-import { FIRST_SETTINGS } from "../src/models/Settings";
+import type { Alarm } from "#/models/Alarm";
+import type { QrCode } from "#/models/QrCode";
+import { FIRST_SETTINGS } from "#/models/Settings";
+
 import { chromiumPath } from "./chromium";
 
 interface Stored {

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { colors } from "#/ui/tokens";
+
 import { SAMPLE_ALARMS, SAMPLE_CODES } from "../dev/sampleData";
-import { colors } from "../src/ui/tokens";
 import {
   button,
   type ProductionApp,

@@ -1,4 +1,4 @@
-import type { Handset } from "../phone/Handset";
+import type { Handset } from "../../test/phone/Handset";
 
 /** Makes the browser deliver keys and taps as Android does. */
 export function connectInput(handset: Handset): void {

@@ -1,6 +1,6 @@
-import { Handset } from "../phone/Handset";
-import { freshMemory, type PhoneMemory } from "../phone/memory";
-import type { Crystal } from "../phone/PhoneClock";
+import { Handset } from "../../test/phone/Handset";
+import { freshMemory, type PhoneMemory } from "../../test/phone/memory";
+import type { TimeSource } from "../../test/phone/PhoneClock";
 
 const MEMORY_KEY = "devPhone";
 
@@ -12,7 +12,7 @@ interface Saved {
 
 let wakeUp: number | undefined;
 
-const crystal: Crystal = {
+const timeSource: TimeSource = {
   read: () => performance.timeOrigin + performance.now(),
   wakeAfter(delayMs, callback) {
     window.clearTimeout(wakeUp);
@@ -32,7 +32,7 @@ export function loadHandset(): Handset {
     ...(query === saved?.query ? {} : settingsIn(new URLSearchParams(query))),
   });
 
-  const handset = new Handset(memory, crystal);
+  const handset = new Handset(memory, timeSource);
   let isSaved = true;
   function save(): void {
     if (isSaved) return;
@@ -55,7 +55,7 @@ function browserSettings(): Partial<PhoneMemory> {
   return {
     zone: timeZone,
     uses24Hours: !hour12,
-    monotonicOffset: -crystal.read(),
+    monotonicOffset: -timeSource.read(),
   };
 }
 
@@ -67,7 +67,7 @@ function settingsIn(query: URLSearchParams): Partial<PhoneMemory> {
   const atMillis = now && Date.parse(now.replace(/(T.+) /, "$1+"));
   if (Number.isNaN(atMillis)) throw new Error(`?now=${now} is not an ISO time`);
   return {
-    ...(atMillis && { wallOffset: atMillis - crystal.read() }),
+    ...(atMillis && { wallOffset: atMillis - timeSource.read() }),
     ...(zone && { zone: checkedZone(zone) }),
     ...(hours && { uses24Hours: hours === "24" }),
   };

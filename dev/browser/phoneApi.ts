@@ -1,8 +1,9 @@
-import type { RequestKind } from "../../src/core/device/AlarmScheduler";
-import type { FrameLabel } from "../../src/core/device/Camera";
-import type { Permission } from "../../src/core/device/Permissions";
+import type { RequestKind } from "#/core/device/AlarmScheduler";
+import type { FrameLabel } from "#/core/device/Camera";
+import type { Permission } from "#/core/device/Permissions";
+
+import type { Handset, PhoneButton } from "../../test/phone/Handset";
 import type { Lens } from "../camera/Lens";
-import type { Handset, PhoneButton } from "../phone/Handset";
 import { checkedZone } from "./loadHandset";
 
 interface PhoneState {

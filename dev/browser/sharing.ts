@@ -1,4 +1,4 @@
-import type { Picture, Sharing } from "../../src/core/device/Sharing";
+import type { Picture, Sharing } from "#/core/device/Sharing";
 
 async function download({ name, pngBase64 }: Picture): Promise<void> {
   const link = document.createElement("a");

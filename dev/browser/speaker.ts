@@ -1,7 +1,8 @@
-import type { Feedback } from "../../src/core/device/Feedback";
-import { SECOND_MS } from "../../src/core/time/units";
-import type { Handset } from "../phone/Handset";
-import type { Sound } from "../phone/Ringer";
+import type { Feedback } from "#/core/device/Feedback";
+import { SECOND_MS } from "#/core/time/units";
+
+import type { Handset } from "../../test/phone/Handset";
+import type { Sound } from "../../test/phone/Ringer";
 
 const FOLDER = "../../android/app/src/main/res/raw";
 const URLS = import.meta.glob<string>(

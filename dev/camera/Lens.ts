@@ -1,5 +1,6 @@
-import type { FrameLabel } from "../../src/core/device/Camera";
-import { Signal } from "../phone/Signal";
+import type { FrameLabel } from "#/core/device/Camera";
+
+import { Signal } from "../../test/phone/Signal";
 
 export type Subject =
   | { kind: "room" }

@@ -8,8 +8,9 @@ import {
   useSyncExternalStore,
 } from "react";
 
-import type { CameraViewProps } from "../../src/core/device/Camera";
-import { repeatPaced } from "../../src/core/vision/repeatPaced";
+import type { CameraViewProps } from "#/core/device/Camera";
+import { repeatPaced } from "#/core/vision/repeatPaced";
+
 import type { Lens, Subject } from "./Lens";
 import { LivePicture } from "./LivePicture";
 import { type Pen, SCENE_SIDE } from "./scene/pen";

@@ -5,8 +5,9 @@ import type {
   CodeScannerProps,
   FrameLabel,
   ObjectLabellerProps,
-} from "../../src/core/device/Camera";
-import { SECOND_MS } from "../../src/core/time/units";
+} from "#/core/device/Camera";
+import { SECOND_MS } from "#/core/time/units";
+
 import type { Lens, Subject } from "./Lens";
 import { PictureLabeller } from "./model/PictureLabeller";
 import { drawSubject } from "./scene/drawSubject";

@@ -2,10 +2,11 @@ import "./cover.css";
 
 import type { ReactNode } from "react";
 
-import { clockFace, dateText } from "../../src/core/time/timeText";
-import { localTime } from "../../src/core/time/wallClock";
+import { clockFace, dateText } from "#/core/time/timeText";
+import { localTime } from "#/core/time/wallClock";
+
+import type { Handset } from "../../test/phone/Handset";
 import appIcon from "../icon.svg";
-import type { Handset } from "../phone/Handset";
 import { Glyph } from "./Glyph";
 import { useHandset } from "./useHandset";
 

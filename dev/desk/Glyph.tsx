@@ -1,7 +1,7 @@
 import glyphs from "@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json";
 import type { ReactNode } from "react";
 
-import type { IconName } from "../../src/ui/components/Icon";
+import type { IconName } from "#/ui/components/Icon";
 
 export function Glyph({ name }: { name: IconName }): ReactNode {
   return (

@@ -1,8 +1,9 @@
 import { type ReactNode, useSyncExternalStore } from "react";
 
-import { clockFace } from "../../src/core/time/timeText";
-import { localTime } from "../../src/core/time/wallClock";
-import type { Handset } from "../phone/Handset";
+import { clockFace } from "#/core/time/timeText";
+import { localTime } from "#/core/time/wallClock";
+
+import type { Handset } from "../../test/phone/Handset";
 import { Cover } from "./Cover";
 import { Glyph } from "./Glyph";
 import { useHandset } from "./useHandset";

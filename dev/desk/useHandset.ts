@@ -1,7 +1,8 @@
 import { useEffect, useReducer } from "react";
 
-import { SECOND_MS } from "../../src/core/time/units";
-import type { Handset } from "../phone/Handset";
+import { SECOND_MS } from "#/core/time/units";
+
+import type { Handset } from "../../test/phone/Handset";
 
 /** Renders again when the phone changes, and as its clock runs. */
 export function useHandset(handset: Handset): void {

@@ -3,10 +3,11 @@ import "../camera/cameraControls.css";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState, useSyncExternalStore } from "react";
 
-import type { Store } from "../../src/app/Store";
-import { ringSessionAtom } from "../../src/atoms/ring";
-import { savedCodesAtom } from "../../src/atoms/saved";
-import { codeOf } from "../../src/features/quests/qr/codeOf";
+import type { Store } from "#/app/Store";
+import { ringSessionAtom } from "#/atoms/ring";
+import { savedCodesAtom } from "#/atoms/saved";
+import { codeOf } from "#/features/quests/qr/codeOf";
+
 import type { Lens, Subject } from "../camera/Lens";
 import { pictureIn, webcam } from "../camera/subjects";
 import { Control, Group, Toggle } from "./controls";

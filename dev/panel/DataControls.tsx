@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 
-import type { Store } from "../../src/app/Store";
-import { changeAlarmsAtom } from "../../src/atoms/alarms";
-import { changeCodesAtom } from "../../src/atoms/saved";
+import type { Store } from "#/app/Store";
+import { changeAlarmsAtom } from "#/atoms/alarms";
+import { changeCodesAtom } from "#/atoms/saved";
+
+import type { Handset } from "../../test/phone/Handset";
 import { useHandset } from "../desk/useHandset";
-import type { Handset } from "../phone/Handset";
 import { SAMPLE_ALARMS, SAMPLE_CODES } from "../sampleData";
 import { Control, Group, Toggle } from "./controls";
 

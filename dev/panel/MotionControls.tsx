@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
+import type { Movement } from "../../test/phone/Accelerometer";
+import type { Handset } from "../../test/phone/Handset";
 import { useHandset } from "../desk/useHandset";
-import type { Movement } from "../phone/Accelerometer";
-import type { Handset } from "../phone/Handset";
 import { Control, Group, Toggle } from "./controls";
 
 const MOVEMENTS: Movement[] = [

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 
-import type { Permission } from "../../src/core/device/Permissions";
+import type { Permission } from "#/core/device/Permissions";
+
+import type { Handset } from "../../test/phone/Handset";
 import { useHandset } from "../desk/useHandset";
-import type { Handset } from "../phone/Handset";
 import { Group, Toggle } from "./controls";
 
 const LABELS: [Permission, string][] = [

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 
-import { timeText, weekdayName } from "../../src/core/time/timeText";
-import { localTime } from "../../src/core/time/wallClock";
+import { timeText, weekdayName } from "#/core/time/timeText";
+import { localTime } from "#/core/time/wallClock";
+
+import type { Handset } from "../../test/phone/Handset";
 import { useHandset } from "../desk/useHandset";
-import type { Handset } from "../phone/Handset";
 
 export function Readout({ handset }: { handset: Handset }): ReactNode {
   useHandset(handset);

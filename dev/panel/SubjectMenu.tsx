@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
-import { OBJECT_CLASSES } from "../../src/models/ObjectClass";
-import type { QrCode } from "../../src/models/QrCode";
+import { OBJECT_CLASSES } from "#/models/ObjectClass";
+import type { QrCode } from "#/models/QrCode";
+
 import type { Subject } from "../camera/Lens";
 
 interface Props {

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../src/core/time/units";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "#/core/time/units";
+
+import type { Handset } from "../../test/phone/Handset";
 import { useHandset } from "../desk/useHandset";
-import type { Handset } from "../phone/Handset";
 import { Control, Group, Toggle } from "./controls";
 
 const ZONES = [

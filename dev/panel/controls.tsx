@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import type { IconName } from "../../src/ui/components/Icon";
+import type { IconName } from "#/ui/components/Icon";
+
 import { Glyph } from "../desk/Glyph";
 
 export function Group(props: {

@@ -1,7 +1,8 @@
 // Every class in the manifest, and every resource that is named, must exist.
 import { existsSync } from "node:fs";
 
-import { SOUND_IDS } from "../../src/models/Sound";
+import { SOUND_IDS } from "#/models/Sound";
+
 import { captures, fault, filesIn, KOTLIN, MAIN, read } from "./sources";
 
 const MANIFEST = `${MAIN}/AndroidManifest.xml`;

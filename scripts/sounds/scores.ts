@@ -1,4 +1,5 @@
-import type { SoundId } from "../../src/models/Sound";
+import type { SoundId } from "#/models/Sound";
+
 import { square, struck, sweep, swell, type Voice } from "./voices";
 
 export interface Note {

@@ -2,15 +2,16 @@ import {
   changeAlarmsAtom,
   refusedAlarmIdsAtom,
   savedAlarmsAtom,
-} from "../atoms/alarms";
-import { ringFlowShowsAtom, ringSessionAtom } from "../atoms/ring";
-import { savedSettingsAtom } from "../atoms/saved";
-import type { Device } from "../core/device/Device";
-import { createAlarmKeeper } from "../core/scheduling/alarmKeeper";
-import { untilNextTry } from "../core/storage/slot";
-import type { Slots } from "../core/storage/slots";
-import { lastInputAtAtom, sendRingEventAtom } from "../features/ringing/atoms";
-import { createRingController } from "../features/ringing/services/ringController";
+} from "#/atoms/alarms";
+import { ringFlowShowsAtom, ringSessionAtom } from "#/atoms/ring";
+import { savedSettingsAtom } from "#/atoms/saved";
+import type { Device } from "#/core/device/Device";
+import { createAlarmKeeper } from "#/core/scheduling/alarmKeeper";
+import { untilNextTry } from "#/core/storage/slot";
+import type { Slots } from "#/core/storage/slots";
+import { lastInputAtAtom, sendRingEventAtom } from "#/features/ringing/atoms";
+import { createRingController } from "#/features/ringing/services/ringController";
+
 import type { Store } from "./Store";
 
 /** Starts scheduling and ringing. Returns the way to bring both up to date. */

@@ -8,9 +8,10 @@ import {
   savedCodesAtom,
   savedSettingsAtom,
   storageDamagedAtom,
-} from "../atoms/saved";
-import { type Slot, untilNextTry } from "../core/storage/slot";
-import type { Slots } from "../core/storage/slots";
+} from "#/atoms/saved";
+import { type Slot, untilNextTry } from "#/core/storage/slot";
+import type { Slots } from "#/core/storage/slots";
+
 import type { Store } from "./Store";
 
 /**

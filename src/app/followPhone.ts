@@ -1,9 +1,10 @@
-import { nextRingAtom } from "../atoms/alarms";
-import { readClockAtom } from "../atoms/clock";
-import { grantsAtom, readGrantsAtom } from "../atoms/permissions";
-import type { Cancel } from "../core/device/Cancel";
-import type { Device } from "../core/device/Device";
-import { MINUTE_MS } from "../core/time/units";
+import { nextRingAtom } from "#/atoms/alarms";
+import { readClockAtom } from "#/atoms/clock";
+import { grantsAtom, readGrantsAtom } from "#/atoms/permissions";
+import type { Cancel } from "#/core/device/Cancel";
+import type { Device } from "#/core/device/Device";
+import { MINUTE_MS } from "#/core/time/units";
+
 import type { Store } from "./Store";
 
 /** Keeps the store up with the minutes, clock changes and returns to the app. */

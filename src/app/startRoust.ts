@@ -1,10 +1,11 @@
 import { createStore } from "jotai";
 
-import { readClockAtom } from "../atoms/clock";
-import { deviceAtom } from "../atoms/device";
-import { readGrantsAtom } from "../atoms/permissions";
-import type { Device } from "../core/device/Device";
-import { openSlots } from "../core/storage/slots";
+import { readClockAtom } from "#/atoms/clock";
+import { deviceAtom } from "#/atoms/device";
+import { readGrantsAtom } from "#/atoms/permissions";
+import type { Device } from "#/core/device/Device";
+import { openSlots } from "#/core/storage/slots";
+
 import { connectAlarms } from "./connectAlarms";
 import { connectStorage } from "./connectStorage";
 import { followPhone } from "./followPhone";

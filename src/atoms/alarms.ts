@@ -1,6 +1,7 @@
 import { atom } from "jotai";
 
-import { type Alarm, isListed } from "../models/Alarm";
+import { type Alarm, isListed } from "#/models/Alarm";
+
 import { injected } from "./injected";
 import type { Change } from "./saved";
 

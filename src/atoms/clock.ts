@@ -1,6 +1,7 @@
 import { atom } from "jotai";
 
-import { type LocalTime, localTime } from "../core/time/wallClock";
+import { type LocalTime, localTime } from "#/core/time/wallClock";
+
 import { deviceAtom } from "./device";
 import { injected } from "./injected";
 

@@ -1,4 +1,5 @@
-import type { Device } from "../core/device/Device";
+import type { Device } from "#/core/device/Device";
+
 import { injected } from "./injected";
 
 export const deviceAtom = injected<Device>("The device");

@@ -2,7 +2,8 @@ import equal from "fast-deep-equal";
 import { atom } from "jotai";
 import { selectAtom } from "jotai/utils";
 
-import type { Grants, Permission } from "../core/device/Permissions";
+import type { Grants, Permission } from "#/core/device/Permissions";
+
 import { deviceAtom } from "./device";
 import { injected } from "./injected";
 

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import type { RingSession } from "../models/RingSession";
+import type { RingSession } from "#/models/RingSession";
 
 export const ringSessionAtom = atom<RingSession | null>(null);
 

@@ -1,7 +1,8 @@
 import { atom } from "jotai";
 
-import type { QrCode } from "../models/QrCode";
-import { FIRST_SETTINGS, type Settings } from "../models/Settings";
+import type { QrCode } from "#/models/QrCode";
+import { FIRST_SETTINGS, type Settings } from "#/models/Settings";
+
 import { injected } from "./injected";
 
 /** Writes the edit, then shows it. A failed write rejects and changes nothing. */

@@ -1,6 +1,7 @@
 import { atom } from "jotai";
 
-import type { Settings } from "../models/Settings";
+import type { Settings } from "#/models/Settings";
+
 import { changeSettingsAtom } from "./saved";
 import { sayNotSavedAtom } from "./toast";
 

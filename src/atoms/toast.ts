@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import { t } from "../core/i18n";
+import { t } from "#/core/i18n";
 
 interface ToastMessage {
   text: string;

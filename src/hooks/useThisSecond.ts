@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 
-import type { Cancel } from "../core/device/Cancel";
-import { SECOND_MS } from "../core/time/units";
+import type { Cancel } from "#/core/device/Cancel";
+import { SECOND_MS } from "#/core/time/units";
+
 import { useDevice } from "./useDevice";
 
 const wholeSecond = (atMillis: number): number =>

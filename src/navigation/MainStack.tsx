@@ -6,16 +6,17 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
-import { EditorScreen } from "../features/alarms/screens/EditorScreen";
-import { CodeScreen } from "../features/codes/screens/CodeScreen";
-import { AboutScreen } from "../features/settings/screens/AboutScreen";
-import { CreditsScreen } from "../features/settings/screens/CreditsScreen";
-import { DefaultChainScreen } from "../features/settings/screens/DefaultChainScreen";
-import { welcomeShowsAtom } from "../features/welcome/atoms";
-import { WelcomeScreen } from "../features/welcome/screens/WelcomeScreen";
-import { useBackButton } from "../hooks/useBackButton";
-import { LayerHost } from "../ui/components/layers";
-import { navigationTheme } from "../ui/theme";
+import { EditorScreen } from "#/features/alarms/screens/EditorScreen";
+import { CodeScreen } from "#/features/codes/screens/CodeScreen";
+import { AboutScreen } from "#/features/settings/screens/AboutScreen";
+import { CreditsScreen } from "#/features/settings/screens/CreditsScreen";
+import { DefaultChainScreen } from "#/features/settings/screens/DefaultChainScreen";
+import { welcomeShowsAtom } from "#/features/welcome/atoms";
+import { WelcomeScreen } from "#/features/welcome/screens/WelcomeScreen";
+import { useBackButton } from "#/hooks/useBackButton";
+import { LayerHost } from "#/ui/components/layers";
+import { navigationTheme } from "#/ui/theme";
+
 import type { StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
 

@@ -2,8 +2,9 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ringFlowShowsAtom } from "../atoms/ring";
-import { RingFlow } from "../features/ringing/RingFlow";
+import { ringFlowShowsAtom } from "#/atoms/ring";
+import { RingFlow } from "#/features/ringing/RingFlow";
+
 import { MainStack } from "./MainStack";
 
 // One element for good, so that an alarm redraws none of the screens under it.

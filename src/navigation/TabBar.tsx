@@ -2,10 +2,11 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, type IconName } from "../ui/components/Icon";
-import { Text } from "../ui/components/Text";
-import { Touchable } from "../ui/components/Touchable";
-import { colors, radius, spacing } from "../ui/tokens";
+import { Icon, type IconName } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { colors, radius, spacing } from "#/ui/tokens";
+
 import type { TabRoutes } from "./routes";
 
 const ICONS: Record<keyof TabRoutes, IconName> = {

@@ -1,16 +1,18 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../core/i18n";
-import { AlarmsScreen } from "../features/alarms/screens/AlarmsScreen";
-import { CodesScreen } from "../features/codes/screens/CodesScreen";
-import { SettingsScreen } from "../features/settings/screens/SettingsScreen";
+import { AlarmsScreen } from "#/features/alarms/screens/AlarmsScreen";
+import { CodesScreen } from "#/features/codes/screens/CodesScreen";
+import { SettingsScreen } from "#/features/settings/screens/SettingsScreen";
+
 import type { TabRoutes } from "./routes";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactNode {
+  const { t } = useTranslation();
   return (
     <Tab.Navigator tabBar={TabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen

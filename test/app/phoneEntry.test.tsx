@@ -1,5 +1,5 @@
 // Compiled here, outside the test's time limit.
-import "../../src/app/App";
+import "#/app/App";
 
 import { renderAsync, screen } from "@testing-library/react-native";
 import { AppRegistry, NativeModules } from "react-native";

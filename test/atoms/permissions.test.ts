@@ -1,4 +1,5 @@
-import { fixPermissionAtom, grantsAtom } from "../../src/atoms/permissions";
+import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
+
 import { FakePhone } from "../fakes/FakePhone";
 
 /** The phone's user gives this answer to a prompt, and changes no setting. */

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 
-import { FIRST_SETTINGS } from "../../src/models/Settings";
+import { FIRST_SETTINGS } from "#/models/Settings";
+
 import { aCode, scan } from "../fakes/codes";
 import { anAlarm } from "../fakes/records";
 import { expect, test } from "./phone";

@@ -1,6 +1,6 @@
 import { expect, test as base } from "@playwright/test";
 
-import { FIRST_SETTINGS } from "../../src/models/Settings";
+import { FIRST_SETTINGS } from "#/models/Settings";
 
 export { expect };
 

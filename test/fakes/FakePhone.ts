@@ -1,10 +1,11 @@
-import { Handset } from "../../dev/phone/Handset";
-import { freshMemory } from "../../dev/phone/memory";
-import { startRoust } from "../../src/app/startRoust";
-import { savedAlarmsAtom } from "../../src/atoms/alarms";
-import { ringSessionAtom } from "../../src/atoms/ring";
-import { sendRingEventAtom } from "../../src/features/ringing/atoms";
-import { FIRST_SETTINGS } from "../../src/models/Settings";
+import { startRoust } from "#/app/startRoust";
+import { savedAlarmsAtom } from "#/atoms/alarms";
+import { ringSessionAtom } from "#/atoms/ring";
+import { sendRingEventAtom } from "#/features/ringing/atoms";
+import { FIRST_SETTINGS } from "#/models/Settings";
+
+import { Handset } from "../phone/Handset";
+import { freshMemory } from "../phone/memory";
 import { AppProcess } from "./AppProcess";
 
 const frozenTime = { read: () => 0, wakeAfter() {} };

@@ -1,5 +1,5 @@
-import { newAlarm } from "../../src/models/Alarm";
-import { FIRST_SETTINGS } from "../../src/models/Settings";
+import { newAlarm } from "#/models/Alarm";
+import { FIRST_SETTINGS } from "#/models/Settings";
 
 let made = 0;
 

@@ -4,7 +4,8 @@ import { setTimeout as delay } from "node:timers/promises";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { App } from "../../src/app/App";
+import { App } from "#/app/App";
+
 import { FakeCamera } from "./FakeCamera";
 import { FakePhone, settled } from "./FakePhone";
 import { anAlarm } from "./records";

@@ -1,4 +1,4 @@
-import { FRAME_SIDE } from "../../src/core/vision/Frame";
+import { FRAME_SIDE } from "#/core/vision/Frame";
 
 const CUP_ID = 46;
 

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
-import { chainSchema } from "../../src/models/QuestStep";
+import { chainSchema } from "#/models/QuestStep";
+
 import { hold } from "../fakes/records";
 import { math, shake } from "../fakes/steps";
 

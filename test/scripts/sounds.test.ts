@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { WaveFile } from "wavefile";
 
-import { SOUND_IDS } from "../../src/models/Sound";
+import { SOUND_IDS } from "#/models/Sound";
 
 const NAMES = [...SOUND_IDS, "sunrise"];
 const bytesOf = (name) =>

@@ -1,6 +1,6 @@
 import { render, screen } from "@testing-library/react-native";
 
-import { Text } from "../../src/ui/components/Text";
+import { Text } from "#/ui/components/Text";
 
 // React Native's Jest preset is a phone with its text at 200%.
 test("capped text stops growing in its lines as well as its letters", () => {

@@ -1,7 +1,8 @@
 import pLimit from "p-limit";
 
-import type { FrameLabel } from "../../../src/core/device/Camera";
-import { FRAME_SIDE } from "../../../src/core/vision/Frame";
+import type { FrameLabel } from "#/core/device/Camera";
+import { FRAME_SIDE } from "#/core/vision/Frame";
+
 import { drawPicture } from "../scene/drawPicture";
 import { browserDetector } from "./browserDetector";
 
@@ -12,7 +13,7 @@ export class PictureLabeller {
   readonly release = this.detector.release;
 
   async label(image: ImageBitmap | HTMLVideoElement): Promise<FrameLabel[]> {
-    const { labelFrame } = await import("../../../src/core/vision/labelFrame");
+    const { labelFrame } = await import("#/core/vision/labelFrame");
     const pen = new OffscreenCanvas(FRAME_SIDE, FRAME_SIDE).getContext("2d", {
       willReadFrequently: true,
     })!;

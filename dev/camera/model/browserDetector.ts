@@ -1,4 +1,4 @@
-import { type Detector, INPUT_SHAPE } from "../../../src/core/vision/Detector";
+import { type Detector, INPUT_SHAPE } from "#/core/vision/Detector";
 
 /** The real model, in a worker that starts at the first run. One run at a time. */
 export function browserDetector(): Detector {

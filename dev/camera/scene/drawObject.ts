@@ -1,5 +1,6 @@
-import type { FrameLabel } from "../../../src/core/device/Camera";
-import { isAliasOf, OBJECT_CLASSES } from "../../../src/models/ObjectClass";
+import type { FrameLabel } from "#/core/device/Camera";
+import { isAliasOf, OBJECT_CLASSES } from "#/models/ObjectClass";
+
 import { apart, type Pen, SCENE_SIDE, shaded } from "./pen";
 
 const CHINA = ["#f6ece2", "#d8d4e0", "#85849f"];

@@ -1,5 +1,6 @@
-import type { Alarm } from "../../models/Alarm";
-import type { SoundId } from "../../models/Sound";
+import type { Alarm } from "#/models/Alarm";
+import type { SoundId } from "#/models/Sound";
+
 import type { Cancel } from "./Cancel";
 
 export type RequestKind = "main" | "pre";

@@ -1,4 +1,5 @@
-import type { SoundId } from "../../models/Sound";
+import type { SoundId } from "#/models/Sound";
+
 import type { Cancel } from "./Cancel";
 
 export type Haptic = "tick" | "success" | "failure";

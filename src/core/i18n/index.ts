@@ -1,4 +1,5 @@
 import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
 
 import { en } from "./locales/en";
 
@@ -8,24 +9,14 @@ declare module "i18next" {
   }
 }
 
-// A label such as "{{time}}" must stay text. This non-character breaks up
-// i18next's syntax inside values, and is taken out of the finished sentence.
-const BREAK = "\uFFFF";
-
-const i18n = createInstance().use({
-  type: "postProcessor",
-  name: "plainValues",
-  process: (sentence: string) => sentence.replaceAll(BREAK, ""),
-});
+const i18n = createInstance().use(initReactI18next);
 
 void i18n.init({
   lng: "en",
   resources: { en: { translation: en } },
   initAsync: false,
-  postProcess: "plainValues",
-  interpolation: {
-    escape: (value) => value.replace(/[{$]/g, (sign) => sign + BREAK),
-  },
+  interpolation: { escapeValue: false },
 });
 
+/** For text made outside a component. Components call `useTranslation`. */
 export const t = i18n.t;

@@ -1,12 +1,13 @@
 import equal from "fast-deep-equal";
 import pLimit from "p-limit";
 
-import type { Alarm } from "../../models/Alarm";
-import type { Settings } from "../../models/Settings";
-import type { AlarmRequest } from "../device/AlarmScheduler";
-import type { Device } from "../device/Device";
-import type { Slot } from "../storage/slot";
-import { toIso } from "../time/units";
+import type { AlarmRequest } from "#/core/device/AlarmScheduler";
+import type { Device } from "#/core/device/Device";
+import type { Slot } from "#/core/storage/slot";
+import { toIso } from "#/core/time/units";
+import type { Alarm } from "#/models/Alarm";
+import type { Settings } from "#/models/Settings";
+
 import { applyOutcome, isUsedUp, type Outcome, retire } from "./outcomes";
 import { sendDifference } from "./sendDifference";
 import { wantedRequests } from "./wantedRequests";

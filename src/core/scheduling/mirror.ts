@@ -1,8 +1,8 @@
-import { type Alarm, newAlarm } from "../../models/Alarm";
-import type { Settings } from "../../models/Settings";
-import { playableSound } from "../../models/Sound";
-import type { DueAlarm, MirroredAlarm } from "../device/AlarmScheduler";
-import { HOUR_MS, toIso } from "../time/units";
+import type { DueAlarm, MirroredAlarm } from "#/core/device/AlarmScheduler";
+import { HOUR_MS, toIso } from "#/core/time/units";
+import { type Alarm, newAlarm } from "#/models/Alarm";
+import type { Settings } from "#/models/Settings";
+import { playableSound } from "#/models/Sound";
 
 /** How long an alarm rings unanswered before it counts as missed. */
 export const TIMEOUT_MS = HOUR_MS;

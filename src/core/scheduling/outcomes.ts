@@ -1,5 +1,5 @@
-import { type Alarm, isOneOff } from "../../models/Alarm";
-import { occursAt } from "../time/wallClock";
+import { occursAt } from "#/core/time/wallClock";
+import { type Alarm, isOneOff } from "#/models/Alarm";
 
 /** Two weeks of a daily alarm: further than a clock is ever put back. */
 const REMEMBERED_OCCURRENCES = 14;

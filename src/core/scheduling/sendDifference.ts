@@ -1,6 +1,9 @@
 import equal from "fast-deep-equal";
 
-import type { AlarmRequest, AlarmScheduler } from "../device/AlarmScheduler";
+import type {
+  AlarmRequest,
+  AlarmScheduler,
+} from "#/core/device/AlarmScheduler";
 
 /**
  * Makes the phone's requests, and `armed` with them, match the wanted ones.

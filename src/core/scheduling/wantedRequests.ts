@@ -1,12 +1,13 @@
 import equal from "fast-deep-equal";
 
-import type { Alarm } from "../../models/Alarm";
-import type { Settings } from "../../models/Settings";
-import type { AlarmRequest, RequestKind } from "../device/AlarmScheduler";
-import type { Zone } from "../device/Clock";
-import { nextTrigger, type Trigger } from "../time/nextTrigger";
-import { DAY_MS, MINUTE_MS } from "../time/units";
-import { localTime, occurrenceOn, occursAt } from "../time/wallClock";
+import type { AlarmRequest, RequestKind } from "#/core/device/AlarmScheduler";
+import type { Zone } from "#/core/device/Clock";
+import { nextTrigger, type Trigger } from "#/core/time/nextTrigger";
+import { DAY_MS, MINUTE_MS } from "#/core/time/units";
+import { localTime, occurrenceOn, occursAt } from "#/core/time/wallClock";
+import type { Alarm } from "#/models/Alarm";
+import type { Settings } from "#/models/Settings";
+
 import { toMirror } from "./mirror";
 
 interface Circumstances {

@@ -1,4 +1,5 @@
-import type { KeyValueStorage } from "../device/KeyValueStorage";
+import type { KeyValueStorage } from "#/core/device/KeyValueStorage";
+
 import type { Salvaged, Shape } from "./salvage";
 
 /** One storage key, and as much of its value as could be read. */

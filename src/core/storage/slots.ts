@@ -1,15 +1,16 @@
-import { type Alarm, alarmSchema } from "../../models/Alarm";
-import { type QrCode, qrCodeSchema } from "../../models/QrCode";
+import type { KeyValueStorage } from "#/core/device/KeyValueStorage";
+import { type Alarm, alarmSchema } from "#/models/Alarm";
+import { type QrCode, qrCodeSchema } from "#/models/QrCode";
 import {
   ringSessionSchema,
   type StoredRingSession,
-} from "../../models/RingSession";
+} from "#/models/RingSession";
 import {
   FIRST_SETTINGS,
   type Settings,
   settingsSchema,
-} from "../../models/Settings";
-import type { KeyValueStorage } from "../device/KeyValueStorage";
+} from "#/models/Settings";
+
 import { fieldsOf, listOf, oneOrNone } from "./salvage";
 import { openSlot, type Slot } from "./slot";
 

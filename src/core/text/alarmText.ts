@@ -1,6 +1,6 @@
-import type { Alarm } from "../../models/Alarm";
-import { t } from "../i18n";
-import { timeText, weekdayName, weekFrom } from "../time/timeText";
+import { t } from "#/core/i18n";
+import { timeText, weekdayName, weekFrom } from "#/core/time/timeText";
+import type { Alarm } from "#/models/Alarm";
 
 /** An alarm with no label is named by its time. */
 export function alarmName(alarm: Alarm, uses24Hours: boolean): string {

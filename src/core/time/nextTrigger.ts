@@ -1,4 +1,5 @@
-import type { Zone } from "../device/Clock";
+import type { Zone } from "#/core/device/Clock";
+
 import {
   instantOf,
   localTime,

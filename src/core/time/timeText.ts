@@ -1,4 +1,5 @@
-import { t } from "../i18n";
+import { t } from "#/core/i18n";
+
 import { MINUTE_MS, SECOND_MS } from "./units";
 import type { LocalTime, TimeOfDay } from "./wallClock";
 
@@ -32,15 +33,11 @@ export function timeText(time: TimeOfDay, uses24Hours: boolean): string {
   return period ? `${digits} ${period}` : digits;
 }
 
-// Once, because i18next translates every item of a list on each call.
-const WEEKDAYS = t("time.weekdays", { returnObjects: true });
-const MONTHS = t("time.months", { returnObjects: true });
-
 export function weekdayName(
   weekday: number,
-  length: keyof typeof WEEKDAYS,
+  length: "long" | "short" | "initial",
 ): string {
-  return WEEKDAYS[length][weekday] ?? "";
+  return t(`time.weekdays.${length}.${weekday}`, "");
 }
 
 export function weekFrom(firstWeekday: number): number[] {
@@ -51,7 +48,7 @@ export function dateText({ weekday, dayOfMonth, month }: LocalTime): string {
   return t("time.date", {
     weekday: weekdayName(weekday, "long"),
     day: dayOfMonth,
-    month: MONTHS[month],
+    month: t(`time.months.${month}`, ""),
   });
 }
 

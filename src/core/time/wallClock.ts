@@ -1,4 +1,5 @@
-import type { Zone } from "../device/Clock";
+import type { Zone } from "#/core/device/Clock";
+
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from "./units";
 
 export interface TimeOfDay {

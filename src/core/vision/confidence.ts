@@ -1,4 +1,5 @@
-import type { ObjectClass } from "../../models/ObjectClass";
+import type { ObjectClass } from "#/models/ObjectClass";
+
 import type { Detection } from "./detections";
 
 /** What each class's `matchScore` is calibrated to. */

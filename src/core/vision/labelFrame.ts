@@ -1,5 +1,6 @@
-import { OBJECT_CLASSES } from "../../models/ObjectClass";
-import type { FrameLabel } from "../device/Camera";
+import type { FrameLabel } from "#/core/device/Camera";
+import { OBJECT_CLASSES } from "#/models/ObjectClass";
+
 import { confidenceIn } from "./confidence";
 import { type Detection, nearDetections } from "./detections";
 import type { Detector } from "./Detector";

@@ -1,6 +1,7 @@
-import type { CameraFailure, ObjectLabellerProps } from "../device/Camera";
-import type { Cancel } from "../device/Cancel";
-import { SECOND_MS } from "../time/units";
+import type { CameraFailure, ObjectLabellerProps } from "#/core/device/Camera";
+import type { Cancel } from "#/core/device/Cancel";
+import { SECOND_MS } from "#/core/time/units";
+
 import type { Detector } from "./Detector";
 import type { Frame } from "./Frame";
 import { labelFrame } from "./labelFrame";

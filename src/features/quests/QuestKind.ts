@@ -1,9 +1,9 @@
 import type { ComponentType } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
-import type { QrCode } from "../../models/QrCode";
-import type { QuestStep, SwapReason } from "../../models/QuestStep";
-import type { IconName } from "../../ui/components/Icon";
+import type { QrCode } from "#/models/QrCode";
+import type { QuestStep, SwapReason } from "#/models/QuestStep";
+import type { IconName } from "#/ui/components/Icon";
 
 export interface QuestProps<Step extends QuestStep> {
   step: Step;
@@ -24,9 +24,9 @@ export interface OptionsProps<Step extends QuestStep> {
 /** All that the rest of the app knows about one type of quest. */
 export interface QuestKind<Step extends QuestStep> {
   icon: IconName;
-  name: string;
+  name(): string;
   /** What it is, in the sheet of types. */
-  pitch: string;
+  pitch(): string;
   create(id: string, codes: QrCode[]): Step;
   /** What this step asks for, as in "Hold for 3 seconds". */
   summary(step: Step, codes: QrCode[]): string;

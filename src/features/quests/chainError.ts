@@ -1,5 +1,6 @@
-import type { QrCode } from "../../models/QrCode";
-import type { QuestStep } from "../../models/QuestStep";
+import type { QrCode } from "#/models/QrCode";
+import type { QuestStep } from "#/models/QuestStep";
+
 import { kindOf } from "./questKinds";
 
 /** Why the chain cannot be saved. The builder keeps its length and ranges. */

@@ -1,4 +1,5 @@
-import type { QuestStep, QuestType, StepOf } from "../../models/QuestStep";
+import type { QuestStep, QuestType, StepOf } from "#/models/QuestStep";
+
 import { mathKind } from "./math";
 import { objectKind } from "./object";
 import { qrKind } from "./qr";

@@ -1,6 +1,7 @@
 import { atom } from "jotai";
 
-import { injected } from "../../atoms/injected";
+import { injected } from "#/atoms/injected";
+
 import type { SleeperEvent } from "./services/ringTypes";
 
 export const sendRingEventAtom = injected<(event: SleeperEvent) => void>(

@@ -1,9 +1,10 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
-import { uses24HoursAtom } from "../../atoms/clock";
-import { clockFace } from "../../core/time/timeText";
-import type { TimeOfDay } from "../../core/time/wallClock";
+import { uses24HoursAtom } from "#/atoms/clock";
+import { clockFace } from "#/core/time/timeText";
+import type { TimeOfDay } from "#/core/time/wallClock";
+
 import type { ColorName } from "../tokens";
 import { Quantity } from "./Quantity";
 import { Text } from "./Text";

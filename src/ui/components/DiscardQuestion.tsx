@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../core/i18n";
 import { Question } from "./Question";
 
 interface Props {
@@ -9,6 +9,7 @@ interface Props {
 }
 
 export function DiscardQuestion({ onDiscard, onKeep }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <Question
       title={t("common.discard.title")}

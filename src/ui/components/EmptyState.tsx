@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useIsCompact } from "../../hooks/useIsCompact";
+import { useIsCompact } from "#/hooks/useIsCompact";
+
 import { radius, spacing } from "../tokens";
 import { Button, type ButtonProps } from "./Button";
 import { Text } from "./Text";

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { toastAtom } from "../../atoms/toast";
-import { t } from "../../core/i18n";
-import type { LeaveGuard } from "../../hooks/useLeaveGuard";
+import { toastAtom } from "#/atoms/toast";
+import type { LeaveGuard } from "#/hooks/useLeaveGuard";
+
 import { spacing } from "../tokens";
 import { Button } from "./Button";
 import { DiscardQuestion } from "./DiscardQuestion";
@@ -27,6 +28,7 @@ export function FormScreen({
   onSave,
   children,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [writeFailed, setWriteFailed] = useState(false);
   const setToast = useSetAtom(toastAtom);

@@ -3,7 +3,8 @@ import { type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { Portal } from "react-native-paper";
 
-import { ringFlowShowsAtom } from "../../atoms/ring";
+import { ringFlowShowsAtom } from "#/atoms/ring";
+
 import { colors } from "../tokens";
 import { Appear } from "./Appear";
 import { useLayer } from "./layers";

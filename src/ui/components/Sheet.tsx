@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -9,7 +10,6 @@ import {
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { t } from "../../core/i18n";
 import { colors, radius, spacing } from "../tokens";
 import { Appear } from "./Appear";
 import { IconButton } from "./IconButton";
@@ -26,6 +26,7 @@ interface Props {
 
 /** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const dialog = useLayer(title, onClose);
 

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { clamp } from "react-native-reanimated";
 
-import type { Range } from "../../models/fields";
+import type { Range } from "#/models/fields";
+
 import { colors, radius, TOUCH_TARGET } from "../tokens";
 
 interface Props {
@@ -31,7 +32,7 @@ export function Slider({
   step,
   onChange,
 }: Props): ReactNode {
-  function obey(command: string): boolean {
+  function runCommand(command: string): boolean {
     const steps = STEPS_BY_COMMAND[command];
     if (steps) onChange(clamp(value + steps * step, range.min, range.max));
     return steps !== undefined;
@@ -47,9 +48,11 @@ export function Slider({
       aria-valuemax={range.max}
       aria-valuenow={value}
       accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-      onAccessibilityAction={(event) => obey(event.nativeEvent.actionName)}
+      onAccessibilityAction={(event) =>
+        runCommand(event.nativeEvent.actionName)
+      }
       onKeyDown={(event) => {
-        if (obey(event.nativeEvent.key)) event.preventDefault();
+        if (runCommand(event.nativeEvent.key)) event.preventDefault();
       }}
       style={styles.target}
     >

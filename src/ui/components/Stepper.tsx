@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../core/i18n";
-import type { Range } from "../../models/fields";
+import type { Range } from "#/models/fields";
+
 import { spacing } from "../tokens";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function Stepper({ label, value, range, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
   const amount = label.toLowerCase();
   return (
     <View style={styles.row}>

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useDelay } from "../../hooks/useDelay";
+import { useDelay } from "#/hooks/useDelay";
 
 const DOUBLE_TAP_MS = 300;
 

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
-import { characterCount } from "../../core/text/characterCount";
+import { characterCount } from "#/core/text/characterCount";
+
 import { colors, spacing, TOUCH_TARGET } from "../tokens";
 import { typography } from "../typography";
 import { Card } from "./Card";

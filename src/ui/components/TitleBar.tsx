@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../core/i18n";
 import { spacing } from "../tokens";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function TitleBar({ title, exit, children }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={styles.bar}>
       {exit && (

@@ -3,9 +3,10 @@ import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { toastAtom } from "../../atoms/toast";
-import { SECOND_MS } from "../../core/time/units";
-import { useDelay } from "../../hooks/useDelay";
+import { toastAtom } from "#/atoms/toast";
+import { SECOND_MS } from "#/core/time/units";
+import { useDelay } from "#/hooks/useDelay";
+
 import { colors, radius, spacing } from "../tokens";
 import { Appear } from "./Appear";
 import { Button } from "./Button";

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useId, useLayoutEffect } from "react";
 import { Keyboard, StyleSheet, View, type ViewProps } from "react-native";
 import { Portal } from "react-native-paper";
 
-import { useBackButton } from "../../hooks/useBackButton";
+import { useBackButton } from "#/hooks/useBackButton";
 
 const openLayersAtom = atom<string[]>([]);
 

@@ -1,10 +1,11 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { fixPermissionAtom, grantsAtom } from "../../atoms/permissions";
-import type { Permission } from "../../core/device/Permissions";
-import { t } from "../../core/i18n";
+import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
+import type { Permission } from "#/core/device/Permissions";
+
 import { Button, type ButtonProps } from "../components/Button";
 import { Icon } from "../components/Icon";
 import { Row } from "../components/Row";
@@ -27,6 +28,7 @@ export function PermissionRow({
   action,
   tone,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const isGranted = useAtomValue(grantsAtom)[permission];
   const fix = useSetAtom(fixPermissionAtom);
   return (

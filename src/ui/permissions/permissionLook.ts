@@ -1,5 +1,6 @@
-import type { Permission } from "../../core/device/Permissions";
-import { t } from "../../core/i18n";
+import type { Permission } from "#/core/device/Permissions";
+import { t } from "#/core/i18n";
+
 import type { IconName } from "../components/Icon";
 
 export const PERMISSION_ICONS: Record<Permission, IconName> = {

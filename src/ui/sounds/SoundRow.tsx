@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../core/i18n";
-import type { SoundId } from "../../models/Sound";
+import type { SoundId } from "#/models/Sound";
+
 import { Row } from "../components/Row";
 import { SoundSheet } from "./SoundSheet";
 
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function SoundRow(props: Props): ReactNode {
+  const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   return (
     <>

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../core/i18n";
-import { SOUND_IDS, type SoundId } from "../../models/Sound";
+import { SOUND_IDS, type SoundId } from "#/models/Sound";
+
 import { Icon } from "../components/Icon";
 import { IconButton } from "../components/IconButton";
 import { Sheet } from "../components/Sheet";
@@ -26,6 +27,7 @@ export function SoundSheet({
   onChange,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const [playing, play] = useAudition(volume);
   return (
     <Sheet title={title} onClose={onClose}>

@@ -1,9 +1,9 @@
 import { useStore } from "jotai";
 import { useEffect, useState } from "react";
 
-import { ringFlowShowsAtom } from "../../atoms/ring";
-import { useDevice } from "../../hooks/useDevice";
-import type { SoundId } from "../../models/Sound";
+import { ringFlowShowsAtom } from "#/atoms/ring";
+import { useDevice } from "#/hooks/useDevice";
+import type { SoundId } from "#/models/Sound";
 
 /** A vibration-only alarm still lets its sounds be heard while choosing. */
 const QUIETEST = 10;

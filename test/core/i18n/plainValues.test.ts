@@ -1,4 +1,4 @@
-import { t } from "../../../src/core/i18n";
+import { t } from "#/core/i18n";
 
 test.each([
   "<b>Gym</b> & co",

@@ -1,12 +1,13 @@
-import { refusedAlarmIdsAtom } from "../../../src/atoms/alarms";
-import { toastAtom } from "../../../src/atoms/toast";
-import { HOUR_MS } from "../../../src/core/time/units";
+import { refusedAlarmIdsAtom } from "#/atoms/alarms";
+import { toastAtom } from "#/atoms/toast";
+import { HOUR_MS } from "#/core/time/units";
 import {
   deleteAlarmAtom,
   saveAlarmAtom,
   switchAlarmAtom,
-} from "../../../src/features/alarms/services/alarmActions";
-import { FIRST_SETTINGS } from "../../../src/models/Settings";
+} from "#/features/alarms/services/alarmActions";
+import { FIRST_SETTINGS } from "#/models/Settings";
+
 import { FakePhone, settled } from "../../fakes/FakePhone";
 import { anAlarm } from "../../fakes/records";
 

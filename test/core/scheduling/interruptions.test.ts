@@ -1,9 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from "../../../src/core/time/units";
+import { HOUR_MS, MINUTE_MS } from "#/core/time/units";
 import {
   deleteAlarmAtom,
   saveAlarmAtom,
   switchAlarmAtom,
-} from "../../../src/features/alarms/services/alarmActions";
+} from "#/features/alarms/services/alarmActions";
+
 import { FakePhone, settled } from "../../fakes/FakePhone";
 import { anAlarm, DAILY } from "../../fakes/records";
 

@@ -1,6 +1,7 @@
-import { clockReadingAtom } from "../../../src/atoms/clock";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../src/core/time/units";
-import { saveAlarmAtom } from "../../../src/features/alarms/services/alarmActions";
+import { clockReadingAtom } from "#/atoms/clock";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "#/core/time/units";
+import { saveAlarmAtom } from "#/features/alarms/services/alarmActions";
+
 import { FakePhone, settled } from "../../fakes/FakePhone";
 import { anAlarm, DAILY } from "../../fakes/records";
 

@@ -2,10 +2,11 @@ import {
   changeCodesAtom,
   savedSettingsAtom,
   storageDamagedAtom,
-} from "../../../src/atoms/saved";
-import { DAY_MS, HOUR_MS } from "../../../src/core/time/units";
-import { saveAlarmAtom } from "../../../src/features/alarms/services/alarmActions";
-import { FIRST_SETTINGS } from "../../../src/models/Settings";
+} from "#/atoms/saved";
+import { DAY_MS, HOUR_MS } from "#/core/time/units";
+import { saveAlarmAtom } from "#/features/alarms/services/alarmActions";
+import { FIRST_SETTINGS } from "#/models/Settings";
+
 import { FakePhone, settled } from "../../fakes/FakePhone";
 import { anAlarm, DAILY, hold } from "../../fakes/records";
 import stored from "../../fixtures/stored-1.0.0.json";

@@ -2,7 +2,8 @@ import {
   savedCodesAtom,
   savedSettingsAtom,
   storageDamagedAtom,
-} from "../../../src/atoms/saved";
+} from "#/atoms/saved";
+
 import { FakePhone } from "../../fakes/FakePhone";
 // People have this on their phones. Add a file for a new shape; never edit it.
 import stored from "../../fixtures/stored-1.0.0.json";

@@ -1,12 +1,10 @@
-import {
-  savedSettingsAtom,
-  storageDamagedAtom,
-} from "../../../src/atoms/saved";
+import { savedSettingsAtom, storageDamagedAtom } from "#/atoms/saved";
 import {
   deleteAlarmAtom,
   saveAlarmAtom,
-} from "../../../src/features/alarms/services/alarmActions";
-import { FIRST_SETTINGS } from "../../../src/models/Settings";
+} from "#/features/alarms/services/alarmActions";
+import { FIRST_SETTINGS } from "#/models/Settings";
+
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm, DAILY, hold } from "../../fakes/records";
 

@@ -1,4 +1,4 @@
-import { repeatText } from "../../../src/core/text/alarmText";
+import { repeatText } from "#/core/text/alarmText";
 
 test.each([
   [[], 0, "Once"],

@@ -1,8 +1,9 @@
 import { tzOffset } from "@date-fns/tz";
 import fc from "fast-check";
 
-import { nextTrigger } from "../../../src/core/time/nextTrigger";
-import { DAY_MS, HOUR_MS } from "../../../src/core/time/units";
+import { nextTrigger } from "#/core/time/nextTrigger";
+import { DAY_MS, HOUR_MS } from "#/core/time/units";
+
 import cases from "../../fixtures/next-trigger.json";
 
 const zoneNamed = (name) => ({

@@ -3,9 +3,9 @@ import {
   dayText,
   durationText,
   timeText,
-} from "../../../src/core/time/timeText";
-import { DAY_MS } from "../../../src/core/time/units";
-import { localTime } from "../../../src/core/time/wallClock";
+} from "#/core/time/timeText";
+import { DAY_MS } from "#/core/time/units";
+import { localTime } from "#/core/time/wallClock";
 
 test.each([
   ["2027-01-10T23:00:01Z", "7 h"],

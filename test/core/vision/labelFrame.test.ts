@@ -1,9 +1,10 @@
 import fc from "fast-check";
 
-import { calibrated } from "../../../src/core/vision/confidence";
-import { nearDetections } from "../../../src/core/vision/detections";
-import { labelFrame } from "../../../src/core/vision/labelFrame";
-import { isAliasOf, OBJECT_CLASSES } from "../../../src/models/ObjectClass";
+import { calibrated } from "#/core/vision/confidence";
+import { nearDetections } from "#/core/vision/detections";
+import { labelFrame } from "#/core/vision/labelFrame";
+import { isAliasOf, OBJECT_CLASSES } from "#/models/ObjectClass";
+
 import { aBox, aDetector, aFrame, outputsFor } from "../../fakes/vision";
 
 const labelsFor = (boxesIn) => labelFrame(aDetector(boxesIn), aFrame());

@@ -1,5 +1,6 @@
-import { toneCurve } from "../../../src/core/vision/exposure";
-import { renderView } from "../../../src/core/vision/views";
+import { toneCurve } from "#/core/vision/exposure";
+import { renderView } from "#/core/vision/views";
+
 import { aFrame } from "../../fakes/vision";
 
 const RED = [250, 10, 20];

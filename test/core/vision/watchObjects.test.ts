@@ -1,4 +1,5 @@
-import { watchObjects } from "../../../src/core/vision/watchObjects";
+import { watchObjects } from "#/core/vision/watchObjects";
+
 import { aDetector, aFrame } from "../../fakes/vision";
 
 jest.useFakeTimers();

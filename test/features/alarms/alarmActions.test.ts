@@ -1,13 +1,14 @@
-import { nextRingAtom } from "../../../src/atoms/alarms";
-import { toastAtom } from "../../../src/atoms/toast";
-import { HOUR_MS } from "../../../src/core/time/units";
+import { nextRingAtom } from "#/atoms/alarms";
+import { toastAtom } from "#/atoms/toast";
+import { HOUR_MS } from "#/core/time/units";
 import {
   claimRoomAtom,
   deleteAlarmAtom,
   saveAlarmAtom,
   switchAlarmAtom,
-} from "../../../src/features/alarms/services/alarmActions";
-import { startTestAtom } from "../../../src/features/settings/services/testAlarm";
+} from "#/features/alarms/services/alarmActions";
+import { startTestAtom } from "#/features/settings/services/testAlarm";
+
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm, DAILY } from "../../fakes/records";
 

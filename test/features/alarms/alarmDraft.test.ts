@@ -2,8 +2,9 @@ import {
   blankAlarm,
   checkDraft,
   draftOf,
-} from "../../../src/features/alarms/services/alarmDraft";
-import { FIRST_SETTINGS } from "../../../src/models/Settings";
+} from "#/features/alarms/services/alarmDraft";
+import { FIRST_SETTINGS } from "#/models/Settings";
+
 import { aCode, find, scan } from "../../fakes/codes";
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm } from "../../fakes/records";

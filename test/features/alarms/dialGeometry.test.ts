@@ -2,7 +2,7 @@ import {
   DIAL_SIZE,
   handFor,
   valueAt,
-} from "../../../src/features/alarms/services/dialGeometry";
+} from "#/features/alarms/services/dialGeometry";
 
 const CENTRE = DIAL_SIZE / 2;
 

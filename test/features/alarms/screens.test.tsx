@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
-import { t } from "../../../src/core/i18n";
+import { t } from "#/core/i18n";
+
 import { anAlarm, hold } from "../../fakes/records";
 import { button, press, shownApp } from "../../fakes/shownApp";
 import { math } from "../../fakes/steps";

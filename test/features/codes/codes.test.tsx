@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { deleteCodeAtom } from "../../../src/features/codes/services/codeActions";
-import { usersText } from "../../../src/features/codes/services/codeUsers";
+import { deleteCodeAtom } from "#/features/codes/services/codeActions";
+import { usersText } from "#/features/codes/services/codeUsers";
+
 import { aCode, scan } from "../../fakes/codes";
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm } from "../../fakes/records";

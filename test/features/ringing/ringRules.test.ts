@@ -1,6 +1,7 @@
-import { ringFlowShowsAtom } from "../../../src/atoms/ring";
-import { HOUR_MS, MINUTE_MS } from "../../../src/core/time/units";
-import { saveAlarmAtom } from "../../../src/features/alarms/services/alarmActions";
+import { ringFlowShowsAtom } from "#/atoms/ring";
+import { HOUR_MS, MINUTE_MS } from "#/core/time/units";
+import { saveAlarmAtom } from "#/features/alarms/services/alarmActions";
+
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm, hold } from "../../fakes/records";
 import { ringingPhone } from "../../fakes/ringingPhone";

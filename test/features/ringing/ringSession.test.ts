@@ -1,8 +1,9 @@
-import { HOUR_MS, MINUTE_MS } from "../../../src/core/time/units";
+import { HOUR_MS, MINUTE_MS } from "#/core/time/units";
 import {
   deleteAlarmAtom,
   switchAlarmAtom,
-} from "../../../src/features/alarms/services/alarmActions";
+} from "#/features/alarms/services/alarmActions";
+
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm, DAILY, hold } from "../../fakes/records";
 import { ringingPhone } from "../../fakes/ringingPhone";

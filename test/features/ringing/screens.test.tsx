@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { t } from "../../../src/core/i18n";
+import { t } from "#/core/i18n";
+
 import { hold } from "../../fakes/records";
 import { activateHold, press, questing, ringing } from "../../fakes/shownApp";
 import { math, shake } from "../../fakes/steps";

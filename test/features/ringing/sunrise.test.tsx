@@ -1,12 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { MINUTE_MS } from "../../../src/core/time/units";
+import { MINUTE_MS } from "#/core/time/units";
 import {
   deleteAlarmAtom,
   saveAlarmAtom,
   switchAlarmAtom,
-} from "../../../src/features/alarms/services/alarmActions";
-import { sunriseLight } from "../../../src/features/ringing/services/sunriseLight";
+} from "#/features/alarms/services/alarmActions";
+import { sunriseLight } from "#/features/ringing/services/sunriseLight";
+
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm } from "../../fakes/records";
 import { button, press, renderApp } from "../../fakes/shownApp";

@@ -1,7 +1,8 @@
 import {
   attemptText,
   lockText,
-} from "../../../src/features/ringing/services/volumeLockText";
+} from "#/features/ringing/services/volumeLockText";
+
 import { settled } from "../../fakes/FakePhone";
 import { ringingPhone } from "../../fakes/ringingPhone";
 

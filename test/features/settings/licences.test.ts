@@ -1,5 +1,6 @@
+import licences from "#/features/settings/licences.json";
+
 import { dependencies } from "../../../package.json";
-import licences from "../../../src/features/settings/licences.json";
 
 const credits = Object.assign({}, ...licences.map((group) => group.credits));
 

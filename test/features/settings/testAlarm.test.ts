@@ -1,11 +1,12 @@
-import { listedAlarmsAtom, nextRingAtom } from "../../../src/atoms/alarms";
-import { toastAtom } from "../../../src/atoms/toast";
+import { listedAlarmsAtom, nextRingAtom } from "#/atoms/alarms";
+import { toastAtom } from "#/atoms/toast";
 import {
   cancelTestAtom,
   startTestAtom,
   testDueAtAtom,
-} from "../../../src/features/settings/services/testAlarm";
-import { MAX_ALARMS } from "../../../src/models/Alarm";
+} from "#/features/settings/services/testAlarm";
+import { MAX_ALARMS } from "#/models/Alarm";
+
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm, hold } from "../../fakes/records";
 

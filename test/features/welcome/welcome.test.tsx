@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { FIRST_SETTINGS } from "../../../src/models/Settings";
+import { FIRST_SETTINGS } from "#/models/Settings";
+
 import { FakePhone } from "../../fakes/FakePhone";
 import { press, renderApp, tabsAtRest } from "../../fakes/shownApp";
 

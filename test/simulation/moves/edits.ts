@@ -1,11 +1,12 @@
-import { changeSettingsAtom } from "../../../src/atoms/saved";
-import { toastAtom } from "../../../src/atoms/toast";
+import { changeSettingsAtom } from "#/atoms/saved";
+import { toastAtom } from "#/atoms/toast";
 import {
   deleteAlarmAtom,
   saveAlarmAtom,
   switchAlarmAtom,
-} from "../../../src/features/alarms/services/alarmActions";
-import { startTestAtom } from "../../../src/features/settings/services/testAlarm";
+} from "#/features/alarms/services/alarmActions";
+import { startTestAtom } from "#/features/settings/services/testAlarm";
+
 import { anAlarm } from "../../fakes/records";
 import { MINUTE, SECOND } from "../model/calendar";
 import { NOTHING_LOST, raiseObjection } from "../model/promises";

@@ -2,20 +2,21 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import { splitAtom } from "jotai/utils";
 import { type ReactNode, useCallback } from "react";
+import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
-import { listedAlarmsAtom } from "../../../atoms/alarms";
-import { t } from "../../../core/i18n";
-import type { ButtonProps } from "../../../ui/components/Button";
-import { EmptyState } from "../../../ui/components/EmptyState";
+import { listedAlarmsAtom } from "#/atoms/alarms";
+import type { ButtonProps } from "#/ui/components/Button";
+import { EmptyState } from "#/ui/components/EmptyState";
 import {
   CardColumn,
   MAIN_ACTION_CLEARANCE,
   Screen,
-} from "../../../ui/components/Screen";
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { Sky } from "../../../ui/sky/Sky";
-import { spacing } from "../../../ui/tokens";
+} from "#/ui/components/Screen";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { Sky } from "#/ui/sky/Sky";
+import { spacing } from "#/ui/tokens";
+
 import { AlarmRow } from "../components/list/AlarmRow";
 import { CountdownCard } from "../components/list/CountdownCard";
 import { Warnings } from "../components/list/Warnings";
@@ -25,6 +26,7 @@ import { claimRoomAtom } from "../services/alarmActions";
 const rowAtomsAtom = splitAtom(listedAlarmsAtom, ({ id }) => id);
 
 export function AlarmsScreen(): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const rowAtoms = useAtomValue(rowAtomsAtom);
   const claimRoom = useSetAtom(claimRoomAtom);

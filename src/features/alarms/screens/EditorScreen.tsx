@@ -1,18 +1,19 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useCallback, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
-import { toastAtom } from "../../../atoms/toast";
-import { t } from "../../../core/i18n";
-import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import { MAX_LABEL_LENGTH } from "../../../models/Alarm";
-import type { QuestStep } from "../../../models/QuestStep";
-import { Button } from "../../../ui/components/Button";
-import { FormScreen } from "../../../ui/components/FormScreen";
-import { CardColumn } from "../../../ui/components/Screen";
-import { TextField } from "../../../ui/components/TextField";
-import { ChainBuilder } from "../../quests/builder/ChainBuilder";
+import { toastAtom } from "#/atoms/toast";
+import { ChainBuilder } from "#/features/quests/builder/ChainBuilder";
+import { useLeaveGuard } from "#/hooks/useLeaveGuard";
+import { MAX_LABEL_LENGTH } from "#/models/Alarm";
+import type { QuestStep } from "#/models/QuestStep";
+import { Button } from "#/ui/components/Button";
+import { FormScreen } from "#/ui/components/FormScreen";
+import { CardColumn } from "#/ui/components/Screen";
+import { TextField } from "#/ui/components/TextField";
+
 import { SoundCard } from "../components/editor/SoundCard";
 import { TimeCard } from "../components/editor/TimeCard";
 import { useAlarmForm } from "../hooks/useAlarmForm";
@@ -21,6 +22,7 @@ import { deleteAlarmAtom, saveAlarmAtom } from "../services/alarmActions";
 type Props = StaticScreenProps<{ alarmId?: string }>;
 
 export function EditorScreen({ route }: Props): ReactNode {
+  const { t } = useTranslation();
   const { alarmId } = route.params;
   const { alarm, hasChanges, ...form } = useAlarmForm(alarmId);
   const { draft, errors, edit } = form;

@@ -1,11 +1,11 @@
 import { atom, type Getter, type Setter } from "jotai";
 
-import { changeAlarmsAtom, savedAlarmsAtom } from "../../../atoms/alarms";
-import { uses24HoursAtom } from "../../../atoms/clock";
-import { sayNotSavedAtom, toastAtom } from "../../../atoms/toast";
-import { t } from "../../../core/i18n";
-import { alarmName } from "../../../core/text/alarmText";
-import { type Alarm, isListed, MAX_ALARMS } from "../../../models/Alarm";
+import { changeAlarmsAtom, savedAlarmsAtom } from "#/atoms/alarms";
+import { uses24HoursAtom } from "#/atoms/clock";
+import { sayNotSavedAtom, toastAtom } from "#/atoms/toast";
+import { t } from "#/core/i18n";
+import { alarmName } from "#/core/text/alarmText";
+import { type Alarm, isListed, MAX_ALARMS } from "#/models/Alarm";
 
 class TooManyAlarms extends Error {}
 

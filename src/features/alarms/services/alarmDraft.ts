@@ -1,15 +1,16 @@
 import uuid from "react-native-uuid";
 
-import type { Clock } from "../../../core/device/Clock";
-import { t } from "../../../core/i18n";
-import { characterCount } from "../../../core/text/characterCount";
-import { toIso } from "../../../core/time/units";
-import { localTime } from "../../../core/time/wallClock";
-import { type Alarm, MAX_LABEL_LENGTH, newAlarm } from "../../../models/Alarm";
-import type { QrCode } from "../../../models/QrCode";
-import type { Settings } from "../../../models/Settings";
-import { playableSound, type SoundId } from "../../../models/Sound";
-import { chainError } from "../../quests/chainError";
+import type { Clock } from "#/core/device/Clock";
+import { t } from "#/core/i18n";
+import { characterCount } from "#/core/text/characterCount";
+import { toIso } from "#/core/time/units";
+import { localTime } from "#/core/time/wallClock";
+import { chainError } from "#/features/quests/chainError";
+import { type Alarm, MAX_LABEL_LENGTH, newAlarm } from "#/models/Alarm";
+import type { QrCode } from "#/models/QrCode";
+import type { Settings } from "#/models/Settings";
+import { playableSound, type SoundId } from "#/models/Sound";
+
 import {
   readHour,
   readMinute,

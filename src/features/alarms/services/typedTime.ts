@@ -1,6 +1,6 @@
-import { hourOnDial, twoDigits } from "../../../core/time/timeText";
-import type { TimeOfDay } from "../../../core/time/wallClock";
-import { HOUR, MINUTE } from "../../../models/Alarm";
+import { hourOnDial, twoDigits } from "#/core/time/timeText";
+import type { TimeOfDay } from "#/core/time/wallClock";
+import { HOUR, MINUTE } from "#/models/Alarm";
 
 export const PERIODS = ["am", "pm"] as const;
 

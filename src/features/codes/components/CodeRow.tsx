@@ -1,16 +1,17 @@
 import { useAtomValue } from "jotai";
 import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../core/i18n";
-import type { QrCode } from "../../../models/QrCode";
-import { Card } from "../../../ui/components/Card";
-import { Icon } from "../../../ui/components/Icon";
-import { IconTile } from "../../../ui/components/IconTile";
-import { Text } from "../../../ui/components/Text";
-import { Touchable } from "../../../ui/components/Touchable";
-import { spacing } from "../../../ui/tokens";
-import { fonts } from "../../../ui/typography";
+import type { QrCode } from "#/models/QrCode";
+import { Card } from "#/ui/components/Card";
+import { Icon } from "#/ui/components/Icon";
+import { IconTile } from "#/ui/components/IconTile";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { spacing } from "#/ui/tokens";
+import { fonts } from "#/ui/typography";
+
 import { usersOfCodeAtom, usersText } from "../services/codeUsers";
 
 const NAMED_USERS = 3;
@@ -21,6 +22,7 @@ interface Props {
 }
 
 function CodeRowView({ code, onOpen }: Props): ReactNode {
+  const { t } = useTranslation();
   const users = useAtomValue(usersOfCodeAtom)(code.id);
   return (
     <Card>

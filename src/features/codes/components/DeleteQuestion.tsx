@@ -1,9 +1,10 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../../core/i18n";
-import type { QrCode } from "../../../models/QrCode";
-import { Question } from "../../../ui/components/Question";
+import type { QrCode } from "#/models/QrCode";
+import { Question } from "#/ui/components/Question";
+
 import { usersOfCodeAtom, usersText } from "../services/codeUsers";
 
 interface Props {
@@ -18,6 +19,7 @@ export function DeleteQuestion({
   onDelete,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const users = useAtomValue(usersOfCodeAtom)(id);
 
   if (users.length > 0) {

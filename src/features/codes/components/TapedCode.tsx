@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useIsCompact } from "../../../hooks/useIsCompact";
-import { Icon } from "../../../ui/components/Icon";
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { SkyWash } from "../../../ui/sky/SkyWash";
-import { colors, spacing } from "../../../ui/tokens";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import { Icon } from "#/ui/components/Icon";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { SkyWash } from "#/ui/sky/SkyWash";
+import { colors, spacing } from "#/ui/tokens";
 
 /** A printout taped up against the dawn, filling its parent. */
 export function TapedCode(): ReactNode {

@@ -4,21 +4,23 @@ import {
 } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedCodesAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import { IconButton } from "../../../ui/components/IconButton";
-import { Screen } from "../../../ui/components/Screen";
-import { spacing } from "../../../ui/tokens";
-import { NameSheet } from "../../quests/qr/naming/NameSheet";
-import { Printout } from "../../quests/qr/printout/Printout";
+import { savedCodesAtom } from "#/atoms/saved";
+import { NameSheet } from "#/features/quests/qr/naming/NameSheet";
+import { Printout } from "#/features/quests/qr/printout/Printout";
+import { IconButton } from "#/ui/components/IconButton";
+import { Screen } from "#/ui/components/Screen";
+import { spacing } from "#/ui/tokens";
+
 import { DeleteQuestion } from "../components/DeleteQuestion";
 import { deleteCodeAtom, renameCodeAtom } from "../services/codeActions";
 
 type Props = StaticScreenProps<{ codeId: string }>;
 
 export function CodeScreen({ route }: Props): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const code = useAtomValue(savedCodesAtom).find(
     ({ id }) => id === route.params.codeId,

@@ -1,24 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
-import { savedCodesAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import type { ButtonProps } from "../../../ui/components/Button";
-import { EmptyState } from "../../../ui/components/EmptyState";
+import { savedCodesAtom } from "#/atoms/saved";
+import { claimCodeRoomAtom } from "#/features/quests/qr/naming/createCode";
+import { NewCodeSheet } from "#/features/quests/qr/naming/NewCodeSheet";
+import type { ButtonProps } from "#/ui/components/Button";
+import { EmptyState } from "#/ui/components/EmptyState";
 import {
   CardColumn,
   MAIN_ACTION_CLEARANCE,
   Screen,
-} from "../../../ui/components/Screen";
-import { spacing } from "../../../ui/tokens";
-import { claimCodeRoomAtom } from "../../quests/qr/naming/createCode";
-import { NewCodeSheet } from "../../quests/qr/naming/NewCodeSheet";
+} from "#/ui/components/Screen";
+import { spacing } from "#/ui/tokens";
+
 import { CodeRow } from "../components/CodeRow";
 import { TapedCode } from "../components/TapedCode";
 
 export function CodesScreen(): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const codes = useAtomValue(savedCodesAtom);
   const claimRoom = useSetAtom(claimCodeRoomAtom);

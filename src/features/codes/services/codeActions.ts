@@ -1,9 +1,10 @@
 import { atom } from "jotai";
 
-import { changeCodesAtom } from "../../../atoms/saved";
-import { sayNotSavedAtom, toastAtom } from "../../../atoms/toast";
-import { t } from "../../../core/i18n";
-import type { QrCode } from "../../../models/QrCode";
+import { changeCodesAtom } from "#/atoms/saved";
+import { sayNotSavedAtom, toastAtom } from "#/atoms/toast";
+import { t } from "#/core/i18n";
+import type { QrCode } from "#/models/QrCode";
+
 import { usersOfCodeAtom } from "./codeUsers";
 
 /** The payload stays, so the printout still works. Rejects if the write fails. */

@@ -1,11 +1,11 @@
 import { atom } from "jotai";
 
-import { listedAlarmsAtom } from "../../../atoms/alarms";
-import { uses24HoursAtom } from "../../../atoms/clock";
-import { savedSettingsAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import { alarmName } from "../../../core/text/alarmText";
-import type { QuestStep } from "../../../models/QuestStep";
+import { listedAlarmsAtom } from "#/atoms/alarms";
+import { uses24HoursAtom } from "#/atoms/clock";
+import { savedSettingsAtom } from "#/atoms/saved";
+import { t } from "#/core/i18n";
+import { alarmName } from "#/core/text/alarmText";
+import type { QuestStep } from "#/models/QuestStep";
 
 /** Names whatever needs a code: alarms, on or off, and the default chain. */
 export const usersOfCodeAtom = atom((get) => {

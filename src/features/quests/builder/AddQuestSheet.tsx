@@ -1,14 +1,15 @@
 import { useStore } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import uuid from "react-native-uuid";
 
-import { readGrantsAtom } from "../../../atoms/permissions";
-import { savedCodesAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import { useDevice } from "../../../hooks/useDevice";
-import type { QuestStep } from "../../../models/QuestStep";
-import { Row } from "../../../ui/components/Row";
-import { Sheet } from "../../../ui/components/Sheet";
+import { readGrantsAtom } from "#/atoms/permissions";
+import { savedCodesAtom } from "#/atoms/saved";
+import { useDevice } from "#/hooks/useDevice";
+import type { QuestStep } from "#/models/QuestStep";
+import { Row } from "#/ui/components/Row";
+import { Sheet } from "#/ui/components/Sheet";
+
 import { kindOf, QUEST_KINDS } from "../questKinds";
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 }
 
 export function AddQuestSheet({ onAdd, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const { permissions } = useDevice();
   const store = useStore();
 
@@ -33,11 +35,11 @@ export function AddQuestSheet({ onAdd, onClose }: Props): ReactNode {
     <Sheet title={t("builder.add")} onClose={onClose}>
       {Object.values(QUEST_KINDS).map(({ icon, name, pitch, create }) => (
         <Row
-          key={name}
+          key={name()}
           tiled
           icon={icon}
-          title={name}
-          detail={pitch}
+          title={name()}
+          detail={pitch()}
           onPress={() => add(create(uuid.v4(), store.get(savedCodesAtom)))}
         />
       ))}

@@ -1,15 +1,16 @@
 import { memo, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { durationText } from "../../../core/time/timeText";
-import { CHAIN_LENGTH, type QuestStep } from "../../../models/QuestStep";
-import { Button } from "../../../ui/components/Button";
-import { Card } from "../../../ui/components/Card";
-import { FieldError } from "../../../ui/components/FieldError";
-import { SectionTitle } from "../../../ui/components/SectionTitle";
-import { Text } from "../../../ui/components/Text";
-import { spacing } from "../../../ui/tokens";
+import { durationText } from "#/core/time/timeText";
+import { CHAIN_LENGTH, type QuestStep } from "#/models/QuestStep";
+import { Button } from "#/ui/components/Button";
+import { Card } from "#/ui/components/Card";
+import { FieldError } from "#/ui/components/FieldError";
+import { SectionTitle } from "#/ui/components/SectionTitle";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
+
 import { AddQuestSheet } from "./AddQuestSheet";
 import { ChainPreview } from "./ChainPreview";
 import { StepList } from "./StepList";
@@ -20,6 +21,7 @@ interface Props {
 }
 
 export const ChainBuilder = memo(({ chain, onChange }: Props): ReactNode => {
+  const { t } = useTranslation();
   const [openId, setOpenId] = useState(
     chain.length === 1 ? chain[0]?.id : undefined,
   );

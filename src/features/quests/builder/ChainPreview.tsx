@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../../core/i18n";
-import { useDevice } from "../../../hooks/useDevice";
-import type { QuestStep, SwapReason } from "../../../models/QuestStep";
-import { Overlay } from "../../../ui/components/Overlay";
+import { useDevice } from "#/hooks/useDevice";
+import type { QuestStep, SwapReason } from "#/models/QuestStep";
+import { Overlay } from "#/ui/components/Overlay";
+
 import { QuestRunner } from "../runner/QuestRunner";
 
 interface Props {
@@ -17,6 +18,7 @@ function ignoreInput(): void {}
 
 /** The real runner without a ring session, so nothing sounds and nothing is stored. */
 export function ChainPreview({ chain, onFinish, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const { clock } = useDevice();
   const [startedAt] = useState(() => clock.monotonic());
   const [index, setIndex] = useState(0);

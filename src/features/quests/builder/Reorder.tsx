@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
-import { t } from "../../../core/i18n";
-import { Button } from "../../../ui/components/Button";
-import { Icon } from "../../../ui/components/Icon";
-import { radius, TOUCH_TARGET } from "../../../ui/tokens";
+import { Button } from "#/ui/components/Button";
+import { Icon } from "#/ui/components/Icon";
+import { radius, TOUCH_TARGET } from "#/ui/tokens";
 
 const MOVES = [
   { name: "moveUp", by: -1, key: "ArrowUp", icon: "arrow-up" },
@@ -36,6 +36,7 @@ export function DragHandle({
   name,
   ...place
 }: Place & { name: string }): ReactNode {
+  const { t } = useTranslation();
   const { index, total, grip, onMove } = place;
   const pan = usePanGesture({
     runOnJS: true,
@@ -48,7 +49,7 @@ export function DragHandle({
   });
   const moves = MOVES.filter((move) => allows(place, move));
 
-  function obey(command: string): boolean {
+  function runCommand(command: string): boolean {
     const asked = moves.find(
       (move) => move.name === command || move.key === command,
     );
@@ -66,9 +67,11 @@ export function DragHandle({
         name: move.name,
         label: t(`builder.${move.name}`),
       }))}
-      onAccessibilityAction={(event) => obey(event.nativeEvent.actionName)}
+      onAccessibilityAction={(event) =>
+        runCommand(event.nativeEvent.actionName)
+      }
       onKeyDown={(event) => {
-        if (obey(event.nativeEvent.key)) event.preventDefault();
+        if (runCommand(event.nativeEvent.key)) event.preventDefault();
       }}
       style={styles.target}
     >
@@ -83,6 +86,7 @@ export function DragHandle({
 
 /** The same moves, for a finger that cannot drag. */
 export function MoveButtons(place: Place): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={styles.buttons}>
       {MOVES.map((move) => (

@@ -1,15 +1,16 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedCodesAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import type { QuestStep } from "../../../models/QuestStep";
-import { IconButton } from "../../../ui/components/IconButton";
-import { IconTile } from "../../../ui/components/IconTile";
-import { Text } from "../../../ui/components/Text";
-import { Touchable } from "../../../ui/components/Touchable";
-import { colors, radius, spacing } from "../../../ui/tokens";
+import { savedCodesAtom } from "#/atoms/saved";
+import type { QuestStep } from "#/models/QuestStep";
+import { IconButton } from "#/ui/components/IconButton";
+import { IconTile } from "#/ui/components/IconTile";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { colors, radius, spacing } from "#/ui/tokens";
+
 import { kindOf } from "../questKinds";
 import { DragHandle, MoveButtons, type Place } from "./Reorder";
 import { StepProblems } from "./StepProblems";
@@ -31,8 +32,10 @@ export function StepCard({
   onRemove,
   ...place
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const codes = useAtomValue(savedCodesAtom);
-  const { icon, name, summary, Options } = kindOf(step);
+  const { icon, summary, Options } = kindOf(step);
+  const name = kindOf(step).name();
   const isAlone = place.total === 1;
 
   return (

@@ -1,10 +1,11 @@
 import { atom, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { useDevice } from "../../../hooks/useDevice";
-import type { QuestStep } from "../../../models/QuestStep";
+import { useDevice } from "#/hooks/useDevice";
+import type { QuestStep } from "#/models/QuestStep";
+
 import { kindOf } from "../questKinds";
 import { type Drag, dragged } from "./drag";
 import type { Grip } from "./Reorder";
@@ -25,6 +26,7 @@ export function StepList({
   onOpen,
   onChange,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { feedback } = useDevice();
   const [heights] = useState(() => new Map<string, number>());
   const [dragAtom] = useState(() => atom<Drag | null>(null));
@@ -36,7 +38,7 @@ export function StepList({
     const others = without(step);
     onChange([...others.slice(0, to), step, ...others.slice(to)]);
     AccessibilityInfo.announceForAccessibility(
-      t("builder.moved", { name: kindOf(step).name, number: to + 1 }),
+      t("builder.moved", { name: kindOf(step).name(), number: to + 1 }),
     );
   }
 

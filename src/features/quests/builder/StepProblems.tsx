@@ -1,19 +1,21 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { fixPermissionAtom, grantsAtom } from "../../../atoms/permissions";
-import { savedCodesAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import { useDevice } from "../../../hooks/useDevice";
-import type { QuestStep } from "../../../models/QuestStep";
-import { Button } from "../../../ui/components/Button";
-import { FieldError } from "../../../ui/components/FieldError";
-import { spacing } from "../../../ui/tokens";
+import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
+import { savedCodesAtom } from "#/atoms/saved";
+import { useDevice } from "#/hooks/useDevice";
+import type { QuestStep } from "#/models/QuestStep";
+import { Button } from "#/ui/components/Button";
+import { FieldError } from "#/ui/components/FieldError";
+import { spacing } from "#/ui/tokens";
+
 import { kindOf } from "../questKinds";
 
 /** Whatever would keep this step from running in the morning. */
 export function StepProblems({ step }: { step: QuestStep }): ReactNode {
+  const { t } = useTranslation();
   const { motion } = useDevice();
   const codes = useAtomValue(savedCodesAtom);
   const grants = useAtomValue(grantsAtom);

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 
-import { colors, motion, radius } from "../../../ui/tokens";
+import { colors, motion, radius } from "#/ui/tokens";
+
 import type { Drag } from "./drag";
 
 const MAKING_WAY = {

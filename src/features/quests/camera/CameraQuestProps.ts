@@ -1,5 +1,6 @@
-import type { CameraFailure } from "../../../core/device/Camera";
-import type { QuestStep } from "../../../models/QuestStep";
+import type { CameraFailure } from "#/core/device/Camera";
+import type { QuestStep } from "#/models/QuestStep";
+
 import type { QuestProps } from "../QuestKind";
 
 /** As much of a quest's props as both the runner and a trial can give. */

@@ -1,15 +1,16 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ComponentType, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
-import { fixPermissionAtom, grantsAtom } from "../../../atoms/permissions";
-import type { CameraFailure } from "../../../core/device/Camera";
-import { t } from "../../../core/i18n";
-import { useDevice } from "../../../hooks/useDevice";
-import type { QuestStep } from "../../../models/QuestStep";
-import { OverlayPage } from "../../../ui/components/OverlayPage";
-import { spacing } from "../../../ui/tokens";
+import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
+import type { CameraFailure } from "#/core/device/Camera";
+import { useDevice } from "#/hooks/useDevice";
+import type { QuestStep } from "#/models/QuestStep";
+import { OverlayPage } from "#/ui/components/OverlayPage";
+import { spacing } from "#/ui/tokens";
+
 import type { CameraQuestProps } from "./CameraQuestProps";
 import { Verdict } from "./Verdict";
 
@@ -38,6 +39,7 @@ function Attempt<Step extends QuestStep>({
   success,
   onClose,
 }: Props<Step>): ReactNode {
+  const { t } = useTranslation();
   const { feedback } = useDevice();
   const grants = useAtomValue(grantsAtom);
   const fixPermission = useSetAtom(fixPermissionAtom);

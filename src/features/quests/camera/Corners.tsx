@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { type ColorName, colors } from "../../../ui/tokens";
+import { type ColorName, colors } from "#/ui/tokens";
 
 const SIDE = 268;
 const ARM = 40;

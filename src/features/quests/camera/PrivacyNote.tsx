@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { useIsCompact } from "../../../hooks/useIsCompact";
-import { Text } from "../../../ui/components/Text";
-import { spacing } from "../../../ui/tokens";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
 
 /** A short phone gives this room to the picture. */
 export function PrivacyNote(): ReactNode {
+  const { t } = useTranslation();
   if (useIsCompact()) return null;
   return (
     <Text

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { Icon } from "../../../ui/components/Icon";
-import { Text } from "../../../ui/components/Text";
-import { Touchable } from "../../../ui/components/Touchable";
-import { colors, radius, spacing, TOUCH_TARGET } from "../../../ui/tokens";
+import { Icon } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { colors, radius, spacing, TOUCH_TARGET } from "#/ui/tokens";
 
 interface Props {
   on: boolean;
@@ -13,6 +13,7 @@ interface Props {
 }
 
 export function TorchSwitch({ on, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
   const ink = on ? "onPrimary" : "text";
   return (
     <Touchable

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { Button, type ButtonProps } from "../../../ui/components/Button";
-import { EmptyState } from "../../../ui/components/EmptyState";
-import { Icon, type IconName } from "../../../ui/components/Icon";
-import { type ColorName, colors, spacing } from "../../../ui/tokens";
+import { Button, type ButtonProps } from "#/ui/components/Button";
+import { EmptyState } from "#/ui/components/EmptyState";
+import { Icon, type IconName } from "#/ui/components/Icon";
+import { type ColorName, colors, spacing } from "#/ui/tokens";
 
 interface Props {
   icon: IconName;

@@ -1,19 +1,17 @@
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type {
-  CameraFailure,
-  CameraViewProps,
-} from "../../../core/device/Camera";
-import { t } from "../../../core/i18n";
-import { Text } from "../../../ui/components/Text";
+import type { CameraFailure, CameraViewProps } from "#/core/device/Camera";
+import { Text } from "#/ui/components/Text";
 import {
   type ColorName,
   colors,
   radius,
   spacing,
   TOUCH_TARGET,
-} from "../../../ui/tokens";
+} from "#/ui/tokens";
+
 import { Corners } from "./Corners";
 import { TorchSwitch } from "./TorchSwitch";
 import { useOpening } from "./useOpening";
@@ -34,6 +32,7 @@ export function Viewfinder({
   message,
   onFailure,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const [torch, setTorch] = useState(false);
   const [isOpen, onOpen] = useOpening(() => onFailure("cameraFailed"));
 

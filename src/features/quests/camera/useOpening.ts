@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { Cancel } from "../../../core/device/Cancel";
-import type { Device } from "../../../core/device/Device";
-import { SECOND_MS } from "../../../core/time/units";
-import { useDevice } from "../../../hooks/useDevice";
+import type { Cancel } from "#/core/device/Cancel";
+import type { Device } from "#/core/device/Device";
+import { SECOND_MS } from "#/core/time/units";
+import { useDevice } from "#/hooks/useDevice";
 
 const OPENING_LIMIT_MS = 5 * SECOND_MS;
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { QuestStep } from "../../../models/QuestStep";
-import { IconTile } from "../../../ui/components/IconTile";
+import type { QuestStep } from "#/models/QuestStep";
+import { IconTile } from "#/ui/components/IconTile";
+
 import { kindOf } from "../questKinds";
 
 export function QuestIcons({ chain }: { chain: QuestStep[] }): ReactNode {
-  const names = chain.map((step) => kindOf(step).name).join(", ");
+  const names = chain.map((step) => kindOf(step).name()).join(", ");
   return (
     <View role="img" aria-label={names} style={styles.icons}>
       {chain.map((step, index) => (

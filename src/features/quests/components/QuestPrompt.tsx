@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useIsCompact } from "../../../hooks/useIsCompact";
-import { Text } from "../../../ui/components/Text";
-import { spacing } from "../../../ui/tokens";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
 
 interface Props {
   title: string;

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextStyle, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -7,10 +8,10 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { t } from "../../../core/i18n";
-import { Icon } from "../../../ui/components/Icon";
-import { Text } from "../../../ui/components/Text";
-import { colors, motion, spacing } from "../../../ui/tokens";
+import { Icon } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { colors, motion, spacing } from "#/ui/tokens";
+
 import type { Drill } from "./drill";
 
 const HEAD_SHAKE = [-12, 10, -6, 3, 0];
@@ -22,6 +23,7 @@ interface Props {
 
 /** What has been typed, and what became of the last answer. */
 export function AnswerLine({ drill, size }: Props): ReactNode {
+  const { t } = useTranslation();
   const { typed, verdict } = drill;
   const isRight = verdict === "right";
   const tone = isRight ? "success" : "error";

@@ -1,16 +1,13 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { t } from "../../../core/i18n";
-import {
-  DIFFICULTIES,
-  PROBLEM_COUNT,
-  type StepOf,
-} from "../../../models/QuestStep";
-import { Segments } from "../../../ui/components/Segments";
-import { Stepper } from "../../../ui/components/Stepper";
-import { Text } from "../../../ui/components/Text";
-import { spacing } from "../../../ui/tokens";
+import { DIFFICULTIES, PROBLEM_COUNT, type StepOf } from "#/models/QuestStep";
+import { Segments } from "#/ui/components/Segments";
+import { Stepper } from "#/ui/components/Stepper";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
+
 import type { OptionsProps } from "../QuestKind";
 import { sampleProblem } from "./problems";
 
@@ -18,6 +15,7 @@ export function MathOptions({
   step,
   onChange,
 }: OptionsProps<StepOf<"math">>): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
       <Segments

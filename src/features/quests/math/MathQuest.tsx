@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { t } from "../../../core/i18n";
-import type { StepOf } from "../../../models/QuestStep";
-import { Text } from "../../../ui/components/Text";
+import type { StepOf } from "#/models/QuestStep";
+import { Text } from "#/ui/components/Text";
+
 import type { QuestProps } from "../QuestKind";
 import { AnswerLine } from "./AnswerLine";
 import { HardwareKeys } from "./HardwareKeys";
@@ -15,6 +16,7 @@ import { useDrill } from "./useDrill";
 const BRUTAL_SCALE = 0.7;
 
 export function MathQuest(props: QuestProps<StepOf<"math">>): ReactNode {
+  const { t } = useTranslation();
   const { difficulty, problemCount: total } = props.step;
   const [drill, press] = useDrill(props);
   const problemSize = useFigureSize(difficulty === "brutal" ? BRUTAL_SCALE : 1);

@@ -1,15 +1,16 @@
 import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { clamp } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { t } from "../../../core/i18n";
-import { useIsCompact } from "../../../hooks/useIsCompact";
-import { Icon } from "../../../ui/components/Icon";
-import { Text } from "../../../ui/components/Text";
-import { Touchable } from "../../../ui/components/Touchable";
-import { colors, radius, TOUCH_TARGET } from "../../../ui/tokens";
-import { fonts } from "../../../ui/typography";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import { Icon } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { colors, radius, TOUCH_TARGET } from "#/ui/tokens";
+import { fonts } from "#/ui/typography";
+
 import type { PadKey } from "./drill";
 
 const ROWS: PadKey[][] = [
@@ -52,6 +53,7 @@ function PadRows({ onKey }: Props): ReactNode {
 }
 
 function Key({ value, onKey }: Props & { value: PadKey }): ReactNode {
+  const { t } = useTranslation();
   const isDigit = typeof value === "number";
   return (
     <Touchable

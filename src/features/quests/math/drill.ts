@@ -1,4 +1,5 @@
-import type { StepOf } from "../../../models/QuestStep";
+import type { StepOf } from "#/models/QuestStep";
+
 import { nextProblem, type Problem } from "./problems";
 
 /** The largest brutal answer is 1,995,902. */

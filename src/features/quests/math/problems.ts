@@ -1,4 +1,4 @@
-import type { Difficulty } from "../../../models/QuestStep";
+import type { Difficulty } from "#/models/QuestStep";
 
 export interface Problem {
   text: string;

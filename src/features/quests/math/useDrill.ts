@@ -2,9 +2,10 @@ import { atom, useAtom, useStore } from "jotai";
 import { useCallback, useEffectEvent, useLayoutEffect, useState } from "react";
 import { withTiming } from "react-native-reanimated";
 
-import { useDevice } from "../../../hooks/useDevice";
-import type { StepOf } from "../../../models/QuestStep";
-import { motion } from "../../../ui/tokens";
+import { useDevice } from "#/hooks/useDevice";
+import type { StepOf } from "#/models/QuestStep";
+import { motion } from "#/ui/tokens";
+
 import type { QuestProps } from "../QuestKind";
 import { afterKey, type Drill, type PadKey, startDrill } from "./drill";
 import type { Problem } from "./problems";

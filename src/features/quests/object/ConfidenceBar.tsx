@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -6,10 +7,10 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { t } from "../../../core/i18n";
-import { MATCH_CONFIDENCE } from "../../../core/vision/confidence";
-import { Text } from "../../../ui/components/Text";
-import { colors, motion, radius, spacing } from "../../../ui/tokens";
+import { MATCH_CONFIDENCE } from "#/core/vision/confidence";
+import { Text } from "#/ui/components/Text";
+import { colors, motion, radius, spacing } from "#/ui/tokens";
+
 import { percentOf } from "./sighting";
 
 const NEEDED = percentOf(MATCH_CONFIDENCE);
@@ -20,6 +21,7 @@ interface Props {
 }
 
 export function ConfidenceBar({ name, confidence }: Props): ReactNode {
+  const { t } = useTranslation();
   const percent = percentOf(confidence);
   const color = percent >= NEEDED ? "success" : "primary";
   const eased = useDerivedValue(() =>

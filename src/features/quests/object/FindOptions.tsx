@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { objectClassOf } from "../../../models/ObjectClass";
-import type { StepOf } from "../../../models/QuestStep";
-import { Button } from "../../../ui/components/Button";
-import { spacing } from "../../../ui/tokens";
+import { objectClassOf } from "#/models/ObjectClass";
+import type { StepOf } from "#/models/QuestStep";
+import { Button } from "#/ui/components/Button";
+import { spacing } from "#/ui/tokens";
+
 import { CameraTrial } from "../camera/CameraTrial";
 import type { OptionsProps } from "../QuestKind";
 import { FindQuest } from "./FindQuest";
@@ -15,6 +16,7 @@ export function FindOptions({
   step,
   onChange,
 }: OptionsProps<StepOf<"object">>): ReactNode {
+  const { t } = useTranslation();
   const target = objectClassOf(step.objectClass);
   const [trying, setTrying] = useState(false);
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../../core/i18n";
-import { useDevice } from "../../../hooks/useDevice";
-import { objectClassOf } from "../../../models/ObjectClass";
-import type { StepOf } from "../../../models/QuestStep";
+import { useDevice } from "#/hooks/useDevice";
+import { objectClassOf } from "#/models/ObjectClass";
+import type { StepOf } from "#/models/QuestStep";
+
 import type { CameraQuestProps } from "../camera/CameraQuestProps";
 import { PrivacyNote } from "../camera/PrivacyNote";
 import { Viewfinder } from "../camera/Viewfinder";
@@ -16,6 +17,7 @@ import { useSighting } from "./useSighting";
 export function FindQuest(
   props: CameraQuestProps<StepOf<"object">>,
 ): ReactNode {
+  const { t } = useTranslation();
   const { ObjectLabeller } = useDevice().camera;
   const target = objectClassOf(props.step.objectClass);
   const [{ confidence, streak }, seeFrame] = useSighting(props);

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { OBJECT_CLASSES } from "../../../models/ObjectClass";
-import { Icon } from "../../../ui/components/Icon";
-import { Text } from "../../../ui/components/Text";
-import { Touchable } from "../../../ui/components/Touchable";
-import { colors, radius, spacing } from "../../../ui/tokens";
+import { OBJECT_CLASSES } from "#/models/ObjectClass";
+import { Icon } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { colors, radius, spacing } from "#/ui/tokens";
+
 import { iconOf } from "./objectLook";
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 
 /** Three tiles to a row, or fewer when large text needs the room. */
 export function ObjectPicker({ chosenKey, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t("object.choose")} style={styles.grid}>
       {OBJECT_CLASSES.map((entry) => {

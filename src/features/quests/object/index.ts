@@ -1,6 +1,7 @@
-import { t } from "../../../core/i18n";
-import { objectClassOf } from "../../../models/ObjectClass";
-import type { StepOf } from "../../../models/QuestStep";
+import { t } from "#/core/i18n";
+import { objectClassOf } from "#/models/ObjectClass";
+import type { StepOf } from "#/models/QuestStep";
+
 import type { QuestKind } from "../QuestKind";
 import { FindOptions } from "./FindOptions";
 import { FindQuest } from "./FindQuest";
@@ -8,8 +9,8 @@ import { findText } from "./objectLook";
 
 export const objectKind: QuestKind<StepOf<"object">> = {
   icon: "cube-scan",
-  name: t("object.name"),
-  pitch: t("object.pitch"),
+  name: () => t("object.name"),
+  pitch: () => t("object.pitch"),
   create: (id) => ({ id, type: "object", objectClass: "cup" }),
   summary({ objectClass }) {
     const target = objectClassOf(objectClass);

@@ -1,6 +1,6 @@
-import { t } from "../../../core/i18n";
-import type { ObjectClass } from "../../../models/ObjectClass";
-import type { IconName } from "../../../ui/components/Icon";
+import { t } from "#/core/i18n";
+import type { ObjectClass } from "#/models/ObjectClass";
+import type { IconName } from "#/ui/components/Icon";
 
 const ICONS: Record<string, IconName> = {
   cup: "coffee-outline",

@@ -1,6 +1,6 @@
-import type { FrameLabel } from "../../../core/device/Camera";
-import { MATCH_CONFIDENCE } from "../../../core/vision/confidence";
-import { isAliasOf, type ObjectClass } from "../../../models/ObjectClass";
+import type { FrameLabel } from "#/core/device/Camera";
+import { MATCH_CONFIDENCE } from "#/core/vision/confidence";
+import { isAliasOf, type ObjectClass } from "#/models/ObjectClass";
 
 export const FRAMES_TO_MATCH = 2;
 

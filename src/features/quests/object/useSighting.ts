@@ -1,9 +1,10 @@
 import { useRef, useState } from "react";
 import { withTiming } from "react-native-reanimated";
 
-import { useDevice } from "../../../hooks/useDevice";
-import type { StepOf } from "../../../models/QuestStep";
-import { motion } from "../../../ui/tokens";
+import { useDevice } from "#/hooks/useDevice";
+import type { StepOf } from "#/models/QuestStep";
+import { motion } from "#/ui/tokens";
+
 import type { CameraQuestProps } from "../camera/CameraQuestProps";
 import {
   afterFrame,

@@ -1,14 +1,14 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedCodesAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import { Icon } from "../../../ui/components/Icon";
-import { Sheet } from "../../../ui/components/Sheet";
-import { Text } from "../../../ui/components/Text";
-import { Touchable } from "../../../ui/components/Touchable";
-import { radius, spacing } from "../../../ui/tokens";
+import { savedCodesAtom } from "#/atoms/saved";
+import { Icon } from "#/ui/components/Icon";
+import { Sheet } from "#/ui/components/Sheet";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { radius, spacing } from "#/ui/tokens";
 
 interface Props {
   chosenId: string;
@@ -23,6 +23,7 @@ export function CodeSheet({
   onNew,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const codes = useAtomValue(savedCodesAtom);
   return (
     <Sheet title={t("qr.choose")} onClose={onClose}>

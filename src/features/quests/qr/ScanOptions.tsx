@@ -1,13 +1,14 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedCodesAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import type { StepOf } from "../../../models/QuestStep";
-import { Button } from "../../../ui/components/Button";
-import { OverlayPage } from "../../../ui/components/OverlayPage";
-import { spacing } from "../../../ui/tokens";
+import { savedCodesAtom } from "#/atoms/saved";
+import type { StepOf } from "#/models/QuestStep";
+import { Button } from "#/ui/components/Button";
+import { OverlayPage } from "#/ui/components/OverlayPage";
+import { spacing } from "#/ui/tokens";
+
 import type { OptionsProps } from "../QuestKind";
 import { codeOf } from "./codeOf";
 import { CodeSheet } from "./CodeSheet";
@@ -20,6 +21,7 @@ export function ScanOptions({
   step,
   onChange,
 }: OptionsProps<StepOf<"qr">>): ReactNode {
+  const { t } = useTranslation();
   const codes = useAtomValue(savedCodesAtom);
   const code = codeOf(step, codes);
   const claimRoom = useSetAtom(claimCodeRoomAtom);

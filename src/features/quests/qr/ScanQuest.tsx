@@ -1,15 +1,16 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedCodesAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import { characterCount } from "../../../core/text/characterCount";
-import { useDevice } from "../../../hooks/useDevice";
-import type { StepOf } from "../../../models/QuestStep";
-import { Icon } from "../../../ui/components/Icon";
-import { Text } from "../../../ui/components/Text";
-import { colors, radius, spacing } from "../../../ui/tokens";
+import { savedCodesAtom } from "#/atoms/saved";
+import { characterCount } from "#/core/text/characterCount";
+import { useDevice } from "#/hooks/useDevice";
+import type { StepOf } from "#/models/QuestStep";
+import { Icon } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { colors, radius, spacing } from "#/ui/tokens";
+
 import type { CameraQuestProps } from "../camera/CameraQuestProps";
 import { PrivacyNote } from "../camera/PrivacyNote";
 import { Viewfinder } from "../camera/Viewfinder";
@@ -25,6 +26,7 @@ export function ScanQuest({
   onComplete,
   onUnavailable,
 }: CameraQuestProps<StepOf<"qr">>): ReactNode {
+  const { t } = useTranslation();
   const { CodeScanner } = useDevice().camera;
   const code = codeOf(step, useAtomValue(savedCodesAtom));
   const { isWrong, onCodes } = useScan(code?.payload, onComplete);
@@ -54,6 +56,7 @@ export function ScanQuest({
 }
 
 function WrongCode(): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={styles.wrong}>
       <Icon name="close-circle-outline" color="text" />

@@ -1,5 +1,5 @@
-import type { QrCode } from "../../../models/QrCode";
-import type { StepOf } from "../../../models/QuestStep";
+import type { QrCode } from "#/models/QrCode";
+import type { StepOf } from "#/models/QuestStep";
 
 export function codeOf(
   step: StepOf<"qr">,

@@ -1,5 +1,6 @@
-import { t } from "../../../core/i18n";
-import type { StepOf } from "../../../models/QuestStep";
+import { t } from "#/core/i18n";
+import type { StepOf } from "#/models/QuestStep";
+
 import type { QuestKind } from "../QuestKind";
 import { codeOf } from "./codeOf";
 import { ScanOptions } from "./ScanOptions";
@@ -7,8 +8,8 @@ import { ScanQuest } from "./ScanQuest";
 
 export const qrKind: QuestKind<StepOf<"qr">> = {
   icon: "qrcode-scan",
-  name: t("qr.name"),
-  pitch: t("qr.pitch"),
+  name: () => t("qr.name"),
+  pitch: () => t("qr.pitch"),
   create: (id, codes) => ({ id, type: "qr", qrCodeId: codes[0]?.id ?? "" }),
   summary(step, codes) {
     const code = codeOf(step, codes);

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 
-import type { Cancel } from "../../../core/device/Cancel";
-import { SECOND_MS } from "../../../core/time/units";
-import { useDevice } from "../../../hooks/useDevice";
+import type { Cancel } from "#/core/device/Cancel";
+import { SECOND_MS } from "#/core/time/units";
+import { useDevice } from "#/hooks/useDevice";
 
 /** Outlasts the frames in which an unsteady hand loses the code. */
 const WRONG_LINGERS_MS = 2 * SECOND_MS;

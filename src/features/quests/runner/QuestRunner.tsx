@@ -9,12 +9,13 @@ import {
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { savedCodesAtom } from "../../../atoms/saved";
-import { useDevice } from "../../../hooks/useDevice";
-import type { QuestStep } from "../../../models/QuestStep";
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { SkyWash } from "../../../ui/sky/SkyWash";
-import { spacing } from "../../../ui/tokens";
+import { savedCodesAtom } from "#/atoms/saved";
+import { useDevice } from "#/hooks/useDevice";
+import type { QuestStep } from "#/models/QuestStep";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { SkyWash } from "#/ui/sky/SkyWash";
+import { spacing } from "#/ui/tokens";
+
 import { RunningStep, type RunningStepProps } from "./RunningStep";
 import { hardMathFor, obstacleTo } from "./swap";
 

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { useIsCompact } from "../../../hooks/useIsCompact";
-import { radius, spacing } from "../../../ui/tokens";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import { radius, spacing } from "#/ui/tokens";
 
 /** The share of the screen that a quest keeps, however much the notices say. */
 const QUEST_SHARE = { touch: 0.66, hardware: 0.53 };

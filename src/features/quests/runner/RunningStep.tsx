@@ -1,8 +1,9 @@
 import { type ReactNode, useRef } from "react";
 import { useSharedValue } from "react-native-reanimated";
 
-import { useDevice } from "../../../hooks/useDevice";
-import type { QuestStep, SwapReason } from "../../../models/QuestStep";
+import { useDevice } from "#/hooks/useDevice";
+import type { QuestStep, SwapReason } from "#/models/QuestStep";
+
 import { kindOf } from "../questKinds";
 import { QuestStage } from "./QuestStage";
 import { StepHeader } from "./StepHeader";

@@ -1,17 +1,17 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from "react-native-reanimated";
 
-import { clockReadingAtom } from "../../../atoms/clock";
-import { t } from "../../../core/i18n";
-import { timeText } from "../../../core/time/timeText";
-import { IconButton } from "../../../ui/components/IconButton";
-import { Text } from "../../../ui/components/Text";
-import { colors, radius, spacing } from "../../../ui/tokens";
+import { clockReadingAtom } from "#/atoms/clock";
+import { timeText } from "#/core/time/timeText";
+import { IconButton } from "#/ui/components/IconButton";
+import { Text } from "#/ui/components/Text";
+import { colors, radius, spacing } from "#/ui/tokens";
 
 interface Props {
   index: number;
@@ -26,6 +26,7 @@ export function StepHeader({
   progress,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { local, uses24Hours } = useAtomValue(clockReadingAtom);
   const filling = useAnimatedStyle(() => ({
     transform: [{ translateX: `${(progress.get() - 1) * 100}%` }],

@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../core/i18n";
-import type { SwapReason } from "../../../models/QuestStep";
-import { Icon } from "../../../ui/components/Icon";
-import { Text } from "../../../ui/components/Text";
-import { colors, radius, spacing } from "../../../ui/tokens";
+import type { SwapReason } from "#/models/QuestStep";
+import { Icon } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { colors, radius, spacing } from "#/ui/tokens";
 
 /** Slimmer than a `Notice`, because it shares the screen with the pad throughout. */
 export function SwapNote({ reason }: { reason: SwapReason }): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={styles.note}>
       <Icon name="swap-horizontal" color="onSecondaryContainer" />

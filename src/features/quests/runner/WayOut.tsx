@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { useDelay } from "../../../hooks/useDelay";
-import { Appear } from "../../../ui/components/Appear";
-import { Text } from "../../../ui/components/Text";
-import { Touchable } from "../../../ui/components/Touchable";
-import { colors, radius, spacing } from "../../../ui/tokens";
+import { useDelay } from "#/hooks/useDelay";
+import { Appear } from "#/ui/components/Appear";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { colors, radius, spacing } from "#/ui/tokens";
+
 import { WAY_OUT_AFTER_MS, WAY_OUT_PROBLEMS } from "./swap";
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 
 /** "I can't do this", once the step has had its three minutes. */
 export function WayOut({ stepMs, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
   const [leftAtStartMs] = useState(Math.max(0, WAY_OUT_AFTER_MS - stepMs));
   const [waited, setWaited] = useState(false);
   useDelay(leftAtStartMs, () => setWaited(true));

@@ -1,7 +1,8 @@
-import type { Device } from "../../../core/device/Device";
-import { MINUTE_MS } from "../../../core/time/units";
-import type { QrCode } from "../../../models/QrCode";
-import type { QuestStep, StepOf, SwapReason } from "../../../models/QuestStep";
+import type { Device } from "#/core/device/Device";
+import { MINUTE_MS } from "#/core/time/units";
+import type { QrCode } from "#/models/QrCode";
+import type { QuestStep, StepOf, SwapReason } from "#/models/QuestStep";
+
 import { kindOf } from "../questKinds";
 
 const FALLBACK_PROBLEMS = 5;

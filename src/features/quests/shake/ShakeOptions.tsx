@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { SHAKE_COUNT, type StepOf } from "../../../models/QuestStep";
-import { Slider } from "../../../ui/components/Slider";
-import { Stepper } from "../../../ui/components/Stepper";
+import { SHAKE_COUNT, type StepOf } from "#/models/QuestStep";
+import { Slider } from "#/ui/components/Slider";
+import { Stepper } from "#/ui/components/Stepper";
+
 import type { OptionsProps } from "../QuestKind";
 
 /** The slider crosses the range in tens, and the stepper reaches what lies between. */
@@ -12,6 +13,7 @@ export function ShakeOptions({
   step,
   onChange,
 }: OptionsProps<StepOf<"shake">>): ReactNode {
+  const { t } = useTranslation();
   const shakes = {
     label: t("shake.shakes"),
     value: step.shakeCount,

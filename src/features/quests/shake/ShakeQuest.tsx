@@ -1,17 +1,19 @@
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../core/i18n";
-import type { StepOf } from "../../../models/QuestStep";
-import { ProgressRing } from "../../../ui/components/ProgressRing";
-import { Text } from "../../../ui/components/Text";
-import { spacing } from "../../../ui/tokens";
+import type { StepOf } from "#/models/QuestStep";
+import { ProgressRing } from "#/ui/components/ProgressRing";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
+
 import { QuestPrompt } from "../components/QuestPrompt";
 import { useRingSize } from "../components/useRingSize";
 import type { QuestProps } from "../QuestKind";
 import { useShakes } from "./useShakes";
 
 export function ShakeQuest(props: QuestProps<StepOf<"shake">>): ReactNode {
+  const { t } = useTranslation();
   const total = props.step.shakeCount;
   const shakes = useShakes(props);
   const [room, setRoom] = useState(Infinity);

@@ -1,4 +1,4 @@
-import type { MotionSample } from "../../../core/device/Motion";
+import type { MotionSample } from "#/core/device/Motion";
 
 const FORCE_G = 2.5;
 const GAP_MS = 250;

@@ -2,10 +2,11 @@ import { atom, useStore } from "jotai";
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
 import { withTiming } from "react-native-reanimated";
 
-import type { MotionSample } from "../../../core/device/Motion";
-import { useDevice } from "../../../hooks/useDevice";
-import type { StepOf } from "../../../models/QuestStep";
-import { motion } from "../../../ui/tokens";
+import type { MotionSample } from "#/core/device/Motion";
+import { useDevice } from "#/hooks/useDevice";
+import type { StepOf } from "#/models/QuestStep";
+import { motion } from "#/ui/tokens";
+
 import type { QuestProps } from "../QuestKind";
 import { isShake } from "./isShake";
 

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../../core/i18n";
-import { HOLD_SECONDS, type StepOf } from "../../../models/QuestStep";
-import { Stepper } from "../../../ui/components/Stepper";
+import { HOLD_SECONDS, type StepOf } from "#/models/QuestStep";
+import { Stepper } from "#/ui/components/Stepper";
+
 import type { OptionsProps } from "../QuestKind";
 
 export function HoldOptions({
   step,
   onChange,
 }: OptionsProps<StepOf<"simple">>): ReactNode {
+  const { t } = useTranslation();
   return (
     <Stepper
       label={t("simple.seconds")}

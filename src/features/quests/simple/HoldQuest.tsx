@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { interpolate, useDerivedValue } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { t } from "../../../core/i18n";
-import { useIsCompact } from "../../../hooks/useIsCompact";
-import type { StepOf } from "../../../models/QuestStep";
-import { ProgressRing } from "../../../ui/components/ProgressRing";
-import { Quantity } from "../../../ui/components/Quantity";
-import { Text } from "../../../ui/components/Text";
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { Sky } from "../../../ui/sky/Sky";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import type { StepOf } from "#/models/QuestStep";
+import { ProgressRing } from "#/ui/components/ProgressRing";
+import { Quantity } from "#/ui/components/Quantity";
+import { Text } from "#/ui/components/Text";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { Sky } from "#/ui/sky/Sky";
+
 import { QuestPrompt } from "../components/QuestPrompt";
 import { useRingSize } from "../components/useRingSize";
 import type { QuestProps } from "../QuestKind";
@@ -21,6 +22,7 @@ import { useHold } from "./useHold";
 const FIRST_LIGHT = 0.26;
 
 export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
+  const { t } = useTranslation();
   const { step, progress } = props;
   const [{ phase, secondsLeft }, hold] = useHold(props);
   const isCompact = useIsCompact();

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { type KeyEvent, StyleSheet, View } from "react-native";
 import {
   GestureDetector,
@@ -6,8 +7,8 @@ import {
   usePanGesture,
 } from "react-native-gesture-handler";
 
-import { t } from "../../../core/i18n";
-import { radius } from "../../../ui/tokens";
+import { radius } from "#/ui/tokens";
+
 import type { Hold } from "./hold";
 
 /** How far outside the ring a trembling finger may drift. */
@@ -27,6 +28,7 @@ export function HoldTarget({
   size,
   children,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const target = useRef<View>(null);
   useEffect(() => target.current?.focus(), []);
 

@@ -1,6 +1,6 @@
-import type { Cancel } from "../../../core/device/Cancel";
-import type { Clock } from "../../../core/device/Clock";
-import { SECOND_MS } from "../../../core/time/units";
+import type { Cancel } from "#/core/device/Cancel";
+import type { Clock } from "#/core/device/Clock";
+import { SECOND_MS } from "#/core/time/units";
 
 const CONFIRM_WITHIN_MS = 3 * SECOND_MS;
 /** A timer this late means that a lift may still be queued behind it. */

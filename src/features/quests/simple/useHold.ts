@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
 import { Easing, ReduceMotion, withTiming } from "react-native-reanimated";
 
-import { SECOND_MS } from "../../../core/time/units";
-import { useDevice } from "../../../hooks/useDevice";
-import type { StepOf } from "../../../models/QuestStep";
-import { motion } from "../../../ui/tokens";
+import { SECOND_MS } from "#/core/time/units";
+import { useDevice } from "#/hooks/useDevice";
+import type { StepOf } from "#/models/QuestStep";
+import { motion } from "#/ui/tokens";
+
 import type { QuestProps } from "../QuestKind";
 import { createHold, type Hold, type HoldStatus } from "./hold";
 

@@ -1,14 +1,14 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedCodesAtom } from "../../../atoms/saved";
-import { t } from "../../../core/i18n";
-import type { QuestStep } from "../../../models/QuestStep";
-import { Icon } from "../../../ui/components/Icon";
-import { Text } from "../../../ui/components/Text";
-import { colors, radius, spacing } from "../../../ui/tokens";
-import { kindOf } from "../../quests/questKinds";
+import { savedCodesAtom } from "#/atoms/saved";
+import { kindOf } from "#/features/quests/questKinds";
+import type { QuestStep } from "#/models/QuestStep";
+import { Icon } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { colors, radius, spacing } from "#/ui/tokens";
 
 interface Props {
   chain: QuestStep[];
@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function ChainTags({ chain, stepsDone }: Props): ReactNode {
+  const { t } = useTranslation();
   const codes = useAtomValue(savedCodesAtom);
   return (
     <View role="list" style={styles.tags}>

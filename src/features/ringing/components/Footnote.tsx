@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, type IconName } from "../../../ui/components/Icon";
-import { Text } from "../../../ui/components/Text";
-import { spacing } from "../../../ui/tokens";
+import { Icon, type IconName } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
 
 interface Props {
   icon: IconName;

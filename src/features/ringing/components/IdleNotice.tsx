@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../../core/i18n";
-import { Appear } from "../../../ui/components/Appear";
-import { Notice } from "../../../ui/components/Notice";
+import { Appear } from "#/ui/components/Appear";
+import { Notice } from "#/ui/components/Notice";
+
 import { useIdleCountdown } from "../hooks/useIdleCountdown";
 
 export function IdleNotice(): ReactNode {
+  const { t } = useTranslation();
   const seconds = useIdleCountdown();
   if (seconds === null) return null;
   return (

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsCompact } from "../../../hooks/useIsCompact";
-import { Sky } from "../../../ui/sky/Sky";
-import { spacing } from "../../../ui/tokens";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import { Sky } from "#/ui/sky/Sky";
+import { spacing } from "#/ui/tokens";
 
 interface Props {
   daylight: number;

@@ -2,11 +2,12 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
-import { ringSessionAtom } from "../../../atoms/ring";
-import { SECOND_MS } from "../../../core/time/units";
-import { useDelay } from "../../../hooks/useDelay";
-import { Appear } from "../../../ui/components/Appear";
-import { Notice } from "../../../ui/components/Notice";
+import { ringSessionAtom } from "#/atoms/ring";
+import { SECOND_MS } from "#/core/time/units";
+import { useDelay } from "#/hooks/useDelay";
+import { Appear } from "#/ui/components/Appear";
+import { Notice } from "#/ui/components/Notice";
+
 import { attemptText } from "../services/volumeLockText";
 
 const SHOWN_MS = 4 * SECOND_MS;

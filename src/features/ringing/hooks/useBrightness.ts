@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { useDevice } from "../../../hooks/useDevice";
+import { useDevice } from "#/hooks/useDevice";
 
 /** Holds the screen at this brightness. Unmounting gives the user's own back. */
 export function useBrightness(level: number): void {

@@ -1,7 +1,8 @@
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 
-import { useDevice } from "../../../hooks/useDevice";
+import { useDevice } from "#/hooks/useDevice";
+
 import { sendRingEventAtom } from "../atoms";
 import { CHECKPOINT_MS } from "../services/ringRules";
 

@@ -1,9 +1,10 @@
 import { useStore } from "jotai";
 import { useEffect, useState } from "react";
 
-import type { Cancel } from "../../../core/device/Cancel";
-import { SECOND_MS } from "../../../core/time/units";
-import { useDevice } from "../../../hooks/useDevice";
+import type { Cancel } from "#/core/device/Cancel";
+import { SECOND_MS } from "#/core/time/units";
+import { useDevice } from "#/hooks/useDevice";
+
 import { lastInputAtAtom } from "../atoms";
 import { IDLE_LIMIT_MS } from "../services/ringRules";
 

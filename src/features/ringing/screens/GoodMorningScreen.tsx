@@ -1,21 +1,22 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { nextRingAtom } from "../../../atoms/alarms";
-import { uses24HoursAtom } from "../../../atoms/clock";
-import { t } from "../../../core/i18n";
-import { durationText, timeText } from "../../../core/time/timeText";
-import { localTime } from "../../../core/time/wallClock";
-import { useDayAndTime } from "../../../hooks/useDayAndTime";
-import { useDevice } from "../../../hooks/useDevice";
-import { useIsCompact } from "../../../hooks/useIsCompact";
-import type { RingSession } from "../../../models/RingSession";
-import { Button } from "../../../ui/components/Button";
-import { Text } from "../../../ui/components/Text";
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { spacing } from "../../../ui/tokens";
-import { QuestIcons } from "../../quests/components/QuestIcons";
+import { nextRingAtom } from "#/atoms/alarms";
+import { uses24HoursAtom } from "#/atoms/clock";
+import { durationText, timeText } from "#/core/time/timeText";
+import { localTime } from "#/core/time/wallClock";
+import { QuestIcons } from "#/features/quests/components/QuestIcons";
+import { useDayAndTime } from "#/hooks/useDayAndTime";
+import { useDevice } from "#/hooks/useDevice";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import type { RingSession } from "#/models/RingSession";
+import { Button } from "#/ui/components/Button";
+import { Text } from "#/ui/components/Text";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { spacing } from "#/ui/tokens";
+
 import { sendRingEventAtom } from "../atoms";
 import { Landscape } from "../components/Landscape";
 
@@ -24,6 +25,7 @@ export function GoodMorningScreen({
 }: {
   session: RingSession;
 }): ReactNode {
+  const { t } = useTranslation();
   const { clock } = useDevice();
   const send = useAtomValue(sendRingEventAtom);
   const nextRing = useAtomValue(nextRingAtom);
@@ -79,6 +81,7 @@ export function GoodMorningScreen({
 }
 
 function NextAlarm({ atMillis }: { atMillis: number }): ReactNode {
+  const { t } = useTranslation();
   return (
     <Text variant="caption" color="muted" centered maxFontSizeMultiplier={1.4}>
       {t("ringing.morning.next", { when: useDayAndTime(atMillis) })}

@@ -1,17 +1,18 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { clockReadingAtom } from "../../../atoms/clock";
-import { t } from "../../../core/i18n";
-import { dateText } from "../../../core/time/timeText";
-import type { RingSession } from "../../../models/RingSession";
-import { Button } from "../../../ui/components/Button";
-import { ClockText } from "../../../ui/components/ClockText";
-import { Text } from "../../../ui/components/Text";
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { spacing } from "../../../ui/tokens";
+import { clockReadingAtom } from "#/atoms/clock";
+import { dateText } from "#/core/time/timeText";
+import type { RingSession } from "#/models/RingSession";
+import { Button } from "#/ui/components/Button";
+import { ClockText } from "#/ui/components/ClockText";
+import { Text } from "#/ui/components/Text";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { spacing } from "#/ui/tokens";
+
 import { sendRingEventAtom } from "../atoms";
 import { ChainTags } from "../components/ChainTags";
 import { Footnote } from "../components/Footnote";
@@ -24,6 +25,7 @@ export function RingingScreen({
 }: {
   session: RingSession;
 }): ReactNode {
+  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { local } = useAtomValue(clockReadingAtom);
   const send = useAtomValue(sendRingEventAtom);

@@ -1,19 +1,20 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { countdownText } from "../../../core/time/timeText";
-import { localTime } from "../../../core/time/wallClock";
-import { useDevice } from "../../../hooks/useDevice";
-import { useThisSecond } from "../../../hooks/useThisSecond";
-import type { RingSession } from "../../../models/RingSession";
-import { ClockText } from "../../../ui/components/ClockText";
-import { Text } from "../../../ui/components/Text";
-import { Touchable } from "../../../ui/components/Touchable";
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { Stars } from "../../../ui/sky/Stars";
-import { radius } from "../../../ui/tokens";
+import { countdownText } from "#/core/time/timeText";
+import { localTime } from "#/core/time/wallClock";
+import { useDevice } from "#/hooks/useDevice";
+import { useThisSecond } from "#/hooks/useThisSecond";
+import type { RingSession } from "#/models/RingSession";
+import { ClockText } from "#/ui/components/ClockText";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { Stars } from "#/ui/sky/Stars";
+import { radius } from "#/ui/tokens";
+
 import { sendRingEventAtom } from "../atoms";
 import { Landscape } from "../components/Landscape";
 import { useBrightness } from "../hooks/useBrightness";
@@ -27,6 +28,7 @@ export function SunriseScreen({
 }: {
   session: RingSession;
 }): ReactNode {
+  const { t } = useTranslation();
   const { clock } = useDevice();
   const send = useAtomValue(sendRingEventAtom);
   const now = useThisSecond();

@@ -1,4 +1,5 @@
-import { isSounding, type RingSession } from "../../../models/RingSession";
+import { isSounding, type RingSession } from "#/models/RingSession";
+
 import { resumeRing } from "./resumeRing";
 import {
   joinRing,

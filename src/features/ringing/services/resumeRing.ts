@@ -1,12 +1,13 @@
-import type { DueAlarm, RingStatus } from "../../../core/device/AlarmScheduler";
-import type { Zone } from "../../../core/device/Clock";
-import { localTime } from "../../../core/time/wallClock";
-import { newAlarm } from "../../../models/Alarm";
+import type { DueAlarm, RingStatus } from "#/core/device/AlarmScheduler";
+import type { Zone } from "#/core/device/Clock";
+import { localTime } from "#/core/time/wallClock";
+import { newAlarm } from "#/models/Alarm";
 import {
   isSounding,
   type RingSession,
   type StoredRingSession,
-} from "../../../models/RingSession";
+} from "#/models/RingSession";
+
 import { joinRing, openSession, snapshot, soundingAlarms } from "./ringQueue";
 import { applyVolume, restartTimeout } from "./ringRules";
 import type { Moment, RingEffect, Transition } from "./ringTypes";

@@ -1,10 +1,11 @@
 import pLimit from "p-limit";
 
-import type { SchedulerEvent } from "../../../core/device/AlarmScheduler";
-import type { Device } from "../../../core/device/Device";
-import type { AlarmKeeper } from "../../../core/scheduling/alarmKeeper";
-import { type Slot, untilNextTry } from "../../../core/storage/slot";
-import type { StoredRingSession } from "../../../models/RingSession";
+import type { SchedulerEvent } from "#/core/device/AlarmScheduler";
+import type { Device } from "#/core/device/Device";
+import type { AlarmKeeper } from "#/core/scheduling/alarmKeeper";
+import { type Slot, untilNextTry } from "#/core/storage/slot";
+import type { StoredRingSession } from "#/models/RingSession";
+
 import { reduceRing } from "./reduceRing";
 import { reviveSession } from "./resumeRing";
 import { soundingAlarms } from "./ringQueue";

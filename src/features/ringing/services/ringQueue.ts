@@ -1,9 +1,10 @@
-import type { DueAlarm } from "../../../core/device/AlarmScheduler";
-import { fromMirror, sharedFields } from "../../../core/scheduling/mirror";
-import type { Outcome } from "../../../core/scheduling/outcomes";
-import { toIso } from "../../../core/time/units";
-import type { Alarm } from "../../../models/Alarm";
-import { isSounding, type RingSession } from "../../../models/RingSession";
+import type { DueAlarm } from "#/core/device/AlarmScheduler";
+import { fromMirror, sharedFields } from "#/core/scheduling/mirror";
+import type { Outcome } from "#/core/scheduling/outcomes";
+import { toIso } from "#/core/time/units";
+import type { Alarm } from "#/models/Alarm";
+import { isSounding, type RingSession } from "#/models/RingSession";
+
 import { closeGoodMorning } from "./ringRules";
 import type { Moment, RingEffect, Transition } from "./ringTypes";
 

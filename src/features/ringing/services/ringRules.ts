@@ -1,7 +1,8 @@
-import { TIMEOUT_MS } from "../../../core/scheduling/mirror";
-import { MINUTE_MS, SECOND_MS } from "../../../core/time/units";
-import { VOLUME } from "../../../models/Alarm";
-import type { RingSession } from "../../../models/RingSession";
+import { TIMEOUT_MS } from "#/core/scheduling/mirror";
+import { MINUTE_MS, SECOND_MS } from "#/core/time/units";
+import { VOLUME } from "#/models/Alarm";
+import type { RingSession } from "#/models/RingSession";
+
 import type { RingEffect } from "./ringTypes";
 
 export const IDLE_LIMIT_MS = MINUTE_MS;

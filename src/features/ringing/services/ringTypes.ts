@@ -1,12 +1,9 @@
-import type {
-  Happening,
-  RingStatus,
-} from "../../../core/device/AlarmScheduler";
-import type { Outcome } from "../../../core/scheduling/outcomes";
-import type { Alarm } from "../../../models/Alarm";
-import type { SwapReason } from "../../../models/QuestStep";
-import type { RingSession } from "../../../models/RingSession";
-import type { Settings } from "../../../models/Settings";
+import type { Happening, RingStatus } from "#/core/device/AlarmScheduler";
+import type { Outcome } from "#/core/scheduling/outcomes";
+import type { Alarm } from "#/models/Alarm";
+import type { SwapReason } from "#/models/QuestStep";
+import type { RingSession } from "#/models/RingSession";
+import type { Settings } from "#/models/Settings";
 
 export interface RingState {
   session: RingSession | null;

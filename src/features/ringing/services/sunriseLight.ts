@@ -1,5 +1,5 @@
-import { MINUTE_MS } from "../../../core/time/units";
-import type { RingSession } from "../../../models/RingSession";
+import { MINUTE_MS } from "#/core/time/units";
+import type { RingSession } from "#/models/RingSession";
 
 /** At 0, some phones turn the backlight off altogether. */
 const DIMMEST = 0.01;

@@ -1,6 +1,7 @@
-import { t } from "../../../core/i18n";
-import { VOLUME } from "../../../models/Alarm";
-import type { RingSession } from "../../../models/RingSession";
+import { t } from "#/core/i18n";
+import { VOLUME } from "#/models/Alarm";
+import type { RingSession } from "#/models/RingSession";
+
 import { ATTEMPTS_TO_FULL_VOLUME, ringVolume } from "./ringRules";
 
 /** Where the lock holds the volume. */

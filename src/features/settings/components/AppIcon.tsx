@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { Sky } from "../../../ui/sky/Sky";
-import { radius, sunColors } from "../../../ui/tokens";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { Sky } from "#/ui/sky/Sky";
+import { radius, sunColors } from "#/ui/tokens";
 
 const SIZE = 104;
 

@@ -1,21 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { savedCodesAtom, savedSettingsAtom } from "../../../atoms/saved";
-import { saveSettingsAtom } from "../../../atoms/settings";
-import { t } from "../../../core/i18n";
-import type { QrCode } from "../../../models/QrCode";
-import type { QuestStep } from "../../../models/QuestStep";
-import { playableSound } from "../../../models/Sound";
-import { Card } from "../../../ui/components/Card";
-import { Row } from "../../../ui/components/Row";
-import { SoundRow } from "../../../ui/sounds/SoundRow";
-import { kindOf } from "../../quests/questKinds";
+import { savedCodesAtom, savedSettingsAtom } from "#/atoms/saved";
+import { saveSettingsAtom } from "#/atoms/settings";
+import { t } from "#/core/i18n";
+import { kindOf } from "#/features/quests/questKinds";
+import type { QrCode } from "#/models/QrCode";
+import type { QuestStep } from "#/models/QuestStep";
+import { playableSound } from "#/models/Sound";
+import { Card } from "#/ui/components/Card";
+import { Row } from "#/ui/components/Row";
+import { SoundRow } from "#/ui/sounds/SoundRow";
 
 const LISTENING_VOLUME = 60;
 
 export function DefaultsCard(): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const settings = useAtomValue(savedSettingsAtom);
   const codes = useAtomValue(savedCodesAtom);

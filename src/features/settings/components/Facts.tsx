@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Card } from "../../../ui/components/Card";
-import type { IconName } from "../../../ui/components/Icon";
-import { Row } from "../../../ui/components/Row";
-import { SectionTitle } from "../../../ui/components/SectionTitle";
-import { spacing } from "../../../ui/tokens";
+import { Card } from "#/ui/components/Card";
+import type { IconName } from "#/ui/components/Icon";
+import { Row } from "#/ui/components/Row";
+import { SectionTitle } from "#/ui/components/SectionTitle";
+import { spacing } from "#/ui/tokens";
 
 interface Props {
   title: string;

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { Card } from "../../../ui/components/Card";
-import { Row } from "../../../ui/components/Row";
-import { Sheet } from "../../../ui/components/Sheet";
-import { Text } from "../../../ui/components/Text";
-import { spacing } from "../../../ui/tokens";
+import { Card } from "#/ui/components/Card";
+import { Row } from "#/ui/components/Row";
+import { Sheet } from "#/ui/components/Sheet";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
+
 import licences from "../licences.json";
 
 interface Work {

@@ -1,14 +1,15 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { fixPermissionAtom, grantsAtom } from "../../../atoms/permissions";
-import { t } from "../../../core/i18n";
-import { Card } from "../../../ui/components/Card";
-import { Row } from "../../../ui/components/Row";
-import { PERMISSION_ICONS } from "../../../ui/permissions/permissionLook";
-import { PermissionRow } from "../../../ui/permissions/PermissionRow";
-import { spacing } from "../../../ui/tokens";
+import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
+import { Card } from "#/ui/components/Card";
+import { Row } from "#/ui/components/Row";
+import { PERMISSION_ICONS } from "#/ui/permissions/permissionLook";
+import { PermissionRow } from "#/ui/permissions/PermissionRow";
+import { spacing } from "#/ui/tokens";
+
 import { TestAlarm } from "./TestAlarm";
 
 const LISTED_IF_MISSING = ["doNotDisturb", "background"] as const;
@@ -22,6 +23,7 @@ const ALWAYS_LISTED = [
 
 /** All that the phone could put in an alarm's way, and a test of the lot. */
 export function ReadinessCard(): ReactNode {
+  const { t } = useTranslation();
   const grants = useAtomValue(grantsAtom);
   const fix = useSetAtom(fixPermissionAtom);
   const listed = [

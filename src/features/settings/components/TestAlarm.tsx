@@ -1,17 +1,18 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { grantsAtom } from "../../../atoms/permissions";
-import { t } from "../../../core/i18n";
-import { durationText } from "../../../core/time/timeText";
-import { SECOND_MS } from "../../../core/time/units";
-import { useThisSecond } from "../../../hooks/useThisSecond";
-import { Button } from "../../../ui/components/Button";
-import { Text } from "../../../ui/components/Text";
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { Sky } from "../../../ui/sky/Sky";
-import { colors, radius, spacing } from "../../../ui/tokens";
+import { grantsAtom } from "#/atoms/permissions";
+import { durationText } from "#/core/time/timeText";
+import { SECOND_MS } from "#/core/time/units";
+import { useThisSecond } from "#/hooks/useThisSecond";
+import { Button } from "#/ui/components/Button";
+import { Text } from "#/ui/components/Text";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { Sky } from "#/ui/sky/Sky";
+import { colors, radius, spacing } from "#/ui/tokens";
+
 import {
   cancelTestAtom,
   startTestAtom,
@@ -20,6 +21,7 @@ import {
 } from "../services/testAlarm";
 
 export function TestAlarm(): ReactNode {
+  const { t } = useTranslation();
   const dueAt = useAtomValue(testDueAtAtom);
   const { exactAlarms } = useAtomValue(grantsAtom);
   const start = useSetAtom(startTestAtom);
@@ -59,6 +61,7 @@ export function TestAlarm(): ReactNode {
 }
 
 function Countdown({ dueAt }: { dueAt: number }): ReactNode {
+  const { t } = useTranslation();
   const leftMs = dueAt - (dueAt % SECOND_MS) - useThisSecond();
   const isLate = leftMs < -SECOND_MS;
   const risen = 1 - Math.min(1, Math.max(0, leftMs / TEST_DELAY_MS));

@@ -1,18 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Card } from "#/ui/components/Card";
+import { Row } from "#/ui/components/Row";
+import { CardColumn, Screen } from "#/ui/components/Screen";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
+
 import { version } from "../../../../package.json";
-import { t } from "../../../core/i18n";
-import { Card } from "../../../ui/components/Card";
-import { Row } from "../../../ui/components/Row";
-import { CardColumn, Screen } from "../../../ui/components/Screen";
-import { Text } from "../../../ui/components/Text";
-import { spacing } from "../../../ui/tokens";
 import { AppIcon } from "../components/AppIcon";
 import { Facts } from "../components/Facts";
 
 export function AboutScreen(): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const privacy = t("about.privacy", { returnObjects: true });
   return (

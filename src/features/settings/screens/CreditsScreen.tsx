@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { lazy, type ReactNode, Suspense } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../../core/i18n";
-import { Screen } from "../../../ui/components/Screen";
+import { Screen } from "#/ui/components/Screen";
 
 const LicenceList = lazy(async () => ({
   default: (await import("../components/LicenceList")).LicenceList,
 }));
 
 export function CreditsScreen(): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen

@@ -1,24 +1,25 @@
 import equal from "fast-deep-equal";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import {
   changeSettingsAtom,
   savedCodesAtom,
   savedSettingsAtom,
-} from "../../../atoms/saved";
-import { toastAtom } from "../../../atoms/toast";
-import { t } from "../../../core/i18n";
-import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import { FormScreen } from "../../../ui/components/FormScreen";
-import { CardColumn } from "../../../ui/components/Screen";
-import { Text } from "../../../ui/components/Text";
-import { spacing } from "../../../ui/tokens";
-import { ChainBuilder } from "../../quests/builder/ChainBuilder";
-import { chainError } from "../../quests/chainError";
+} from "#/atoms/saved";
+import { toastAtom } from "#/atoms/toast";
+import { ChainBuilder } from "#/features/quests/builder/ChainBuilder";
+import { chainError } from "#/features/quests/chainError";
+import { useLeaveGuard } from "#/hooks/useLeaveGuard";
+import { FormScreen } from "#/ui/components/FormScreen";
+import { CardColumn } from "#/ui/components/Screen";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
 
 export function DefaultChainScreen(): ReactNode {
+  const { t } = useTranslation();
   const saved = useAtomValue(savedSettingsAtom).defaultQuests;
   const codes = useAtomValue(savedCodesAtom);
   const changeSettings = useAtomValue(changeSettingsAtom);

@@ -1,16 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../../core/i18n";
-import { Card } from "../../../ui/components/Card";
-import { Row } from "../../../ui/components/Row";
-import { CardColumn, Screen } from "../../../ui/components/Screen";
-import { SectionTitle } from "../../../ui/components/SectionTitle";
+import { Card } from "#/ui/components/Card";
+import { Row } from "#/ui/components/Row";
+import { CardColumn, Screen } from "#/ui/components/Screen";
+import { SectionTitle } from "#/ui/components/SectionTitle";
+
 import { DefaultsCard } from "../components/DefaultsCard";
 import { Facts } from "../components/Facts";
 import { ReadinessCard } from "../components/ReadinessCard";
 
 export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const advice = t("settings.advice", { returnObjects: true });
   return (

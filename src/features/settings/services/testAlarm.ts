@@ -5,14 +5,14 @@ import {
   changeAlarmsAtom,
   refusedAlarmIdsAtom,
   savedAlarmsAtom,
-} from "../../../atoms/alarms";
-import { deviceAtom } from "../../../atoms/device";
-import { savedSettingsAtom } from "../../../atoms/saved";
-import { sayNotSavedAtom, toastAtom } from "../../../atoms/toast";
-import { t } from "../../../core/i18n";
-import { MINUTE_MS, toIso } from "../../../core/time/units";
-import { localTime } from "../../../core/time/wallClock";
-import { type Alarm, isListed, newAlarm } from "../../../models/Alarm";
+} from "#/atoms/alarms";
+import { deviceAtom } from "#/atoms/device";
+import { savedSettingsAtom } from "#/atoms/saved";
+import { sayNotSavedAtom, toastAtom } from "#/atoms/toast";
+import { t } from "#/core/i18n";
+import { MINUTE_MS, toIso } from "#/core/time/units";
+import { localTime } from "#/core/time/wallClock";
+import { type Alarm, isListed, newAlarm } from "#/models/Alarm";
 
 export const TEST_DELAY_MS = MINUTE_MS;
 

@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { t } from "../../../core/i18n";
-import { useIsCompact } from "../../../hooks/useIsCompact";
-import { Card } from "../../../ui/components/Card";
-import { Text } from "../../../ui/components/Text";
-import { DAYLIGHT } from "../../../ui/sky/daylight";
-import { Sky } from "../../../ui/sky/Sky";
-import { spacing } from "../../../ui/tokens";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import { Card } from "#/ui/components/Card";
+import { Text } from "#/ui/components/Text";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { Sky } from "#/ui/sky/Sky";
+import { spacing } from "#/ui/tokens";
 
 /** The name over a dawn sky, which takes whatever height is to spare. */
 export function Masthead(): ReactNode {
+  const { t } = useTranslation();
   const sunSize = useIsCompact() ? 56 : 104;
   return (
     <Card style={[styles.card, { paddingBottom: sunSize + spacing.md }]}>

@@ -1,15 +1,16 @@
 import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { t } from "../../../core/i18n";
-import { Button } from "../../../ui/components/Button";
-import { Card } from "../../../ui/components/Card";
-import { CardColumn } from "../../../ui/components/Screen";
-import { Text } from "../../../ui/components/Text";
-import { PermissionRow } from "../../../ui/permissions/PermissionRow";
-import { spacing } from "../../../ui/tokens";
+import { Button } from "#/ui/components/Button";
+import { Card } from "#/ui/components/Card";
+import { CardColumn } from "#/ui/components/Screen";
+import { Text } from "#/ui/components/Text";
+import { PermissionRow } from "#/ui/permissions/PermissionRow";
+import { spacing } from "#/ui/tokens";
+
 import { leaveWelcomeAtom } from "../atoms";
 import { Masthead } from "../components/Masthead";
 
@@ -21,6 +22,7 @@ const ASKED = [
 ] as const;
 
 export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const leave = useSetAtom(leaveWelcomeAtom);
   return (

@@ -1,10 +1,10 @@
 import { AppState } from "react-native";
 
-import { createDisplay } from "../../../../src/core/device/android/display";
-import { createFeedback } from "../../../../src/core/device/android/feedback";
-import { createMotion } from "../../../../src/core/device/android/motion";
-import { createPermissions } from "../../../../src/core/device/android/permissions";
-import { createScheduler } from "../../../../src/core/device/android/scheduler";
+import { createDisplay } from "#/core/device/android/display";
+import { createFeedback } from "#/core/device/android/feedback";
+import { createMotion } from "#/core/device/android/motion";
+import { createPermissions } from "#/core/device/android/permissions";
+import { createScheduler } from "#/core/device/android/scheduler";
 
 function nativeEvent() {
   const listeners = new Set();

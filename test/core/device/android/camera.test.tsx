@@ -5,10 +5,11 @@ import { loadTensorflowModel } from "react-native-fast-tflite";
 import { Camera } from "react-native-vision-camera";
 import { useBarcodeScannerOutput } from "react-native-vision-camera-barcode-scanner";
 
-import { CodeScanner } from "../../../../src/core/device/android/camera/CodeScanner";
-import { objectLabellerOver } from "../../../../src/core/device/android/camera/ObjectLabeller";
-import { onDemand } from "../../../../src/core/device/android/camera/onDemand";
-import { takeFrame } from "../../../../src/core/device/android/camera/takeFrame";
+import { CodeScanner } from "#/core/device/android/camera/CodeScanner";
+import { objectLabellerOver } from "#/core/device/android/camera/ObjectLabeller";
+import { onDemand } from "#/core/device/android/camera/onDemand";
+import { takeFrame } from "#/core/device/android/camera/takeFrame";
+
 import { aBox, aFrame, outputsFor } from "../../../fakes/vision";
 
 jest.mock("react-native-vision-camera", () => ({ Camera: jest.fn() }));

@@ -1,4 +1,4 @@
-import { dragged } from "../../../../src/features/quests/builder/drag";
+import { dragged } from "#/features/quests/builder/drag";
 
 // The third step is open.
 const heights = [60, 60, 200, 60];

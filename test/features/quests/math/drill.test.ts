@@ -1,9 +1,7 @@
 import fc from "fast-check";
 
-import {
-  afterKey,
-  startDrill,
-} from "../../../../src/features/quests/math/drill";
+import { afterKey, startDrill } from "#/features/quests/math/drill";
+
 import { math } from "../../../fakes/steps";
 
 const step = math("easy", 2);

@@ -4,7 +4,8 @@ import {
   drawFrom,
   nextProblem,
   sampleProblem,
-} from "../../../../src/features/quests/math/problems";
+} from "#/features/quests/math/problems";
+
 import { answerTo } from "../../../fakes/steps";
 
 const times = (count, range) => Array(count).fill(range);

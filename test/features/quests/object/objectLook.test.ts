@@ -1,8 +1,5 @@
-import {
-  findText,
-  iconOf,
-} from "../../../../src/features/quests/object/objectLook";
-import { OBJECT_CLASSES } from "../../../../src/models/ObjectClass";
+import { findText, iconOf } from "#/features/quests/object/objectLook";
+import { OBJECT_CLASSES } from "#/models/ObjectClass";
 
 test("every object in the catalogue has an icon of its own", () => {
   const icons = [...OBJECT_CLASSES, { key: "unknown" }].map(iconOf);

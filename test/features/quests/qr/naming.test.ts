@@ -1,8 +1,6 @@
-import {
-  nameError,
-  tidyName,
-} from "../../../../src/features/quests/qr/naming/codeName";
-import { createCodeAtom } from "../../../../src/features/quests/qr/naming/createCode";
+import { nameError, tidyName } from "#/features/quests/qr/naming/codeName";
+import { createCodeAtom } from "#/features/quests/qr/naming/createCode";
+
 import { aCode } from "../../../fakes/codes";
 import { FakePhone } from "../../../fakes/FakePhone";
 

@@ -2,13 +2,11 @@ import { act, render, renderHook, screen } from "@testing-library/react-native";
 import fc from "fast-check";
 import { createStore, Provider } from "jotai";
 
-import { deviceAtom } from "../../../../src/atoms/device";
-import { CodePicture } from "../../../../src/features/quests/qr/printout/CodePicture";
-import {
-  fileNameOf,
-  PAPER,
-} from "../../../../src/features/quests/qr/printout/paper";
-import { useSending } from "../../../../src/features/quests/qr/printout/useSending";
+import { deviceAtom } from "#/atoms/device";
+import { CodePicture } from "#/features/quests/qr/printout/CodePicture";
+import { fileNameOf, PAPER } from "#/features/quests/qr/printout/paper";
+import { useSending } from "#/features/quests/qr/printout/useSending";
+
 import { aCode } from "../../../fakes/codes";
 
 test.each([

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { isShake } from "../../../../src/features/quests/shake/isShake";
+import { isShake } from "#/features/quests/shake/isShake";
 
 function shakesIn(samples) {
   const counted = [];

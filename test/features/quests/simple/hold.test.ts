@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
-import { createHold } from "../../../../src/features/quests/simple/hold";
+import { createHold } from "#/features/quests/simple/hold";
+
 import { FakePhone } from "../../../fakes/FakePhone";
 
 function threeSecondHold() {

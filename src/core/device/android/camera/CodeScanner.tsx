@@ -5,7 +5,8 @@ import {
   useBarcodeScannerOutput,
 } from "react-native-vision-camera-barcode-scanner";
 
-import type { CodeScannerProps } from "../../Camera";
+import type { CodeScannerProps } from "#/core/device/Camera";
+
 import { useBackCamera } from "./useBackCamera";
 
 // A new array would build a new scanner, and restart the camera.

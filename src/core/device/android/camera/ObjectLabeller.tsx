@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { Camera } from "react-native-vision-camera";
 
-import { watchObjects } from "../../../vision/watchObjects";
-import type { ObjectLabellerProps } from "../../Camera";
+import type { ObjectLabellerProps } from "#/core/device/Camera";
+import { watchObjects } from "#/core/vision/watchObjects";
+
 import { loadDetector } from "./loadDetector";
 import { takeFrame } from "./takeFrame";
 import { useBackCamera } from "./useBackCamera";

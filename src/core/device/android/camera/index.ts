@@ -1,4 +1,5 @@
-import type { Camera } from "../../Camera";
+import type { Camera } from "#/core/device/Camera";
+
 import { onDemand } from "./onDemand";
 
 /** `modelUrl` gives the detector's file:// address. */

@@ -1,6 +1,6 @@
 import { loadTensorflowModel } from "react-native-fast-tflite";
 
-import { type Detector, INPUT_SHAPE } from "../../../vision/Detector";
+import { type Detector, INPUT_SHAPE } from "#/core/vision/Detector";
 
 export async function loadDetector(url: string): Promise<Detector> {
   const model = await loadTensorflowModel({ url }, []);

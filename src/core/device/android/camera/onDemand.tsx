@@ -6,7 +6,7 @@ import {
   Suspense,
 } from "react";
 
-import type { CameraViewProps } from "../../Camera";
+import type { CameraViewProps } from "#/core/device/Camera";
 
 /**
  * Loads a view, and the native libraries behind it, when it is first shown. If

@@ -1,7 +1,7 @@
 import type { Image } from "react-native-nitro-image";
 import type { CameraRef } from "react-native-vision-camera";
 
-import { type Frame, FRAME_SIDE } from "../../../vision/Frame";
+import { type Frame, FRAME_SIDE } from "#/core/vision/Frame";
 
 /** The middle square of the preview. It exists only in memory. */
 export async function takeFrame(

@@ -11,8 +11,9 @@ import type {
   CameraViewProps as NativeProps,
 } from "react-native-vision-camera";
 
-import type { CameraViewProps } from "../../Camera";
-import type { Cancel } from "../../Cancel";
+import type { CameraViewProps } from "#/core/device/Camera";
+import type { Cancel } from "#/core/device/Cancel";
+
 import { cancelOf } from "../cancelOf";
 
 interface BackCamera {

@@ -2,9 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
-import { hourOnDial, twoDigits } from "../../../../core/time/timeText";
-import { Text } from "../../../../ui/components/Text";
-import { colors, radius } from "../../../../ui/tokens";
+import { hourOnDial, twoDigits } from "#/core/time/timeText";
 import {
   DIAL_SIZE,
   type DialFace,
@@ -12,7 +10,9 @@ import {
   MARK_SIZE,
   marksOn,
   valueAt,
-} from "../../services/dialGeometry";
+} from "#/features/alarms/services/dialGeometry";
+import { Text } from "#/ui/components/Text";
+import { colors, radius } from "#/ui/tokens";
 
 const CENTRE = DIAL_SIZE / 2;
 

@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../../core/i18n";
-import type { TimeOfDay } from "../../../../core/time/wallClock";
-import { Button } from "../../../../ui/components/Button";
-import { Sheet } from "../../../../ui/components/Sheet";
-import { Text } from "../../../../ui/components/Text";
-import { Touchable } from "../../../../ui/components/Touchable";
-import { colors, radius, spacing } from "../../../../ui/tokens";
-import { inPeriod, toTyped } from "../../services/typedTime";
+import type { TimeOfDay } from "#/core/time/wallClock";
+import { inPeriod, toTyped } from "#/features/alarms/services/typedTime";
+import { Button } from "#/ui/components/Button";
+import { Sheet } from "#/ui/components/Sheet";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { colors, radius, spacing } from "#/ui/tokens";
+
 import { Dial } from "./Dial";
 import { PeriodChoice } from "./PeriodChoice";
 import type { TimePart } from "./TimeFields";
@@ -27,6 +28,7 @@ export function DialSheet({
   onChange,
   onClose,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const [setting, setSetting] = useState<TimePart>("hour");
   const digits = useDigitVariant();
   const { period, ...shown } = toTyped(time, uses24Hours);

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../../core/i18n";
-import { Segments } from "../../../../ui/components/Segments";
-import { spacing } from "../../../../ui/tokens";
-import { type Period, PERIODS } from "../../services/typedTime";
+import { type Period, PERIODS } from "#/features/alarms/services/typedTime";
+import { Segments } from "#/ui/components/Segments";
+import { spacing } from "#/ui/tokens";
 
 interface Props {
   period: Period;
@@ -12,6 +12,7 @@ interface Props {
 }
 
 export function PeriodChoice({ period, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={styles.beside}>
       <Segments

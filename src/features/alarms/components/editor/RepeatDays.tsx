@@ -1,13 +1,13 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { firstWeekdayAtom } from "../../../../atoms/clock";
-import { t } from "../../../../core/i18n";
-import { weekdayName, weekFrom } from "../../../../core/time/timeText";
-import { Text } from "../../../../ui/components/Text";
-import { Touchable } from "../../../../ui/components/Touchable";
-import { colors, radius, spacing, TOUCH_TARGET } from "../../../../ui/tokens";
+import { firstWeekdayAtom } from "#/atoms/clock";
+import { weekdayName, weekFrom } from "#/core/time/timeText";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { colors, radius, spacing, TOUCH_TARGET } from "#/ui/tokens";
 
 interface Props {
   days: number[];
@@ -15,6 +15,7 @@ interface Props {
 }
 
 export function RepeatDays({ days, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
   const week = weekFrom(useAtomValue(firstWeekdayAtom));
   const toggle = (weekday: number): void =>
     onChange(

@@ -1,20 +1,20 @@
 import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { t } from "../../../../core/i18n";
-import { SUNRISE_MINUTES, VOLUME } from "../../../../models/Alarm";
-import { Card } from "../../../../ui/components/Card";
-import { FieldError } from "../../../../ui/components/FieldError";
-import { Icon } from "../../../../ui/components/Icon";
-import { Row } from "../../../../ui/components/Row";
-import { Segments } from "../../../../ui/components/Segments";
-import { Slider } from "../../../../ui/components/Slider";
-import { Switch } from "../../../../ui/components/Switch";
-import { Text } from "../../../../ui/components/Text";
-import { SoundRow } from "../../../../ui/sounds/SoundRow";
-import { spacing } from "../../../../ui/tokens";
-import type { AlarmForm } from "../../hooks/useAlarmForm";
-import type { AlarmDraft } from "../../services/alarmDraft";
+import type { AlarmForm } from "#/features/alarms/hooks/useAlarmForm";
+import type { AlarmDraft } from "#/features/alarms/services/alarmDraft";
+import { SUNRISE_MINUTES, VOLUME } from "#/models/Alarm";
+import { Card } from "#/ui/components/Card";
+import { FieldError } from "#/ui/components/FieldError";
+import { Icon } from "#/ui/components/Icon";
+import { Row } from "#/ui/components/Row";
+import { Segments } from "#/ui/components/Segments";
+import { Slider } from "#/ui/components/Slider";
+import { Switch } from "#/ui/components/Switch";
+import { Text } from "#/ui/components/Text";
+import { SoundRow } from "#/ui/sounds/SoundRow";
+import { spacing } from "#/ui/tokens";
 
 interface Props extends Pick<
   AlarmDraft,
@@ -25,6 +25,7 @@ interface Props extends Pick<
 }
 
 export const SoundCard = memo(({ error, edit, ...draft }: Props): ReactNode => {
+  const { t } = useTranslation();
   const isMuted = draft.volume === 0;
   return (
     <Card>

@@ -1,19 +1,20 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { clockReadingAtom } from "../../../../atoms/clock";
-import { t } from "../../../../core/i18n";
-import { nextTrigger } from "../../../../core/time/nextTrigger";
-import { countdownText } from "../../../../core/time/timeText";
-import { useDevice } from "../../../../hooks/useDevice";
-import { Card } from "../../../../ui/components/Card";
-import { FieldError } from "../../../../ui/components/FieldError";
-import { IconButton } from "../../../../ui/components/IconButton";
-import { Text } from "../../../../ui/components/Text";
-import { spacing, TOUCH_TARGET } from "../../../../ui/tokens";
-import type { AlarmForm } from "../../hooks/useAlarmForm";
-import { readTime, toTyped } from "../../services/typedTime";
+import { clockReadingAtom } from "#/atoms/clock";
+import { nextTrigger } from "#/core/time/nextTrigger";
+import { countdownText } from "#/core/time/timeText";
+import type { AlarmForm } from "#/features/alarms/hooks/useAlarmForm";
+import { readTime, toTyped } from "#/features/alarms/services/typedTime";
+import { useDevice } from "#/hooks/useDevice";
+import { Card } from "#/ui/components/Card";
+import { FieldError } from "#/ui/components/FieldError";
+import { IconButton } from "#/ui/components/IconButton";
+import { Text } from "#/ui/components/Text";
+import { spacing, TOUCH_TARGET } from "#/ui/tokens";
+
 import { DialSheet } from "./DialSheet";
 import { RepeatDays } from "./RepeatDays";
 import { TimeFields, type TimePart } from "./TimeFields";
@@ -28,6 +29,7 @@ export function TimeCard({
   edit,
   triedToSave,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { clock } = useDevice();
   const { now, local } = useAtomValue(clockReadingAtom);
   const [focused, setFocused] = useState<TimePart | null>(null);

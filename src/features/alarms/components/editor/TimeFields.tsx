@@ -1,12 +1,13 @@
 import { type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
-import { t } from "../../../../core/i18n";
-import { Text } from "../../../../ui/components/Text";
-import { colors, radius, spacing } from "../../../../ui/tokens";
-import { typography } from "../../../../ui/typography";
-import type { DraftErrors } from "../../services/alarmDraft";
-import { tidied, type TypedTime } from "../../services/typedTime";
+import type { DraftErrors } from "#/features/alarms/services/alarmDraft";
+import { tidied, type TypedTime } from "#/features/alarms/services/typedTime";
+import { Text } from "#/ui/components/Text";
+import { colors, radius, spacing } from "#/ui/tokens";
+import { typography } from "#/ui/typography";
+
 import { PeriodChoice } from "./PeriodChoice";
 import { useDigitVariant } from "./useDigitVariant";
 
@@ -27,6 +28,7 @@ export function TimeFields({
   onFocus,
   onChange,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const minuteField = useRef<TextInput>(null);
   const digits = useDigitVariant();
 

@@ -1,6 +1,6 @@
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import type { TextVariant } from "../../../../ui/typography";
+import type { TextVariant } from "#/ui/typography";
 
 /** The largest type in which the hour and minute fit beside AM and PM. */
 export function useDigitVariant(): TextVariant {

@@ -1,16 +1,20 @@
 import { type Atom, useAtomValue, useSetAtom, useStore } from "jotai";
 import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Pressable } from "react-native-gesture-handler";
 
-import { uses24HoursAtom } from "../../../../atoms/clock";
-import { t } from "../../../../core/i18n";
-import { alarmName } from "../../../../core/text/alarmText";
-import type { Alarm } from "../../../../models/Alarm";
-import { Card } from "../../../../ui/components/Card";
-import { Switch } from "../../../../ui/components/Switch";
-import { colors, radius, spacing } from "../../../../ui/tokens";
-import { deleteAlarmAtom, switchAlarmAtom } from "../../services/alarmActions";
+import { uses24HoursAtom } from "#/atoms/clock";
+import { alarmName } from "#/core/text/alarmText";
+import {
+  deleteAlarmAtom,
+  switchAlarmAtom,
+} from "#/features/alarms/services/alarmActions";
+import type { Alarm } from "#/models/Alarm";
+import { Card } from "#/ui/components/Card";
+import { Switch } from "#/ui/components/Switch";
+import { colors, radius, spacing } from "#/ui/tokens";
+
 import { AlarmSummary } from "./AlarmSummary";
 import { SwipeToDelete } from "./SwipeToDelete";
 
@@ -21,6 +25,7 @@ interface Props {
 
 /** Only its contents follow the alarm, so a change sets up no gesture again. */
 export const AlarmRow = memo(({ alarmAtom, onOpen }: Props): ReactNode => {
+  const { t } = useTranslation();
   const { id } = useStore().get(alarmAtom);
   const deleteAlarm = useSetAtom(deleteAlarmAtom);
   const remove = (): Promise<boolean> => deleteAlarm(id);

@@ -1,16 +1,17 @@
 import { type Atom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { firstWeekdayAtom } from "../../../../atoms/clock";
-import { t } from "../../../../core/i18n";
-import { repeatText } from "../../../../core/text/alarmText";
-import type { Alarm } from "../../../../models/Alarm";
-import { ClockText } from "../../../../ui/components/ClockText";
-import { Icon } from "../../../../ui/components/Icon";
-import { Text } from "../../../../ui/components/Text";
-import { spacing } from "../../../../ui/tokens";
-import { QuestIcons } from "../../../quests/components/QuestIcons";
+import { firstWeekdayAtom } from "#/atoms/clock";
+import { repeatText } from "#/core/text/alarmText";
+import { QuestIcons } from "#/features/quests/components/QuestIcons";
+import type { Alarm } from "#/models/Alarm";
+import { ClockText } from "#/ui/components/ClockText";
+import { Icon } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
+
 import { RowProblems } from "./RowProblems";
 
 export function AlarmSummary({
@@ -18,6 +19,7 @@ export function AlarmSummary({
 }: {
   alarmAtom: Atom<Alarm>;
 }): ReactNode {
+  const { t } = useTranslation();
   const alarm = useAtomValue(alarmAtom);
   const { label, preAlarmMinutes: minutes } = alarm;
   const ink = alarm.enabled ? "text" : "muted";

@@ -1,19 +1,20 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { nextRingAtom } from "../../../../atoms/alarms";
-import { clockReadingAtom } from "../../../../atoms/clock";
-import { t } from "../../../../core/i18n";
-import { countdownText } from "../../../../core/time/timeText";
-import { useDayAndTime } from "../../../../hooks/useDayAndTime";
-import { Card } from "../../../../ui/components/Card";
-import { Text } from "../../../../ui/components/Text";
-import { DAYLIGHT } from "../../../../ui/sky/daylight";
-import { Sky } from "../../../../ui/sky/Sky";
-import { colors, spacing } from "../../../../ui/tokens";
+import { nextRingAtom } from "#/atoms/alarms";
+import { clockReadingAtom } from "#/atoms/clock";
+import { countdownText } from "#/core/time/timeText";
+import { useDayAndTime } from "#/hooks/useDayAndTime";
+import { Card } from "#/ui/components/Card";
+import { Text } from "#/ui/components/Text";
+import { DAYLIGHT } from "#/ui/sky/daylight";
+import { Sky } from "#/ui/sky/Sky";
+import { colors, spacing } from "#/ui/tokens";
 
 export function CountdownCard(): ReactNode {
+  const { t } = useTranslation();
   const nextRing = useAtomValue(nextRingAtom);
   const daylight = nextRing === null ? DAYLIGHT.night : DAYLIGHT.early;
   return (
@@ -40,6 +41,7 @@ export function CountdownCard(): ReactNode {
 }
 
 function Countdown({ atMillis }: { atMillis: number }): ReactNode {
+  const { t } = useTranslation();
   const { now } = useAtomValue(clockReadingAtom);
   return (
     <View accessible>

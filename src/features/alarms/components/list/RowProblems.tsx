@@ -1,17 +1,18 @@
 import { atom, useAtomValue } from "jotai";
 import { type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { refusedAlarmIdsAtom } from "../../../../atoms/alarms";
-import { grantsAtom } from "../../../../atoms/permissions";
-import { t } from "../../../../core/i18n";
-import { useDayAndTime } from "../../../../hooks/useDayAndTime";
-import type { Alarm } from "../../../../models/Alarm";
-import { Icon, type IconName } from "../../../../ui/components/Icon";
-import { Text } from "../../../../ui/components/Text";
-import { spacing } from "../../../../ui/tokens";
+import { refusedAlarmIdsAtom } from "#/atoms/alarms";
+import { grantsAtom } from "#/atoms/permissions";
+import { useDayAndTime } from "#/hooks/useDayAndTime";
+import type { Alarm } from "#/models/Alarm";
+import { Icon, type IconName } from "#/ui/components/Icon";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
 
 export function RowProblems({ alarm }: { alarm: Alarm }): ReactNode {
+  const { t } = useTranslation();
   const { id, enabled, missedAt } = alarm;
   const { exactAlarms } = useAtomValue(grantsAtom);
   const isRefused = useAtomValue(
@@ -31,6 +32,7 @@ export function RowProblems({ alarm }: { alarm: Alarm }): ReactNode {
 }
 
 function Missed({ atMillis }: { atMillis: number }): ReactNode {
+  const { t } = useTranslation();
   const when = useDayAndTime(atMillis);
   return <Problem icon="alarm-off" text={t("alarms.missed", { when })} />;
 }

@@ -4,8 +4,8 @@ import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { Icon } from "../../../../ui/components/Icon";
-import { colors, radius, spacing } from "../../../../ui/tokens";
+import { Icon } from "#/ui/components/Icon";
+import { colors, radius, spacing } from "#/ui/tokens";
 
 const SWIPE_TO_DELETE = 96;
 

@@ -1,11 +1,11 @@
 import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { fixPermissionAtom, grantsAtom } from "../../../../atoms/permissions";
-import { storageDamagedAtom } from "../../../../atoms/saved";
-import { t } from "../../../../core/i18n";
-import { Notice } from "../../../../ui/components/Notice";
-import { permissionButtonText } from "../../../../ui/permissions/permissionLook";
+import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
+import { storageDamagedAtom } from "#/atoms/saved";
+import { Notice } from "#/ui/components/Notice";
+import { permissionButtonText } from "#/ui/permissions/permissionLook";
 
 /** Most serious first: unheard, late, unseen, and seen only as a notification. */
 const OBSTACLES = [
@@ -17,6 +17,7 @@ const OBSTACLES = [
 ] as const;
 
 export function Warnings(): ReactNode {
+  const { t } = useTranslation();
   const grants = useAtomValue(grantsAtom);
   const fix = useSetAtom(fixPermissionAtom);
   const [damaged, setDamaged] = useAtom(storageDamagedAtom);

@@ -1,14 +1,15 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedCodesAtom } from "../../../../atoms/saved";
-import { t } from "../../../../core/i18n";
-import { MAX_CODE_NAME_LENGTH } from "../../../../models/QrCode";
-import { Button } from "../../../../ui/components/Button";
-import { Text } from "../../../../ui/components/Text";
-import { TextField } from "../../../../ui/components/TextField";
-import { spacing } from "../../../../ui/tokens";
+import { savedCodesAtom } from "#/atoms/saved";
+import { MAX_CODE_NAME_LENGTH } from "#/models/QrCode";
+import { Button } from "#/ui/components/Button";
+import { Text } from "#/ui/components/Text";
+import { TextField } from "#/ui/components/TextField";
+import { spacing } from "#/ui/tokens";
+
 import { nameError, tidyName } from "./codeName";
 
 export interface NameFormProps {
@@ -25,6 +26,7 @@ export function NameForm({
   onEdit,
   onSubmit,
 }: NameFormProps): ReactNode {
+  const { t } = useTranslation();
   const codes = useAtomValue(savedCodesAtom);
   // Kept inside the sheet: text that crosses a portal arrives a render late,
   // which makes Android's cursor jump.

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react";
 
-import { DiscardQuestion } from "../../../../ui/components/DiscardQuestion";
-import { Sheet } from "../../../../ui/components/Sheet";
+import { DiscardQuestion } from "#/ui/components/DiscardQuestion";
+import { Sheet } from "#/ui/components/Sheet";
+
 import { NameForm, type NameFormProps } from "./NameForm";
 
 interface Props extends Omit<NameFormProps, "onEdit"> {

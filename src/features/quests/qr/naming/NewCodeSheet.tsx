@@ -1,7 +1,7 @@
 import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import { t } from "../../../../core/i18n";
 import { createCodeAtom } from "./createCode";
 import { NameSheet } from "./NameSheet";
 
@@ -11,6 +11,7 @@ interface Props {
 }
 
 export function NewCodeSheet({ onCreated, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const createCode = useSetAtom(createCodeAtom);
   return (
     <NameSheet

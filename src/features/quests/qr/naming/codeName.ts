@@ -1,6 +1,6 @@
-import { t } from "../../../../core/i18n";
-import { characterCount } from "../../../../core/text/characterCount";
-import { MAX_CODE_NAME_LENGTH, type QrCode } from "../../../../models/QrCode";
+import { t } from "#/core/i18n";
+import { characterCount } from "#/core/text/characterCount";
+import { MAX_CODE_NAME_LENGTH, type QrCode } from "#/models/QrCode";
 
 /** One line with single spaces, whatever was pasted. */
 export function tidyName(typed: string): string {

@@ -1,12 +1,12 @@
 import { atom } from "jotai";
 import uuid from "react-native-uuid";
 
-import { deviceAtom } from "../../../../atoms/device";
-import { changeCodesAtom, savedCodesAtom } from "../../../../atoms/saved";
-import { toastAtom } from "../../../../atoms/toast";
-import { t } from "../../../../core/i18n";
-import { toIso } from "../../../../core/time/units";
-import { MAX_CODES, type QrCode } from "../../../../models/QrCode";
+import { deviceAtom } from "#/atoms/device";
+import { changeCodesAtom, savedCodesAtom } from "#/atoms/saved";
+import { toastAtom } from "#/atoms/toast";
+import { t } from "#/core/i18n";
+import { toIso } from "#/core/time/units";
+import { MAX_CODES, type QrCode } from "#/models/QrCode";
 
 const PAYLOAD_BYTES = 16;
 

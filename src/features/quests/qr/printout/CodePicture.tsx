@@ -1,10 +1,11 @@
 import type { ReactNode, Ref } from "react";
+import { useTranslation } from "react-i18next";
 import QRCode from "react-native-qrcode-svg";
 import Svg, { G, Rect, Text, TSpan } from "react-native-svg";
 
-import { t } from "../../../../core/i18n";
-import type { QrCode } from "../../../../models/QrCode";
-import { fonts } from "../../../../ui/typography";
+import type { QrCode } from "#/models/QrCode";
+import { fonts } from "#/ui/typography";
+
 import { CODE_SIZE, nameSize, PAPER, QUIET_ZONE } from "./paper";
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 
 /** What the screen shows is the very drawing that is printed. */
 export function CodePicture({ code, ref }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <Svg
       ref={ref}

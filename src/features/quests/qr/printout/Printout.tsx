@@ -1,15 +1,16 @@
 import { lazy, type ReactNode, Suspense, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type Svg from "react-native-svg";
 
-import { t } from "../../../../core/i18n";
-import { useIsCompact } from "../../../../hooks/useIsCompact";
-import type { QrCode } from "../../../../models/QrCode";
-import { Button } from "../../../../ui/components/Button";
-import { FieldError } from "../../../../ui/components/FieldError";
-import { Text } from "../../../../ui/components/Text";
-import { radius, spacing } from "../../../../ui/tokens";
-import { CameraTrial } from "../../camera/CameraTrial";
+import { CameraTrial } from "#/features/quests/camera/CameraTrial";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import type { QrCode } from "#/models/QrCode";
+import { Button } from "#/ui/components/Button";
+import { FieldError } from "#/ui/components/FieldError";
+import { Text } from "#/ui/components/Text";
+import { radius, spacing } from "#/ui/tokens";
+
 import { ScanQuest } from "../ScanQuest";
 import { PAPER } from "./paper";
 import { useSending } from "./useSending";
@@ -20,6 +21,7 @@ const CodePicture = lazy(async () => ({
 
 /** A code shown large, with the ways to get it onto paper and to test that. */
 export function Printout({ code }: { code: QrCode }): ReactNode {
+  const { t } = useTranslation();
   const { id, name } = code;
   const [drawing, setDrawing] = useState<Svg | null>(null);
   const { error, send } = useSending(drawing, name);

@@ -1,6 +1,6 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
-import { t } from "../../../../core/i18n";
+import { t } from "#/core/i18n";
 
 /** The shared picture, in pixels, whatever the phone's density. */
 export const PAPER = { width: 1170, height: 1404 } as const;

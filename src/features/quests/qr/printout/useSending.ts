@@ -1,9 +1,10 @@
 import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import type Svg from "react-native-svg";
 
-import type { Sharing } from "../../../../core/device/Sharing";
-import { t } from "../../../../core/i18n";
-import { useDevice } from "../../../../hooks/useDevice";
+import type { Sharing } from "#/core/device/Sharing";
+import { useDevice } from "#/hooks/useDevice";
+
 import { fileNameOf, PAPER } from "./paper";
 
 interface Sending {
@@ -13,6 +14,7 @@ interface Sending {
 
 /** Hands the drawing, as a PNG, to the share sheet or to a printer. */
 export function useSending(drawing: Svg | null, name: string): Sending {
+  const { t } = useTranslation();
   const { sharing } = useDevice();
   const isEncoding = useRef(false);
   const [error, setError] = useState<string>();

@@ -1,5 +1,6 @@
-import type { Cancel } from "../../src/core/device/Cancel";
-import type { Display } from "../../src/core/device/Display";
+import type { Cancel } from "#/core/device/Cancel";
+import type { Display } from "#/core/device/Display";
+
 import type { PhoneMemory } from "./memory";
 import { Signal } from "./Signal";
 

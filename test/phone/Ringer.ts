@@ -2,10 +2,11 @@ import type {
   DueAlarm,
   Happening,
   RequestKind,
-} from "../../src/core/device/AlarmScheduler";
-import type { Clock } from "../../src/core/device/Clock";
-import { MINUTE_MS } from "../../src/core/time/units";
-import type { SoundId } from "../../src/models/Sound";
+} from "#/core/device/AlarmScheduler";
+import type { Clock } from "#/core/device/Clock";
+import { MINUTE_MS } from "#/core/time/units";
+import type { SoundId } from "#/models/Sound";
+
 import type { PhoneMemory } from "./memory";
 
 const VOLUME_KEY_STEP = 15;

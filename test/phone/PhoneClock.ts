@@ -1,13 +1,14 @@
 import { tzOffset } from "@date-fns/tz";
 
-import type { Cancel } from "../../src/core/device/Cancel";
-import type { Clock } from "../../src/core/device/Clock";
-import { MINUTE_MS } from "../../src/core/time/units";
+import type { Cancel } from "#/core/device/Cancel";
+import type { Clock } from "#/core/device/Clock";
+import { MINUTE_MS } from "#/core/time/units";
+
 import type { PhoneMemory } from "./memory";
 import { Signal } from "./Signal";
 
 /** The time that passes by itself: real in a browser, frozen in a test. */
-export interface Crystal {
+export interface TimeSource {
   read(): number;
   /** Replaces the earlier wake-up, if there is one. */
   wakeAfter(delayMs: number, callback: () => void): void;
@@ -25,15 +26,15 @@ export class PhoneClock implements Clock {
 
   constructor(
     private memory: PhoneMemory,
-    private crystal: Crystal,
+    private timeSource: TimeSource,
   ) {}
 
   now(): number {
-    return Math.floor(this.crystal.read() + this.memory.wallOffset);
+    return Math.floor(this.timeSource.read() + this.memory.wallOffset);
   }
 
   monotonic(): number {
-    return this.crystal.read() + this.memory.monotonicOffset;
+    return this.timeSource.read() + this.memory.monotonicOffset;
   }
 
   offsetAt(atMillis: number): number {
@@ -88,6 +89,8 @@ export class PhoneClock implements Clock {
 
   private awaitNextTimer(): void {
     const delayMs = (this.nextTimer()?.dueAt ?? Infinity) - this.monotonic();
-    this.crystal.wakeAfter(Math.min(delayMs, MINUTE_MS), () => this.advance(0));
+    this.timeSource.wakeAfter(Math.min(delayMs, MINUTE_MS), () =>
+      this.advance(0),
+    );
   }
 }

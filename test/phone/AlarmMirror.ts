@@ -2,14 +2,15 @@ import type {
   AlarmRequest,
   DueAlarm,
   RequestKind,
-} from "../../src/core/device/AlarmScheduler";
-import type { Clock } from "../../src/core/device/Clock";
-import { withRung } from "../../src/core/scheduling/outcomes";
-import { requestId } from "../../src/core/scheduling/wantedRequests";
-import { nextTrigger } from "../../src/core/time/nextTrigger";
-import { HOUR_MS, MINUTE_MS } from "../../src/core/time/units";
-import { instantOf } from "../../src/core/time/wallClock";
-import { isOneOff } from "../../src/models/Alarm";
+} from "#/core/device/AlarmScheduler";
+import type { Clock } from "#/core/device/Clock";
+import { withRung } from "#/core/scheduling/outcomes";
+import { requestId } from "#/core/scheduling/wantedRequests";
+import { nextTrigger } from "#/core/time/nextTrigger";
+import { HOUR_MS, MINUTE_MS } from "#/core/time/units";
+import { instantOf } from "#/core/time/wallClock";
+import { isOneOff } from "#/models/Alarm";
+
 import type { PhoneMemory } from "./memory";
 import type { Ringer } from "./Ringer";
 

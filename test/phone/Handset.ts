@@ -1,13 +1,11 @@
-import type { DueAlarm } from "../../src/core/device/AlarmScheduler";
-import type { KeyValueStorage } from "../../src/core/device/KeyValueStorage";
-import type {
-  Permission,
-  Permissions,
-} from "../../src/core/device/Permissions";
-import { timeText } from "../../src/core/time/timeText";
+import type { DueAlarm } from "#/core/device/AlarmScheduler";
+import type { KeyValueStorage } from "#/core/device/KeyValueStorage";
+import type { Permission, Permissions } from "#/core/device/Permissions";
+import { timeText } from "#/core/time/timeText";
+
 import { Accelerometer } from "./Accelerometer";
 import type { PhoneMemory } from "./memory";
-import { type Crystal, PhoneClock } from "./PhoneClock";
+import { PhoneClock, type TimeSource } from "./PhoneClock";
 import { PhoneDisplay } from "./PhoneDisplay";
 import { PhoneScheduler } from "./PhoneScheduler";
 import { Signal } from "./Signal";
@@ -34,9 +32,9 @@ export class Handset {
 
   constructor(
     readonly memory: PhoneMemory,
-    crystal: Crystal,
+    timeSource: TimeSource,
   ) {
-    this.clock = new PhoneClock(memory, crystal);
+    this.clock = new PhoneClock(memory, timeSource);
     this.scheduler = new PhoneScheduler(memory, this.clock);
     this.display = new PhoneDisplay(memory, this.changed);
     this.motion = new Accelerometer(this.clock);

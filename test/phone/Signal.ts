@@ -1,4 +1,4 @@
-import type { Cancel } from "../../src/core/device/Cancel";
+import type { Cancel } from "#/core/device/Cancel";
 
 export class Signal<Value = void> {
   private listeners = new Set<(value: Value) => void>();

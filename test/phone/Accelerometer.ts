@@ -1,6 +1,7 @@
-import type { Clock } from "../../src/core/device/Clock";
-import type { Motion, MotionSample } from "../../src/core/device/Motion";
-import { SECOND_MS } from "../../src/core/time/units";
+import type { Clock } from "#/core/device/Clock";
+import type { Motion, MotionSample } from "#/core/device/Motion";
+import { SECOND_MS } from "#/core/time/units";
+
 import { Signal } from "./Signal";
 
 const SAMPLE_MS = 20;

@@ -5,14 +5,15 @@ import type {
   RequestKind,
   RingStatus,
   SchedulerEvent,
-} from "../../src/core/device/AlarmScheduler";
-import type { Cancel } from "../../src/core/device/Cancel";
-import type { Clock } from "../../src/core/device/Clock";
-import { toMirror } from "../../src/core/scheduling/mirror";
-import { toIso } from "../../src/core/time/units";
-import { localTime, occurrenceOn } from "../../src/core/time/wallClock";
-import { newAlarm } from "../../src/models/Alarm";
-import { FIRST_SETTINGS } from "../../src/models/Settings";
+} from "#/core/device/AlarmScheduler";
+import type { Cancel } from "#/core/device/Cancel";
+import type { Clock } from "#/core/device/Clock";
+import { toMirror } from "#/core/scheduling/mirror";
+import { toIso } from "#/core/time/units";
+import { localTime, occurrenceOn } from "#/core/time/wallClock";
+import { newAlarm } from "#/models/Alarm";
+import { FIRST_SETTINGS } from "#/models/Settings";
+
 import { AlarmMirror } from "./AlarmMirror";
 import type { PhoneMemory } from "./memory";
 import { Ringer } from "./Ringer";

@@ -2,8 +2,8 @@ import type {
   AlarmRequest,
   DueAlarm,
   SchedulerEvent,
-} from "../../src/core/device/AlarmScheduler";
-import type { Grants } from "../../src/core/device/Permissions";
+} from "#/core/device/AlarmScheduler";
+import type { Grants } from "#/core/device/Permissions";
 
 export interface Ring {
   /** The alarm that is heard, then those that wait. */
