@@ -7,7 +7,9 @@ import { createRoot } from "react-dom/client";
 
 import { App } from "#/app/App";
 import { startRoust } from "#/app/startRoust";
+import type { Device } from "#/core/device/Device";
 
+import { withFaults } from "../test/phone/faults";
 import { connectInput } from "./browser/input";
 import { loadHandset } from "./browser/loadHandset";
 import { phoneApi } from "./browser/phoneApi";
@@ -43,13 +45,14 @@ function mount(id: string, content: ReactNode): void {
 
 const handset = loadHandset();
 const lens = new Lens();
-const phone = phoneApi(handset, lens);
+const failingCalls = new Set<string>();
+const phone = phoneApi(handset, lens, failingCalls);
 window.phone = phone;
 
 connectInput(handset);
 keepFocus(element("screen"));
 
-const store = await startRoust({
+const device: Device = {
   scheduler: handset.scheduler,
   clock: handset.clock,
   permissions: handset.permissions,
@@ -65,7 +68,9 @@ const store = await startRoust({
     getItem: async (key) => localStorage.getItem(key),
     setItem: async (key, value) => localStorage.setItem(key, value),
   }),
-});
+  log: { error: console.warn },
+};
+const store = await startRoust(withFaults(device, failingCalls));
 
 mount(
   "app",

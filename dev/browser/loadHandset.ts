@@ -45,7 +45,7 @@ export function loadHandset(): Handset {
     isSaved = false;
   });
   addEventListener("pagehide", save);
-  handset.scheduler.update();
+  handset.openApp();
   return handset;
 }
 

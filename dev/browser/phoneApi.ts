@@ -1,15 +1,16 @@
-import type { RequestKind } from "#/core/device/AlarmScheduler";
 import type { FrameLabel } from "#/core/device/Camera";
 import type { Permission } from "#/core/device/Permissions";
 
+import type { HeardSound } from "../../test/phone/AlarmService";
 import type { Handset, PhoneButton } from "../../test/phone/Handset";
+import type { AlarmRequest, Call } from "../../test/phone/logic/state";
 import type { Lens } from "../camera/Lens";
 import { checkedZone } from "./loadHandset";
 
 interface PhoneState {
   now: number;
-  sound: { kind: RequestKind; volume: number } | null;
-  requests: { id: string; atMillis: number; kind: RequestKind }[];
+  sound: Omit<HeardSound, "file"> | null;
+  requests: AlarmRequest[];
   notifications: string[];
   locked: boolean;
 }
@@ -23,7 +24,9 @@ interface PhoneApi {
   press(button: PhoneButton): void;
   lock(): void;
   unlock(): void;
-  reboot(): void;
+  /** The phone stays off for this long. */
+  reboot(offMs?: number): void;
+  setCall(call: Call): void;
   setPermission(permission: Permission, granted: boolean): void;
   accelerate(g: number): void;
   /** One scan of a printout of this payload. */
@@ -35,19 +38,23 @@ interface PhoneApi {
   /** The camera reports no error, and gives no frames. */
   stallCamera(): void;
   failWrites(on: boolean): void;
+  /** That device call, such as `motion.onSample`, throws until a reload. */
+  failCall(name: string): void;
 }
 
-export function phoneApi(handset: Handset, lens: Lens): PhoneApi {
-  const { clock, display, memory, scheduler } = handset;
+export function phoneApi(
+  handset: Handset,
+  lens: Lens,
+  failingCalls: Set<string>,
+): PhoneApi {
+  const { clock, display, memory, alarms } = handset;
   return {
     state() {
-      const sound = scheduler.ringer.sound();
+      const sound = alarms.sound();
       return {
         now: clock.now(),
         sound: sound && { kind: sound.kind, volume: sound.volume },
-        requests: scheduler.mirror
-          .requests()
-          .map(({ id, atMillis, kind }) => ({ id, atMillis, kind })),
+        requests: alarms.requests(),
         notifications: handset.notifications(),
         locked: memory.locked,
       };
@@ -55,15 +62,16 @@ export function phoneApi(handset: Handset, lens: Lens): PhoneApi {
     advance(ms) {
       clock.advance(ms);
       // The wall clock is whole milliseconds, so it can be due just before its timer.
-      scheduler.update();
+      alarms.update();
     },
     setTime: (ms) => handset.setTime(ms),
     setTimeZone: (zone) => handset.changeClock({ zone: checkedZone(zone) }),
     press: (button) => handset.press(button),
     lock: () => display.setLocked(true),
     unlock: () => display.setLocked(false),
-    reboot() {
-      handset.powerCycle();
+    setCall: (call) => handset.setCall(call),
+    reboot(offMs) {
+      handset.powerCycle(offMs);
       location.reload();
     },
     setPermission: (permission, granted) =>
@@ -74,5 +82,6 @@ export function phoneApi(handset: Handset, lens: Lens): PhoneApi {
     breakCamera: () => lens.setCondition("broken"),
     stallCamera: () => lens.setCondition("stalled"),
     failWrites: (on) => handset.failWrites(on),
+    failCall: (name) => void failingCalls.add(name),
   };
 }

@@ -1,8 +1,8 @@
 import type { Feedback } from "#/core/device/Feedback";
 import { SECOND_MS } from "#/core/time/units";
 
+import type { HeardSound } from "../../test/phone/AlarmService";
 import type { Handset } from "../../test/phone/Handset";
-import type { Sound } from "../../test/phone/Ringer";
 
 const FOLDER = "../../android/app/src/main/res/raw";
 const URLS = import.meta.glob<string>(
@@ -17,11 +17,11 @@ const URLS = import.meta.glob<string>(
 export function connectSpeaker(handset: Handset): Feedback {
   const player = document.body.appendChild(new Audio());
   player.loop = true;
-  let auditioned: Omit<Sound, "kind"> | null = null;
+  let auditioned: Omit<HeardSound, "kind"> | null = null;
   let loaded: string | undefined;
 
   function follow(): void {
-    const sound = handset.scheduler.ringer.sound() ?? auditioned;
+    const sound = handset.alarms.sound() ?? auditioned;
     if (sound?.file !== loaded) player.pause();
     if (sound && sound.file !== loaded) {
       player.src = URLS[`${FOLDER}/${sound.file}.wav`] ?? "";

@@ -28,7 +28,7 @@ export function SystemLayer({ handset }: Props): ReactNode {
 
 function SystemBars({ handset }: Props): ReactNode {
   useHandset(handset);
-  const { clock, display, memory, scheduler } = handset;
+  const { clock, display, memory, alarms } = handset;
   const { digits } = clockFace(
     localTime(clock.now(), clock),
     clock.uses24Hours(),
@@ -44,7 +44,7 @@ function SystemBars({ handset }: Props): ReactNode {
           </span>
         )}
         {!memory.grants.doNotDisturb && <Glyph name="minus-circle-outline" />}
-        {scheduler.mirror.requests().length > 0 && <Glyph name="alarm" />}
+        {alarms.requests().length > 0 && <Glyph name="alarm" />}
         <Glyph name="airplane" />
         <Glyph name="battery-80" />
       </div>

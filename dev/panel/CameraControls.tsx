@@ -3,7 +3,7 @@ import "../camera/cameraControls.css";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState, useSyncExternalStore } from "react";
 
-import type { Store } from "#/app/Store";
+import type { Store } from "#/atoms/device";
 import { ringSessionAtom } from "#/atoms/ring";
 import { savedCodesAtom } from "#/atoms/saved";
 import { codeOf } from "#/features/quests/qr/codeOf";

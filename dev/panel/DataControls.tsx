@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 
-import type { Store } from "#/app/Store";
-import { changeAlarmsAtom } from "#/atoms/alarms";
-import { changeCodesAtom } from "#/atoms/saved";
+import type { Store } from "#/atoms/device";
+import { changeAlarmsAtom, changeCodesAtom } from "#/atoms/saved";
 
 import type { Handset } from "../../test/phone/Handset";
 import { useHandset } from "../desk/useHandset";

@@ -8,9 +8,9 @@ import { useHandset } from "../desk/useHandset";
 
 export function Readout({ handset }: { handset: Handset }): ReactNode {
   useHandset(handset);
-  const { clock, scheduler } = handset;
-  const sound = scheduler.ringer.sound();
-  const [next] = scheduler.mirror.requests();
+  const { clock, alarms } = handset;
+  const sound = alarms.sound();
+  const [next] = alarms.requests();
 
   function when(atMillis: number): string {
     const time = localTime(atMillis, clock);

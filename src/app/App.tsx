@@ -4,11 +4,10 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeProvider } from "react-native-paper";
 
+import type { Store } from "#/atoms/device";
 import { Root } from "#/navigation/Root";
 import { paperTheme } from "#/ui/theme";
 import { colors } from "#/ui/tokens";
-
-import type { Store } from "./Store";
 
 /** Takes the store from `startRoust`. The entry point provides the safe area. */
 export function App({ store }: { store: Store }): ReactNode {

@@ -1,64 +1,112 @@
-import {
-  changeAlarmsAtom,
-  refusedAlarmIdsAtom,
-  savedAlarmsAtom,
-} from "#/atoms/alarms";
-import { ringFlowShowsAtom, ringSessionAtom } from "#/atoms/ring";
-import { savedSettingsAtom } from "#/atoms/saved";
-import type { Device } from "#/core/device/Device";
-import { createAlarmKeeper } from "#/core/scheduling/alarmKeeper";
-import { untilNextTry } from "#/core/storage/slot";
-import type { Slots } from "#/core/storage/slots";
-import { lastInputAtAtom, sendRingEventAtom } from "#/features/ringing/atoms";
-import { createRingController } from "#/features/ringing/services/ringController";
+import equal from "fast-deep-equal";
+import type { PrimitiveAtom } from "jotai";
 
-import type { Store } from "./Store";
+import { guardedAlarmIdAtom, refusedAlarmIdsAtom } from "#/atoms/alarms";
+import type { Store } from "#/atoms/device";
+import {
+  checkEndsAtAtom,
+  lastInputAtAtom,
+  nextCheckAtAtom,
+  ringFlowShowsAtom,
+  ringSessionAtom,
+  type RingSound,
+  ringSoundAtom,
+  sendRingEventAtom,
+} from "#/atoms/ring";
+import {
+  changeSavedAtom,
+  closeDamageNoticeAtom,
+  savedAtom,
+  storageTroubleAtom,
+} from "#/atoms/saved";
+import type { Ring } from "#/core/device/AlarmScheduler";
+import type { Device } from "#/core/device/Device";
+import { createCoordinator } from "#/core/scheduling/coordinator";
+import { GuardedRing } from "#/core/scheduling/guard";
+import type { Storage } from "#/core/storage/storage";
+import { createRingController } from "#/features/ringing/services/ringController";
 
 /** Starts scheduling and ringing. Returns the way to bring both up to date. */
 export function connectAlarms(
   store: Store,
   device: Device,
-  slots: Slots,
+  storage: Storage,
 ): () => void {
-  store.set(savedAlarmsAtom, slots.alarms.value);
+  const { scheduler, clock, display } = device;
 
-  const keeper = createAlarmKeeper({
-    device,
-    slot: slots.alarms,
-    settings: () => store.get(savedSettingsAtom),
-    soundingIds: () => ring.soundingIds(),
-    show(alarms, refusedIds) {
-      store.set(savedAlarmsAtom, alarms);
-      store.set(refusedAlarmIdsAtom, refusedIds);
-    },
-  });
+  function update<Value>(shown: PrimitiveAtom<Value>, value: Value): void {
+    if (!equal(store.get(shown), value)) store.set(shown, value);
+  }
+
+  store.set(savedAtom, storage.saved());
+  update(storageTroubleAtom, storage.trouble(store.get(savedAtom)));
 
   const ring = createRingController({
     device,
-    slot: slots.ringSession,
-    keeper,
+    stored: storage.slots.ringSession.value,
     saved: () => ({
-      alarms: store.get(savedAlarmsAtom),
-      settings: store.get(savedSettingsAtom),
+      ...store.get(savedAtom),
+      // Until they are read, the list holds only what the phone has anyway.
+      ...(store.get(storageTroubleAtom).unread.includes("alarms") && {
+        alarms: [],
+      }),
+      cancelledIds: storage.cancelledIds(),
     }),
-    show({ session, lastInputAt }) {
+    show({ session, lastInputAt }, status) {
+      const { check, nextCheckAt = null } = status ?? {};
       store.set(lastInputAtAtom, lastInputAt);
+      store.set(
+        checkEndsAtAtom,
+        check ? clock.monotonic() + check.leftMs : null,
+      );
+      store.set(nextCheckAtAtom, nextCheckAt);
+      update(ringSoundAtom, status?.ring ? soundOf(status.ring) : null);
       store.set(ringSessionAtom, session);
+    },
+    onUnsaved: () => coordinator.sync(),
+  });
+
+  const coordinator = createCoordinator({
+    device,
+    storage,
+    followRing: ring.follow,
+    show(saved, refusedIds) {
+      store.set(savedAtom, saved);
+      update(refusedAlarmIdsAtom, refusedIds);
+      update(storageTroubleAtom, storage.trouble(saved));
+      if (store.get(ringSessionAtom)?.borrowsChain) ring.follow();
     },
   });
 
+  store.set(sendRingEventAtom, ring.send);
+  store.set(changeSavedAtom, (keys, edit) =>
+    coordinator.change(keys, edit).catch((error: unknown) => {
+      if (error instanceof GuardedRing) {
+        store.set(guardedAlarmIdAtom, error.alarmId);
+      }
+      throw error;
+    }),
+  );
+  store.set(closeDamageNoticeAtom, () =>
+    storage.slots.damage.write([]).then(coordinator.sync),
+  );
+
   function coverLockScreen(): void {
-    device.display.showOverLockScreen(store.get(ringFlowShowsAtom));
+    display.showOverLockScreen(store.get(ringFlowShowsAtom));
   }
 
-  // The ring is saved first, or a later start could replay it over the edit.
-  store.set(changeAlarmsAtom, (edit) =>
-    ring.save().then(() => keeper.change(edit)),
-  );
-  store.set(sendRingEventAtom, ring.send);
-
-  ring.start();
+  coordinator.start();
+  scheduler.onChange(ring.notify);
+  ring.follow();
   coverLockScreen();
   store.sub(ringFlowShowsAtom, coverLockScreen);
-  return () => void keeper.refresh().then(ring.save).catch(untilNextTry);
+  return () => {
+    ring.follow();
+    coordinator.refresh();
+  };
+}
+
+function soundOf(ring: Ring): RingSound {
+  const { level, loweredTo, locked, attempts, softened } = ring;
+  return { level, loweredTo, locked, attempts, softened };
 }

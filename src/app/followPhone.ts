@@ -1,11 +1,9 @@
 import { nextRingAtom } from "#/atoms/alarms";
 import { readClockAtom } from "#/atoms/clock";
+import type { Store } from "#/atoms/device";
 import { grantsAtom, readGrantsAtom } from "#/atoms/permissions";
-import type { Cancel } from "#/core/device/Cancel";
-import type { Device } from "#/core/device/Device";
+import type { Cancel, Device } from "#/core/device/Device";
 import { MINUTE_MS } from "#/core/time/units";
-
-import type { Store } from "./Store";
 
 /** Keeps the store up with the minutes, clock changes and returns to the app. */
 export function followPhone(
@@ -24,8 +22,10 @@ export function followPhone(
   function onMinute(): void {
     readClock();
     // Android may hold an inexact alarm back, but an open app need not wait.
-    const isDue = (store.get(nextRingAtom) ?? Infinity) <= clock.now();
-    if (isDue && !store.get(grantsAtom).exactAlarms) refresh();
+    // An exact one is only looked into once word of it is a minute overdue.
+    const lateMs = clock.now() - (store.get(nextRingAtom) ?? Infinity);
+    if (lateMs >= (store.get(grantsAtom).exactAlarms ? MINUTE_MS : 0))
+      refresh();
   }
 
   function catchUp(): void {

@@ -1,31 +1,26 @@
 import { createStore } from "jotai";
 
 import { readClockAtom } from "#/atoms/clock";
-import { deviceAtom } from "#/atoms/device";
+import { deviceAtom, type Store } from "#/atoms/device";
 import { readGrantsAtom } from "#/atoms/permissions";
 import type { Device } from "#/core/device/Device";
-import { openSlots } from "#/core/storage/slots";
+import { tolerant } from "#/core/device/tolerant";
+import { createStorage } from "#/core/storage/storage";
 
 import { connectAlarms } from "./connectAlarms";
-import { connectStorage } from "./connectStorage";
 import { followPhone } from "./followPhone";
-import type { Store } from "./Store";
 
 /** Starts everything that runs outside React, with or without a screen. */
-export async function startRoust(device: Device): Promise<Store> {
-  const slots = await openSlots(device.storage);
+export async function startRoust(phone: Device): Promise<Store> {
+  const device = tolerant(phone);
+  const storage = createStorage(device);
+  // No first screen needs the journal, which can be long.
+  await storage.readWhatItCan({ except: "journal" });
+
   const store = createStore();
   store.set(deviceAtom, device);
   store.set(readClockAtom);
   store.set(readGrantsAtom);
-  const repairStorage = connectStorage(store, slots);
-  const refreshAlarms = connectAlarms(store, device, slots);
-
-  function refresh(): void {
-    repairStorage();
-    refreshAlarms();
-  }
-  refresh();
-  followPhone(store, device, refresh);
+  followPhone(store, device, connectAlarms(store, device, storage));
   return store;
 }

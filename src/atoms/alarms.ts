@@ -1,17 +1,17 @@
 import { atom } from "jotai";
 
-import { type Alarm, isListed } from "#/models/Alarm";
+import type { ScheduleContext } from "#/core/scheduling/upcoming";
+import { isListed } from "#/models/Alarm";
 
-import { injected } from "./injected";
-import type { Change } from "./saved";
-
-/** Every stored alarm, the hidden test alarm included. */
-export const savedAlarmsAtom = atom<Alarm[]>([]);
+import { clockReadingAtom } from "./clock";
+import { deviceAtom } from "./device";
+import { journalAtom, savedAlarmsAtom, savedSettingsAtom } from "./saved";
 
 /** The alarms whose requests the phone refused. */
 export const refusedAlarmIdsAtom = atom<string[]>([]);
 
-export const changeAlarmsAtom = injected<Change<Alarm[]>>("The alarm keeper");
+/** The alarm on whose account "No backing out" has just refused a change. */
+export const guardedAlarmIdAtom = atom<string | null>(null);
 
 export const listedAlarmsAtom = atom((get) =>
   get(savedAlarmsAtom)
@@ -24,10 +24,18 @@ export const listedAlarmsAtom = atom((get) =>
     ),
 );
 
-/** When the soonest listed alarm rings, or null if none is on. */
+/** When the soonest alarm or nap rings, or null if none is on. */
 export const nextRingAtom = atom((get) => {
-  const triggers = get(listedAlarmsAtom).flatMap(({ nextTriggerAt }) =>
-    nextTriggerAt ? Date.parse(nextTriggerAt) : [],
+  const triggers = get(savedAlarmsAtom).flatMap(({ nextTriggerAt, purpose }) =>
+    nextTriggerAt && purpose !== "test" ? Date.parse(nextTriggerAt) : [],
   );
   return triggers.length > 0 ? Math.min(...triggers) : null;
 });
+
+/** For `upcomingRings` and `nextRing`. It changes on the minute. */
+export const scheduleContextAtom = atom<ScheduleContext>((get) => ({
+  now: get(clockReadingAtom).now,
+  zone: get(deviceAtom).clock,
+  pause: get(savedSettingsAtom).pause,
+  journal: get(journalAtom),
+}));

@@ -2,8 +2,7 @@ import { atom } from "jotai";
 
 import { type LocalTime, localTime } from "#/core/time/wallClock";
 
-import { deviceAtom } from "./device";
-import { injected } from "./injected";
+import { deviceAtom, injected } from "./device";
 
 interface ClockReading {
   now: number;

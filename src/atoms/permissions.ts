@@ -4,8 +4,7 @@ import { selectAtom } from "jotai/utils";
 
 import type { Grants, Permission } from "#/core/device/Permissions";
 
-import { deviceAtom } from "./device";
-import { injected } from "./injected";
+import { deviceAtom, injected } from "./device";
 
 const lastReadGrantsAtom = injected<Grants>("The permissions");
 

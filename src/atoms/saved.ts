@@ -1,18 +1,49 @@
-import { atom } from "jotai";
+import { type Atom, atom } from "jotai";
 
-import type { QrCode } from "#/models/QrCode";
-import { FIRST_SETTINGS, type Settings } from "#/models/Settings";
+import type { Coordinator } from "#/core/scheduling/coordinator";
+import type { Saved, SavedKey, Trouble } from "#/core/storage/storage";
 
-import { injected } from "./injected";
+import { injected } from "./device";
 
 /** Writes the edit, then shows it. A failed write rejects and changes nothing. */
 export type Change<Value> = (edit: (current: Value) => Value) => Promise<void>;
 
-export const savedSettingsAtom = atom<Settings>(FIRST_SETTINGS);
-export const changeSettingsAtom = injected<Change<Settings>>("The settings");
+export const savedAtom = injected<Saved>("The saved data");
 
-export const savedCodesAtom = atom<QrCode[]>([]);
-export const changeCodesAtom = injected<Change<QrCode[]>>("The codes");
+/** For a change to several keys at once. */
+export const changeSavedAtom =
+  injected<Coordinator["change"]>("The coordinator");
 
-/** Something in storage could not be read at start. */
-export const storageDamagedAtom = atom(false);
+function changeOf<Key extends SavedKey>(key: Key): Atom<Change<Saved[Key]>> {
+  return atom(
+    (get) => (edit) =>
+      get(changeSavedAtom)(
+        [key],
+        (saved) => ({ [key]: edit(saved[key]) }) as Pick<Saved, Key>,
+      ),
+  );
+}
+
+/** Every stored alarm, with the nap and the hidden test alarm. */
+export const savedAlarmsAtom = atom((get) => get(savedAtom).alarms);
+export const changeAlarmsAtom = changeOf("alarms");
+
+export const savedSettingsAtom = atom((get) => get(savedAtom).settings);
+export const changeSettingsAtom = changeOf("settings");
+
+export const savedCodesAtom = atom((get) => get(savedAtom).qrCodes);
+export const changeCodesAtom = changeOf("qrCodes");
+
+export const savedThingsAtom = atom((get) => get(savedAtom).things);
+export const changeThingsAtom = changeOf("things");
+
+export const savedSoundsAtom = atom((get) => get(savedAtom).sounds);
+export const changeSoundsAtom = changeOf("sounds");
+
+export const journalAtom = atom((get) => get(savedAtom).journal);
+export const changeJournalAtom = changeOf("journal");
+
+export const storageTroubleAtom = atom<Trouble>({ notices: [], unread: [] });
+
+export const closeDamageNoticeAtom =
+  injected<() => Promise<void>>("The damage notice");

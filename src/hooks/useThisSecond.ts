@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import type { Cancel } from "#/core/device/Cancel";
+import type { Cancel } from "#/core/device/Device";
 import { SECOND_MS } from "#/core/time/units";
 
 import { useDevice } from "./useDevice";

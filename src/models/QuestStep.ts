@@ -8,7 +8,7 @@ export const PROBLEM_COUNT: Range = { min: 1, max: 10 };
 export const SHAKE_COUNT: Range = { min: 10, max: 200 };
 export const DIFFICULTIES = ["easy", "medium", "hard", "brutal"] as const;
 
-const questStepSchema = v.variant("type", [
+export const questStepSchema = v.variant("type", [
   v.object({
     id: idSchema,
     type: v.literal("simple"),
@@ -47,6 +47,7 @@ export const SWAP_REASONS = [
   "modelFailed",
   "noAccelerometer",
   "targetGone",
+  "questFailed",
   "gaveUp",
 ] as const;
 

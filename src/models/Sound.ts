@@ -1,3 +1,7 @@
+import * as v from "valibot";
+
+import { amountSchema, idSchema, instantSchema } from "./fields";
+
 /** From gentle to brutal. Each is a file of the same name in `res/raw`. */
 export const SOUND_IDS = [
   "chimes",
@@ -11,11 +15,34 @@ export type SoundId = (typeof SOUND_IDS)[number];
 
 export const STANDARD_SOUND: SoundId = "pulse";
 
-/** The first of the candidates that this release can play. */
+/** A sound that the user added. The phone keeps its audio under the same id. */
+export const ownSoundSchema = v.object({
+  id: idSchema,
+  name: v.string(),
+  durationMs: amountSchema,
+  createdAt: instantSchema,
+});
+
+export type OwnSound = v.InferOutput<typeof ownSoundSchema>;
+
+/** The first of the candidates that is built in. */
 export function playableSound(...candidates: string[]): SoundId {
-  return candidates.find(isSoundId) ?? STANDARD_SOUND;
+  return candidates.find(isBuiltIn) ?? STANDARD_SOUND;
 }
 
-function isSoundId(id: string): id is SoundId {
+/** The sounds that an alarm takes in turn. One that is gone gives way to the default. */
+export function soundsInTurn(
+  { soundId, soundIds = [] }: { soundId: string; soundIds?: string[] },
+  defaultSoundId: string,
+  ownSounds: OwnSound[],
+): string[] {
+  const exists = (id: string): boolean =>
+    isBuiltIn(id) || ownSounds.some((own) => own.id === id);
+  const ticked = [...new Set(soundIds)].filter(exists);
+  if (ticked.length > 0) return ticked;
+  return [[soundId, defaultSoundId].find(exists) ?? STANDARD_SOUND];
+}
+
+export function isBuiltIn(id: string): id is SoundId {
   return SOUND_IDS.some((known) => known === id);
 }

@@ -1,7 +1,6 @@
 import { startRoust } from "#/app/startRoust";
-import { savedAlarmsAtom } from "#/atoms/alarms";
-import { ringSessionAtom } from "#/atoms/ring";
-import { sendRingEventAtom } from "#/features/ringing/atoms";
+import { ringSessionAtom, sendRingEventAtom } from "#/atoms/ring";
+import { savedAlarmsAtom } from "#/atoms/saved";
 import { FIRST_SETTINGS } from "#/models/Settings";
 
 import { Handset } from "../phone/Handset";
@@ -15,6 +14,8 @@ export const settled = () => new Promise((resolve) => setImmediate(resolve));
 /** The real app, without its screens, on an in-memory phone whose time stands still. */
 export class FakePhone {
   disk = new Map();
+  /** What the app has written to the device's log. */
+  logged = [];
   /** What a listen button is playing. */
   auditioned = null;
   /** Device parts that a test adds, such as a scripted camera. */
@@ -52,6 +53,7 @@ export class FakePhone {
   /** Starts a new process, in place of any that is running. */
   async startApp() {
     this.kill();
+    this.handset.openApp();
     const { scheduler, clock, permissions, display, motion } = this.handset;
     this.process = new AppProcess({
       scheduler,
@@ -70,20 +72,22 @@ export class FakePhone {
         getItem: async (key) => this.disk.get(key) ?? null,
         setItem: async (key, value) => void this.disk.set(key, value),
       }),
+      log: { error: (what, cause) => this.logged.push({ what, cause }) },
       ...this.extraParts,
     });
     this.process.beforeCall = this.beforeCall;
     this.store = await startRoust(this.process.device);
     await settled();
+    await this.advance(0);
   }
 
   kill() {
     this.process?.kill();
   }
 
-  reboot(offForMs = 0) {
+  reboot(offForMs = 0, clockAt = undefined) {
     this.kill();
-    this.handset.powerCycle(offForMs);
+    this.handset.powerCycle(offForMs, clockAt);
   }
 
   async advance(ms) {
@@ -123,12 +127,12 @@ export class FakePhone {
   }
 
   get sound() {
-    return this.handset.scheduler.ringer.sound();
+    return this.handset.alarms.sound();
   }
 
   /** The armed requests, as ISO times. */
   armed(kind = "main") {
-    return this.handset.scheduler.mirror
+    return this.handset.alarms
       .requests()
       .filter((request) => request.kind === kind)
       .map(({ atMillis }) =>

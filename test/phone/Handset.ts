@@ -1,9 +1,11 @@
-import type { DueAlarm } from "#/core/device/AlarmScheduler";
-import type { KeyValueStorage } from "#/core/device/KeyValueStorage";
+import type { KeyValueStorage } from "#/core/device/Device";
 import type { Permission, Permissions } from "#/core/device/Permissions";
 import { timeText } from "#/core/time/timeText";
+import { fieldsOf } from "#/core/time/wallClock";
 
 import { Accelerometer } from "./Accelerometer";
+import { AlarmService } from "./AlarmService";
+import { askedCheck, type Call, sunriseOf } from "./logic/state";
 import type { PhoneMemory } from "./memory";
 import { PhoneClock, type TimeSource } from "./PhoneClock";
 import { PhoneDisplay } from "./PhoneDisplay";
@@ -16,6 +18,7 @@ export type PhoneButton = "volumeDown" | "back" | "home";
 export class Handset {
   readonly changed = new Signal();
   readonly clock: PhoneClock;
+  readonly alarms: AlarmService;
   readonly scheduler: PhoneScheduler;
   readonly display: PhoneDisplay;
   readonly motion: Accelerometer;
@@ -35,14 +38,12 @@ export class Handset {
     timeSource: TimeSource,
   ) {
     this.clock = new PhoneClock(memory, timeSource);
-    this.scheduler = new PhoneScheduler(memory, this.clock);
+    this.alarms = new AlarmService(memory, this.clock);
+    this.scheduler = new PhoneScheduler(memory, this.alarms);
     this.display = new PhoneDisplay(memory, this.changed);
     this.motion = new Accelerometer(this.clock);
-    this.scheduler.changed.listen((events) => {
+    this.alarms.changed.listen((beganToSound) => {
       const { notifications, fullScreen } = memory.grants;
-      const beganToSound = events.some(
-        ({ type }) => type === "fired" || type === "sunriseStarted",
-      );
       if (beganToSound && notifications && fullScreen)
         this.display.setAppOpen(true);
       this.changed.emit();
@@ -61,16 +62,23 @@ export class Handset {
   }
 
   notifications(): string[] {
-    const { grants, ring, sunrise, missed, uses24Hours } = this.memory;
-    if (!grants.notifications) return [];
-    const about = (title: string, { alarm }: DueAlarm): string =>
-      [title, timeText(alarm, uses24Hours), alarm.label]
-        .filter(Boolean)
-        .join(" · ");
+    const { grants, missedNotices, uses24Hours, forceStopped } = this.memory;
+    if (!grants.notifications || forceStopped) return [];
+    const { state } = this.alarms;
+    const sunrise = sunriseOf(state);
+    const about = (
+      title: string,
+      due?: { local: string; label: string } | null,
+    ): string[] => {
+      if (!due) return [];
+      const time = timeText(fieldsOf(due.local), uses24Hours);
+      return [[title, time, due.label].filter(Boolean).join(" · ")];
+    };
     return [
-      ...(ring ? [about("Alarm", ring.queue[0])] : []),
-      ...(sunrise ? [about("Sunrise", sunrise)] : []),
-      ...missed.map((due) => about("Missed alarm", due)),
+      ...about("Alarm", state.ring?.queue[0].occurrence),
+      ...about("Still up?", askedCheck(state)?.occurrence),
+      ...about("Sunrise", sunrise && { ...sunrise.alarm, ...sunrise.next }),
+      ...missedNotices.flatMap((due) => about("Missed alarm", due)),
     ];
   }
 
@@ -88,20 +96,18 @@ export class Handset {
   }
 
   press(button: PhoneButton): void {
-    if (button === "volumeDown") {
-      return this.scheduler.update(() =>
-        this.scheduler.ringer.pressVolumeDown(),
-      );
-    }
+    if (button === "volumeDown") return this.alarms.pressVolumeDown();
     if (this.display.foreground() !== "app") return;
     if (button === "back" && this.display.pressBack()) return;
     this.display.setAppOpen(false);
-    const { ring, grants } = this.memory;
-    if (ring && grants.returnAfterHome) this.display.setAppOpen(true);
+    const { grants } = this.memory;
+    if (this.alarms.state.ring && grants.returnAfterHome)
+      this.display.setAppOpen(true);
   }
 
   setPermission(permission: Permission, granted: boolean): void {
     this.memory.grants[permission] = granted;
+    this.alarms.update();
     this.display.resumeApp();
   }
 
@@ -110,13 +116,35 @@ export class Handset {
     this.changed.emit();
   }
 
-  /** The caller ends the app's process. A ring keeps the time that it had left. */
-  powerCycle(offForMs = 0): void {
-    const { ring } = this.memory;
-    const leftMs = ring && ring.timeoutAt - this.clock.monotonic();
+  setCall(call: Call): void {
+    this.memory.call = call;
+    this.alarms.update();
+  }
+
+  /** The caller ends the app's process. `clockAt` is a wrong time to boot with. */
+  powerCycle(offForMs: number = 0, clockAt?: number): void {
+    this.alarms.update();
     this.clock.powerCycle(offForMs);
-    this.memory.missed = [];
-    if (leftMs !== null) this.scheduler.ringer.setTimers(leftMs, null);
-    void this.scheduler.rearm();
+    if (clockAt !== undefined) {
+      this.memory.wallOffset += clockAt - this.clock.now();
+    }
+    this.memory.boot += 1;
+    this.memory.missedNotices = [];
+    this.memory.call = "none";
+    this.alarms.restart();
+  }
+
+  /** The caller ends the app's process. Nothing rings until `openApp`. */
+  forceStop(): void {
+    this.alarms.update();
+    this.memory.forceStopped = true;
+    this.memory.missedNotices = [];
+    this.changed.emit();
+  }
+
+  /** As the app's process starts. */
+  openApp(): void {
+    this.memory.forceStopped = false;
+    this.alarms.restart();
   }
 }

@@ -1,11 +1,10 @@
-import { tzOffset } from "@date-fns/tz";
-
-import type { Cancel } from "#/core/device/Cancel";
 import type { Clock } from "#/core/device/Clock";
+import type { Cancel } from "#/core/device/Device";
 import { MINUTE_MS } from "#/core/time/units";
 
 import type { PhoneMemory } from "./memory";
 import { Signal } from "./Signal";
+import { zoneNamed } from "./zones";
 
 /** The time that passes by itself: real in a browser, frozen in a test. */
 export interface TimeSource {
@@ -38,7 +37,7 @@ export class PhoneClock implements Clock {
   }
 
   offsetAt(atMillis: number): number {
-    return tzOffset(this.memory.zone, new Date(atMillis)) * MINUTE_MS;
+    return zoneNamed(this.memory.zone).offsetAt(atMillis);
   }
 
   uses24Hours(): boolean {

@@ -1,4 +1,4 @@
-import type { Cancel } from "#/core/device/Cancel";
+import type { Cancel } from "#/core/device/Device";
 import type { Display } from "#/core/device/Display";
 
 import type { PhoneMemory } from "./memory";

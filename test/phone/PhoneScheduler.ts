@@ -1,132 +1,103 @@
 import type {
-  AlarmRequest,
   AlarmScheduler,
   MirroredAlarm,
+  MirrorEntry,
   RequestKind,
   RingStatus,
-  SchedulerEvent,
 } from "#/core/device/AlarmScheduler";
-import type { Cancel } from "#/core/device/Cancel";
-import type { Clock } from "#/core/device/Clock";
-import { toMirror } from "#/core/scheduling/mirror";
-import { toIso } from "#/core/time/units";
-import { localTime, occurrenceOn } from "#/core/time/wallClock";
-import { newAlarm } from "#/models/Alarm";
-import { FIRST_SETTINGS } from "#/models/Settings";
+import type { Cancel } from "#/core/device/Device";
 
-import { AlarmMirror } from "./AlarmMirror";
+import type { AlarmService } from "./AlarmService";
+import { passChecks } from "./logic/check";
+import { toMirrorMessage, toRingStatus } from "./logic/messages";
+import {
+  finishEarly,
+  followWallClock,
+  putRequest,
+  removeRequest,
+} from "./logic/mirror";
+import { answer, ringAgain, setLevel, withdraw } from "./logic/ringing";
+import { setIdleDeadline } from "./logic/ringTimers";
 import type { PhoneMemory } from "./memory";
-import { Ringer } from "./Ringer";
-import { Signal } from "./Signal";
 
 /** Stands in for the native alarm module. */
 export class PhoneScheduler implements AlarmScheduler {
-  readonly ringer: Ringer;
-  readonly mirror: AlarmMirror;
-  /** After any change, with the events that it added. */
-  readonly changed = new Signal<SchedulerEvent[]>();
-  private unacknowledged = new Signal<SchedulerEvent[]>();
-  readonly onEvents = this.unacknowledged.listen;
-  private cancelWakeUp: Cancel = () => {};
-
   constructor(
     private memory: PhoneMemory,
-    private clock: Clock,
-  ) {
-    this.ringer = new Ringer(memory, clock, (happening) => {
-      memory.lastSequence += 1;
-      memory.events.push({ ...happening, sequence: memory.lastSequence });
-    });
-    this.mirror = new AlarmMirror(memory, clock, this.ringer);
-  }
-
-  /** Makes a change, deals with all that is then due, and tells the app. */
-  update(change: () => void = () => {}): void {
-    const seen = this.memory.lastSequence;
-    change();
-    this.ringer.runTimers();
-    this.mirror.catchUp();
-
-    const nextRequestAt = this.mirror.requests()[0]?.atMillis ?? Infinity;
-    this.cancelWakeUp();
-    this.cancelWakeUp = this.clock.after(
-      Math.min(nextRequestAt - this.clock.now(), this.ringer.msToNextTimer()),
-      () => this.update(),
-    );
-
-    const added = this.memory.events.filter(({ sequence }) => sequence > seen);
-    if (added.length > 0) this.unacknowledged.emit([...this.memory.events]);
-    this.changed.emit(added);
-  }
+    private service: AlarmService,
+  ) {}
 
   async scheduleExact(
-    id: string,
+    _id: string,
     atMillis: number,
     kind: RequestKind,
     alarm: MirroredAlarm,
+    local: string,
   ): Promise<void> {
-    this.update(() => {
-      this.mirror.catchUp();
-      this.mirror.put({ id, atMillis, kind, alarm });
-    });
+    const due = { local, atMillis };
+    this.service.update((state) => putRequest(state, kind, alarm, due));
   }
 
   async cancel(id: string): Promise<void> {
-    this.update(() => {
-      this.mirror.catchUp();
-      this.mirror.cancel(id);
-    });
+    this.service.update((state) => removeRequest(state, id));
   }
 
   canScheduleExact(): boolean {
     return this.memory.grants.exactAlarms;
   }
 
-  async rearm(): Promise<AlarmRequest[]> {
-    this.update(() => this.mirror.followWallClock());
-    return this.mirror.requests();
+  async rearm(): Promise<void> {
+    this.service.update(followWallClock);
+  }
+
+  mirror(): MirrorEntry[] {
+    return toMirrorMessage(this.service.state);
   }
 
   startRinging(alarmId: string): void {
-    const atMillis = this.clock.now();
-    const { day, hour, minute } = localTime(atMillis, this.clock);
-    const standard = newAlarm(
-      { id: alarmId, hour, minute, createdAt: toIso(atMillis) },
-      FIRST_SETTINGS,
-    );
-    const alarm = toMirror(
-      standard,
-      occurrenceOn(day, standard),
-      FIRST_SETTINGS,
-    );
-    this.update(() => this.ringer.enqueue({ alarm, atMillis }));
+    this.service.update((state) => ringAgain(state, alarmId));
   }
 
-  stopRinging(alarmId: string): void {
-    this.update(() => this.ringer.stop(alarmId, "stopped"));
+  stopRinging(alarmId: string, swaps: number): void {
+    this.service.update((state) => answer(state, alarmId, swaps));
+  }
+
+  withdrawRing(alarmId: string): void {
+    this.service.update((state) => withdraw(state, alarmId));
+  }
+
+  finishEarly(id: string, local: string, takenMs: number, swaps: number): void {
+    const finish = { takenMs, swaps };
+    this.service.update((state) => finishEarly(state, id, local, finish));
+  }
+
+  passCheck(): void {
+    this.service.update(passChecks);
   }
 
   stopSunrise(): void {
-    this.update(() => this.ringer.followSunrise(null));
+    this.service.update((state) => (state.sunriseId = null));
   }
 
   setVolumeLock(level: number, on: boolean): void {
-    this.update(() => this.ringer.setVolume(level, on));
+    this.service.update(({ ring }) => ring && setLevel(ring, level, on));
   }
 
-  setTimers(timeoutMs: number, deadlineMs: number | null): void {
-    this.update(() => this.ringer.setTimers(timeoutMs, deadlineMs));
+  setIdleDeadline(afterMs: number | null): void {
+    this.service.update((state) => setIdleDeadline(state, afterMs));
   }
 
   ringStatus(): RingStatus {
-    const { ring, sunrise, events } = this.memory;
-    return { sounding: [...(ring?.queue ?? [])], sunrise, events: [...events] };
+    return toRingStatus(this.service.stateNow());
   }
 
-  acknowledge(throughSequence: number): void {
-    this.memory.events = this.memory.events.filter(
-      ({ sequence }) => sequence > throughSequence,
-    );
-    this.changed.emit([]);
+  onChange(listener: (status: RingStatus) => void): Cancel {
+    return this.service.statusChanged.listen(listener);
+  }
+
+  acknowledge(through: number): void {
+    this.service.update((state) => {
+      state.events = state.events.filter(({ sequence }) => sequence > through);
+    });
   }
 }

@@ -1,4 +1,4 @@
-import type { Cancel } from "#/core/device/Cancel";
+import type { Cancel } from "#/core/device/Device";
 
 export class Signal<Value = void> {
   private listeners = new Set<(value: Value) => void>();

@@ -1,44 +1,36 @@
-import type {
-  AlarmRequest,
-  DueAlarm,
-  SchedulerEvent,
-} from "#/core/device/AlarmScheduler";
+import type { Occurrence } from "#/core/device/AlarmScheduler";
 import type { Grants } from "#/core/device/Permissions";
 
-export interface Ring {
-  /** The alarm that is heard, then those that wait. */
-  queue: [DueAlarm, ...DueAlarm[]];
-  locked: boolean;
-  attempts: number;
-  /** On the monotonic clock. */
-  timeoutAt: number;
-  deadlineAt: number | null;
-  volumeBefore: number;
-}
+import type { AlarmState, Call } from "./logic/state";
 
 /** What the phone itself knows, all of which outlives the app's process. */
 export interface PhoneMemory {
   wallOffset: number;
   monotonicOffset: number;
+  boot: number;
   zone: string;
   uses24Hours: boolean;
   firstWeekday: number;
   grants: Grants;
   locked: boolean;
   writesFail: boolean;
-  alarmVolume: number;
-  requests: Record<string, AlarmRequest>;
-  events: SchedulerEvent[];
-  lastSequence: number;
-  ring: Ring | null;
-  sunrise: DueAlarm | null;
-  missed: DueAlarm[];
+  /** After a force stop nothing of Roust's runs until it is opened. */
+  forceStopped: boolean;
+  call: Call;
+  /** The alarm stream, from step 1 to `volumeSteps`. */
+  volumeStep: number;
+  volumeSteps: number;
+  /** Kotlin's file. Null until it is first written. */
+  alarmState: AlarmState | null;
+  /** Each "Missed alarm" notification. */
+  missedNotices: Occurrence[];
 }
 
 export function freshMemory(overrides: Partial<PhoneMemory>): PhoneMemory {
   return {
     wallOffset: 0,
     monotonicOffset: 0,
+    boot: 1,
     zone: "UTC",
     uses24Hours: false,
     firstWeekday: 0,
@@ -54,13 +46,12 @@ export function freshMemory(overrides: Partial<PhoneMemory>): PhoneMemory {
     },
     locked: false,
     writesFail: false,
-    alarmVolume: 50,
-    requests: {},
-    events: [],
-    lastSequence: 0,
-    ring: null,
-    sunrise: null,
-    missed: [],
+    forceStopped: false,
+    call: "none",
+    volumeStep: 50,
+    volumeSteps: 100,
+    alarmState: null,
+    missedNotices: [],
     ...overrides,
   };
 }

@@ -1,70 +1,114 @@
-import type { Alarm } from "#/models/Alarm";
-import type { SoundId } from "#/models/Sound";
+import type { Calendar, Due } from "#/core/scheduling/calendar";
+import type { LocalDate, LocalDateTime } from "#/core/time/wallClock";
+import type { CheckResult, JournalEntry, MissReason } from "#/models/Journal";
 
-import type { Cancel } from "./Cancel";
+import type { Cancel } from "./Device";
 
 export type RequestKind = "main" | "pre";
 
-/** All that the phone needs to ring an alarm, and re-arm it, on its own. */
-export interface MirroredAlarm extends Pick<
-  Alarm,
-  | "id"
-  | "hour"
-  | "minute"
-  | "repeatDays"
-  | "label"
-  | "volume"
-  | "vibrate"
-  | "volumeLock"
-  | "preAlarmMinutes"
-> {
-  soundId: SoundId;
-  /** The local date and time that is armed, such as `2027-01-08T07:00`. */
-  occurrence: string;
-  /** Never rung again. The phone adds these to the ones that it has rung. */
-  rungOccurrences: string[];
-  /** How long it rings unanswered. */
-  timeoutMs: number;
-  /** Keeps its instant when the zone or the clock changes: the test alarm. */
-  pinned: boolean;
-  /** Its record could not be read, so the mirror holds the only copy. */
-  stranded: boolean;
+/** Android cannot list what is armed, so ids are derived. */
+export function requestId(alarmId: string, kind: RequestKind): string {
+  return `${alarmId}:${kind}`;
 }
 
-/** An occurrence of an alarm, with the instant at which it is due. */
-export interface DueAlarm {
-  alarm: MirroredAlarm;
-  atMillis: number;
-}
-
-export interface AlarmRequest extends DueAlarm {
-  /** `<alarm id>:<kind>`, since Android cannot list what is armed. */
+/** All that the phone needs to ring an alarm for ever, on its own. */
+export interface MirroredAlarm extends Calendar {
   id: string;
-  kind: RequestKind;
+  saveId: string;
+  /** A nap and a test have no calendar. They shift when the clock is set. */
+  purpose: JournalEntry["purpose"];
+  /** Marks a one-off, which is never missed before this date. */
+  onceOn: LocalDate | null;
+  label: string;
+  /** Taken in turn. */
+  sounds: string[];
+  /** Built in, for when an own sound fails or goes unanswered. */
+  spareSound: string;
+  volume: number;
+  vibrate: boolean;
+  volumeLock: boolean;
+  gentleStart: boolean;
+  quietQuests: boolean;
+  guarded: boolean;
+  preAlarmMinutes: number;
+  checkMinutes: number;
+  /** The saved alarm as JSON. The phone only hands it back. */
+  definition: string;
+  /** What else this copy was made from, such as the pause. Only handed back. */
+  context: string;
 }
 
-export type Happening =
-  | ({ type: "fired"; firedAtMillis: number } & DueAlarm)
-  /** Found 60 minutes late or more. The phone has posted "Missed alarm". */
-  | ({ type: "missed" } & DueAlarm)
-  /** `atMillis` is the main alarm's. Told again if that moves. */
-  | ({ type: "sunriseStarted" } & DueAlarm)
-  | { type: "sunriseEnded"; alarmId: string }
-  /** Under the lock only. `attempts` is the count so far in this ring. */
-  | { type: "volumeLowered"; alarmId: string; attempts: number }
-  | { type: "deadlinePassed"; alarmId: string }
-  /** The phone has stopped this ring and posted "Missed alarm". */
-  | { type: "timedOut"; alarmId: string }
-  /** Echoes `stopRinging`, so that a finish outlives a failed write. */
-  | { type: "stopped"; alarmId: string };
+/** An alarm in the phone's mirror. With no ring left, it stays until cancelled. */
+export interface MirrorEntry extends Pick<
+  MirroredAlarm,
+  "id" | "definition" | "context"
+> {
+  next: Due | null;
+  hasSunrise: boolean;
+}
+
+/** One due ring. */
+export interface Occurrence
+  extends Due, Pick<MirroredAlarm, "saveId" | "purpose" | "label"> {
+  id: string;
+  alarmId: string;
+}
+
+/** An alarm that the sleeper is to see now. */
+export interface ShownAlarm extends Due {
+  /** Names this showing. A ring that comes back after a check has a new one. */
+  key: string;
+  alarmId: string;
+  definition: string;
+}
+
+/** The sound. All its durations are counted at the moment of reading. */
+export interface Ring {
+  /** Their chains are done in this order. `round` counts the checks so far. */
+  queue: (ShownAlarm & { round: number })[];
+  level: number;
+  /** Set while the sleeper has turned it down, without the lock. */
+  loweredTo: number | null;
+  locked: boolean;
+  attempts: number;
+  /** Idle returns so far. */
+  dozes: number;
+  /** An idle deadline is running. */
+  questing: boolean;
+  /** Why it is quieter than its level, on purpose. */
+  softened: "call" | "quest" | "gentleStart" | null;
+  ringMs: number;
+}
+
+export type OccurrenceEvent = { occurrence: Occurrence } & (
+  | { type: "fired" }
+  /** Found an hour late or more, or cut off for as long. */
+  | { type: "missed"; reason?: MissReason }
+  | { type: "timedOut"; reason?: MissReason }
+  | {
+      type: "answered" | "early";
+      takenMs: number;
+      dozes: number;
+      swaps: number;
+      lastResort: boolean;
+    }
+  /** `round` counts from 1. */
+  | { type: "checked"; round: number; result: CheckResult }
+  /** It never happened: the clock or the zone was wrong. */
+  | { type: "undone" }
+);
+
+export type EventBody = OccurrenceEvent | { type: "clockSet" };
 
 /** Kept by the phone, through kills and reboots, until acknowledged. */
-export type SchedulerEvent = Happening & { sequence: number };
+export type SchedulerEvent = EventBody & { sequence: number; at: number };
 
 export interface RingStatus {
-  /** The alarm that is heard, then those that wait behind it. */
-  sounding: DueAlarm[];
-  sunrise: DueAlarm | null;
+  ring: Ring | null;
+  sunrise: ShownAlarm | null;
+  /** "Still up?" is being asked, and the alarm rings again after `leftMs`. */
+  check: (ShownAlarm & { leftMs: number }) | null;
+  nextCheckAt: number | null;
   events: SchedulerEvent[];
 }
 
@@ -76,25 +120,37 @@ export interface AlarmScheduler {
     atMillis: number,
     kind: RequestKind,
     alarm: MirroredAlarm,
+    local: LocalDateTime,
   ): Promise<void>;
   /** Cancelling a main request drops its alarm from the mirror. */
   cancel(id: string): Promise<void>;
   canScheduleExact(): boolean;
-  /** Catches up on what is overdue, arms the whole mirror and lists it. */
-  rearm(): Promise<AlarmRequest[]>;
+  /** Catches up on what is overdue, and arms the whole mirror again. */
+  rearm(): Promise<void>;
+  mirror(): MirrorEntry[];
 
   /** Rings the alarm, after any others. Does nothing if it is sounding. */
   startRinging(alarmId: string): void;
-  /** The sound stops once no alarm is left waiting. */
-  stopRinging(alarmId: string): void;
+  /** Its chain is finished. The sound stops once no alarm is left waiting. */
+  stopRinging(alarmId: string, swaps: number): void;
+  /** It rang only because its cancel never arrived. */
+  withdrawRing(alarmId: string): void;
+  /** "I'm up": this ring of the alarm counts as done. */
+  finishEarly(
+    alarmId: string,
+    local: LocalDateTime,
+    takenMs: number,
+    swaps: number,
+  ): void;
+  passCheck(): void;
   stopSunrise(): void;
   /** Sets the ring's volume, 0 to 100, and whether decreases are undone. */
   setVolumeLock(level: number, on: boolean): void;
-  /** Replaces the ring's two monotonic timers. */
-  setTimers(timeoutMs: number, deadlineMs: number | null): void;
+  /** A quest is open, and goes idle after this long. Null: it has closed. */
+  setIdleDeadline(afterMs: number | null): void;
 
   ringStatus(): RingStatus;
-  /** Called with every unacknowledged event whenever one is added. */
-  onEvents(listener: (events: SchedulerEvent[]) => void): Cancel;
+  /** Told at each change and re-arm. The status may be stale when it arrives. */
+  onChange(listener: (status: RingStatus) => void): Cancel;
   acknowledge(throughSequence: number): void;
 }

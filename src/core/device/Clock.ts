@@ -1,4 +1,4 @@
-import type { Cancel } from "./Cancel";
+import type { Cancel } from "./Device";
 
 export interface Zone {
   /** How many milliseconds local time is ahead of UTC at that instant. */

@@ -3,11 +3,26 @@ import type { Camera } from "./Camera";
 import type { Clock } from "./Clock";
 import type { Display } from "./Display";
 import type { Feedback } from "./Feedback";
-import type { KeyValueStorage } from "./KeyValueStorage";
 import type { Motion } from "./Motion";
 import type { Permissions } from "./Permissions";
-import type { Randomness } from "./Randomness";
 import type { Sharing } from "./Sharing";
+
+/** Ends a subscription or a timer. */
+export type Cancel = () => void;
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export interface Randomness {
+  secureBytes(count: number): Promise<Uint8Array>;
+}
+
+/** For failures that nobody waits for. `what` holds no label or payload. */
+export interface Log {
+  error(what: string, cause: unknown): void;
+}
 
 /** Everything that Roust needs from a phone. Each entry point hands one in. */
 export interface Device {
@@ -21,4 +36,5 @@ export interface Device {
   camera: Camera;
   sharing: Sharing;
   randomness: Randomness;
+  log: Log;
 }

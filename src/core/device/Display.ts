@@ -1,4 +1,4 @@
-import type { Cancel } from "./Cancel";
+import type { Cancel } from "./Device";
 
 export interface Display {
   /** The app came into sight, or left it. Closing the shade says `true` again. */

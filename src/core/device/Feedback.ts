@@ -1,6 +1,6 @@
 import type { SoundId } from "#/models/Sound";
 
-import type { Cancel } from "./Cancel";
+import type { Cancel } from "./Device";
 
 export type Haptic = "tick" | "success" | "failure";
 

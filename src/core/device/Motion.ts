@@ -1,4 +1,4 @@
-import type { Cancel } from "./Cancel";
+import type { Cancel } from "./Device";
 
 export interface MotionSample {
   /** The magnitude with gravity in it, so a resting phone reads 1. */

@@ -1,61 +1,104 @@
-import type { DueAlarm, MirroredAlarm } from "#/core/device/AlarmScheduler";
-import { HOUR_MS, toIso } from "#/core/time/units";
-import { type Alarm, newAlarm } from "#/models/Alarm";
+import type { MirroredAlarm } from "#/core/device/AlarmScheduler";
+import { readAlarm } from "#/core/storage/alarmShape";
+import { toIso } from "#/core/time/units";
+import { fieldsOf } from "#/core/time/wallClock";
+import { type Alarm, isOneOff, newAlarm, repeats } from "#/models/Alarm";
 import type { Settings } from "#/models/Settings";
-import { playableSound } from "#/models/Sound";
+import { type OwnSound, playableSound, soundsInTurn } from "#/models/Sound";
 
-/** How long an alarm rings unanswered before it counts as missed. */
-export const TIMEOUT_MS = HOUR_MS;
+import type { Calendar, Due } from "./calendar";
+import { calendarFor } from "./upcoming";
 
-type SharedFields = Omit<
-  Pick<Alarm, keyof Alarm & keyof MirroredAlarm>,
-  "soundId" | "rungOccurrences"
->;
+/** What the phone's copy of an alarm depends on, besides the alarm. */
+export interface MirrorSources {
+  settings: Settings;
+  sounds: OwnSound[];
+}
 
-/** What a saved alarm and the phone's copy of it have in common. */
-export function sharedFields(alarm: SharedFields): SharedFields {
+const NO_CALENDAR: Calendar = { cycle: null, added: [], omitted: [] };
+
+/** What a scheduling pass changes is no reason to send an alarm again. */
+const RESULTS_OF_A_PASS = {
+  enabled: undefined,
+  nextTriggerAt: undefined,
+  nextLocal: undefined,
+  nativeRequestIds: undefined,
+  spent: undefined,
+  graceUntil: undefined,
+};
+
+const definitions = new WeakMap<Alarm, string>();
+
+export function definitionText(alarm: Alarm): string {
+  const text =
+    definitions.get(alarm) ??
+    JSON.stringify({ ...alarm, ...RESULTS_OF_A_PASS });
+  definitions.set(alarm, text);
+  return text;
+}
+
+export function contextText(alarm: Alarm, sources: MirrorSources): string {
+  const { pause } = sources.settings;
+  return JSON.stringify([soundsOf(alarm, sources), repeats(alarm) && pause]);
+}
+
+function soundsOf(
+  alarm: Alarm,
+  { settings: { defaultSoundId }, sounds }: MirrorSources,
+): Pick<MirroredAlarm, "sounds" | "spareSound"> {
   return {
+    sounds: soundsInTurn(alarm, defaultSoundId, sounds),
+    spareSound: playableSound(defaultSoundId),
+  };
+}
+
+export function toMirror(alarm: Alarm, sources: MirrorSources): MirroredAlarm {
+  return {
+    ...(alarm.purpose
+      ? NO_CALENDAR
+      : calendarFor(alarm, sources.settings.pause)),
+    ...soundsOf(alarm, sources),
     id: alarm.id,
-    hour: alarm.hour,
-    minute: alarm.minute,
-    repeatDays: alarm.repeatDays,
+    saveId: alarm.saveId ?? "",
+    purpose: alarm.purpose ?? "alarm",
+    onceOn: (isOneOff(alarm) && alarm.onceOn) || null,
     label: alarm.label,
     volume: alarm.volume,
     vibrate: alarm.vibrate,
     volumeLock: alarm.volumeLock,
+    gentleStart: alarm.gentleStart ?? false,
+    quietQuests: alarm.quietQuests ?? false,
+    guarded: alarm.guarded ?? false,
     preAlarmMinutes: alarm.preAlarmMinutes,
+    checkMinutes: alarm.checkMinutes ?? 0,
+    definition: definitionText(alarm),
+    context: contextText(alarm, sources),
   };
 }
 
-export function toMirror(
-  alarm: Alarm,
-  occurrence: string,
-  settings: Settings,
-): MirroredAlarm {
-  return {
-    ...sharedFields(alarm),
-    soundId: playableSound(alarm.soundId, settings.defaultSoundId),
-    occurrence,
-    rungOccurrences: alarm.rungOccurrences ?? [],
-    timeoutMs: TIMEOUT_MS,
-    pinned: alarm.testAt !== undefined,
-    stranded: false,
-  };
-}
-
-/** Rebuilds an alarm whose record is gone. It gets the default chain. */
+/** Rebuilds an alarm from the phone's copy. What that lacks takes its default. */
 export function fromMirror(
-  { alarm, atMillis }: DueAlarm,
+  id: string,
+  definition: string,
+  next: Due | null,
   settings: Settings,
-): Alarm {
-  return newAlarm(
-    {
-      ...sharedFields(alarm),
-      soundId: alarm.soundId,
-      rungOccurrences: alarm.rungOccurrences,
-      createdAt: toIso(atMillis),
-      testAt: alarm.pinned ? toIso(atMillis) : undefined,
-    },
-    settings,
-  );
+): { alarm: Alarm; hasOwnChain: boolean } {
+  const copy: Partial<Alarm> = JSON.parse(definition);
+  const { hour, minute } = fieldsOf(next?.local ?? "1970-01-01");
+  const createdAt = toIso(next?.atMillis ?? 0);
+  const standard = newAlarm({ id, hour, minute, createdAt }, settings);
+  const alarm = readAlarm({ ...standard, ...copy })?.value ?? standard;
+  return {
+    alarm: { ...alarm, ...nextFields(next) },
+    hasOwnChain: copy.quests !== undefined,
+  };
+}
+
+export function nextFields(
+  next: Due | null,
+): Pick<Alarm, "nextTriggerAt" | "nextLocal"> {
+  return {
+    nextTriggerAt: next && toIso(next.atMillis),
+    nextLocal: next?.local,
+  };
 }

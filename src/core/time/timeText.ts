@@ -1,16 +1,12 @@
 import { t } from "#/core/i18n";
 
 import { MINUTE_MS, SECOND_MS } from "./units";
-import type { LocalTime, TimeOfDay } from "./wallClock";
+import { type LocalTime, type TimeOfDay, twoDigits } from "./wallClock";
 
 interface ClockFace {
   digits: string;
   /** AM or PM. Empty on a 24-hour phone. */
   period: string;
-}
-
-export function twoDigits(value: number): string {
-  return String(value).padStart(2, "0");
 }
 
 export function hourOnDial(hour: number): number {
@@ -50,6 +46,37 @@ export function dateText({ weekday, dayOfMonth, month }: LocalTime): string {
     day: dayOfMonth,
     month: t(`time.months.${month}`, ""),
   });
+}
+
+/** "Thu 14 Jan". */
+export function shortDateText(time: LocalTime): string {
+  return t("time.shortDate", {
+    weekday: weekdayName(time.weekday, "short"),
+    day: time.dayOfMonth,
+    month: t(`time.shortMonths.${time.month}`, ""),
+  });
+}
+
+/** "14 Jan". */
+export function dayAndMonthText({ dayOfMonth, month }: LocalTime): string {
+  return t("time.dayAndMonth", {
+    day: dayOfMonth,
+    month: t(`time.shortMonths.${month}`, ""),
+  });
+}
+
+/** "14 January 2027". */
+export function fullDateText({ dayOfMonth, month, year }: LocalTime): string {
+  return t("time.fullDate", {
+    day: dayOfMonth,
+    month: t(`time.months.${month}`, ""),
+    year,
+  });
+}
+
+/** "January 2027". */
+export function monthAndYearText({ month, year }: LocalTime): string {
+  return t("time.monthAndYear", { month: t(`time.months.${month}`, ""), year });
 }
 
 /** "Today", "Tomorrow", a weekday within the week, or else the date. */

@@ -1,6 +1,12 @@
 import type { Zone } from "#/core/device/Clock";
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from "./units";
+import { DAY_MS, toIso } from "./units";
+
+/** A date in no zone, as in `2027-01-08`. They sort as text. */
+export type LocalDate = string;
+
+/** A date and time in no zone, as in `2027-01-08T07:00`. */
+export type LocalDateTime = string;
 
 export interface TimeOfDay {
   hour: number;
@@ -15,37 +21,64 @@ export interface LocalTime extends TimeOfDay {
   dayOfMonth: number;
   /** 0 is January. */
   month: number;
+  year: number;
 }
 
 export function localTime(atMillis: number, zone: Zone): LocalTime {
-  const wall = new Date(atMillis + zone.offsetAt(atMillis));
+  return fieldsAt(atMillis + zone.offsetAt(atMillis));
+}
+
+/** The fields of a local date, with or without its time. */
+export function fieldsOf(local: LocalDate | LocalDateTime): LocalTime {
+  return fieldsAt(Date.parse(local.includes("T") ? `${local}:00Z` : local));
+}
+
+function fieldsAt(wallMillis: number): LocalTime {
+  const wall = new Date(wallMillis);
   return {
-    day: Math.floor(wall.getTime() / DAY_MS),
+    day: Math.floor(wallMillis / DAY_MS),
     weekday: wall.getUTCDay(),
     dayOfMonth: wall.getUTCDate(),
     month: wall.getUTCMonth(),
+    year: wall.getUTCFullYear(),
     hour: wall.getUTCHours(),
     minute: wall.getUTCMinutes(),
   };
 }
 
-export function weekdayOf(day: number): number {
-  return new Date(day * DAY_MS).getUTCDay();
+export function localAt(atMillis: number, zone: Zone): LocalDateTime {
+  return toIso(atMillis + zone.offsetAt(atMillis)).slice(0, 16);
 }
 
-/** Names a local date and time in no zone, as in `2027-01-08T07:00`. */
-export function occurrenceOn(day: number, time: TimeOfDay): string {
-  const wall = day * DAY_MS + time.hour * HOUR_MS + time.minute * MINUTE_MS;
-  return toIso(wall).slice(0, 16);
+export function dateOf(local: LocalDateTime): LocalDate {
+  return local.slice(0, 10);
 }
 
-export function occursAt(occurrence: string, time: TimeOfDay): boolean {
-  return occurrence.endsWith(occurrenceOn(0, time).slice(-5));
+/** Days since 1 January 1970. */
+export function dayOf(date: LocalDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function dateOn(day: number): LocalDate {
+  return dateOf(toIso(day * DAY_MS));
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return dateOn(dayOf(date) + days);
+}
+
+export function twoDigits(value: number): string {
+  return String(value).padStart(2, "0");
+}
+
+/** As it is stored, such as `07:00`. */
+export function storedTime({ hour, minute }: TimeOfDay): string {
+  return `${twoDigits(hour)}:${twoDigits(minute)}`;
 }
 
 /** A repeated time is its first instant. A skipped one moves on by the gap. */
-export function instantOf(occurrence: string, zone: Zone): number {
-  const wall = Date.parse(`${occurrence}:00Z`);
+export function instantOf(local: LocalDateTime, zone: Zone): number {
+  const wall = Date.parse(`${local}:00Z`);
   const before = zone.offsetAt(wall - DAY_MS);
   if (zone.offsetAt(wall - before) === before) return wall - before;
   const after = zone.offsetAt(wall + DAY_MS);

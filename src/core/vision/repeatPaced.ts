@@ -1,4 +1,4 @@
-import type { Cancel } from "#/core/device/Cancel";
+import type { Cancel } from "#/core/device/Device";
 
 /** Runs the task now and once every period. A slow run delays the next one. */
 export function repeatPaced(

@@ -1,5 +1,5 @@
 import type { CameraFailure, ObjectLabellerProps } from "#/core/device/Camera";
-import type { Cancel } from "#/core/device/Cancel";
+import type { Cancel } from "#/core/device/Device";
 import { SECOND_MS } from "#/core/time/units";
 
 import type { Detector } from "./Detector";

@@ -2,10 +2,9 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useEffect } from "react";
 import { Keyboard } from "react-native";
 
-import { ringSessionAtom } from "#/atoms/ring";
+import { ringSessionAtom, sendRingEventAtom } from "#/atoms/ring";
 import { useBackButton } from "#/hooks/useBackButton";
 
-import { sendRingEventAtom } from "./atoms";
 import { GoodMorningScreen } from "./screens/GoodMorningScreen";
 import { QuestScreen } from "./screens/QuestScreen";
 import { RingingScreen } from "./screens/RingingScreen";

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
 import { savedSettingsAtom } from "#/atoms/saved";
-import { saveSettingsAtom } from "#/atoms/settings";
+import { saveSettingsAtom } from "#/atoms/toast";
 
 /** Lets the user in even when `onboardingDone` cannot be written. */
 const continuedAtom = atom(false);

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
-import { characterCount } from "#/core/text/characterCount";
+import { characterCount } from "#/core/text/userText";
 
 import { colors, spacing, TOUCH_TARGET } from "../tokens";
 import { typography } from "../typography";

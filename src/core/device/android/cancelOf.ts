@@ -1,4 +1,4 @@
-import type { Cancel } from "../Cancel";
+import type { Cancel } from "../Device";
 
 export function cancelOf(subscription: { remove(): void }): Cancel {
   return () => subscription.remove();

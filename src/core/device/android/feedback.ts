@@ -1,4 +1,4 @@
-import type { Cancel } from "../Cancel";
+import type { Cancel } from "../Device";
 import type { Feedback } from "../Feedback";
 import type { Spec } from "./specs/NativeRoustFeedback";
 

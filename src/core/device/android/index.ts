@@ -32,5 +32,7 @@ export function createAndroidDevice(): Device {
     camera: createAndroidCamera(() => NativeRoustDetector.modelUrl()),
     sharing: createSharing(NativeRoustPrinter),
     randomness,
+    // React Native sends warnings to logcat, in a release too.
+    log: { error: (what, cause) => console.warn(`Roust: ${what}`, cause) },
   };
 }

@@ -1,4 +1,4 @@
-import type { Randomness } from "../Randomness";
+import type { Randomness } from "../Device";
 
 export const randomness: Randomness = {
   async secureBytes(count) {

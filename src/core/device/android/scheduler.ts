@@ -1,6 +1,6 @@
 import type {
-  AlarmRequest,
   AlarmScheduler,
+  MirrorEntry,
   RingStatus,
 } from "../AlarmScheduler";
 import { cancelOf } from "./cancelOf";
@@ -8,25 +8,25 @@ import type { Spec } from "./specs/NativeRoustScheduler";
 
 /** Codegen cannot import our types, so `Messages.kt` vouches for the shapes. */
 export function createScheduler(native: Spec): AlarmScheduler {
-  const ringStatus = (): RingStatus => native.ringStatus() as RingStatus;
-
   return {
     // Kotlin derives the same id, as it must when it re-arms on its own.
-    scheduleExact: (_id, atMillis, kind, alarm) =>
-      native.scheduleExact(atMillis, kind, alarm),
+    scheduleExact: (_id, atMillis, kind, alarm, local) =>
+      native.scheduleExact(atMillis, kind, alarm, local),
     cancel: (id) => native.cancel(id),
     canScheduleExact: () => native.canScheduleExact(),
-    rearm: () => native.rearm() as Promise<AlarmRequest[]>,
+    rearm: () => native.rearm(),
+    mirror: () => native.mirror() as MirrorEntry[],
     startRinging: (alarmId) => native.startRinging(alarmId),
-    stopRinging: (alarmId) => native.stopRinging(alarmId),
+    stopRinging: (alarmId, swaps) => native.stopRinging(alarmId, swaps),
+    withdrawRing: (alarmId) => native.withdrawRing(alarmId),
+    finishEarly: (...values) => native.finishEarly(...values),
+    passCheck: () => native.passCheck(),
     stopSunrise: () => native.stopSunrise(),
     setVolumeLock: (level, on) => native.setVolumeLock(level, on),
-    setTimers: (timeoutMs, deadlineMs) =>
-      native.setTimers(timeoutMs, deadlineMs),
-    ringStatus,
-    // Read on arrival, since a list sent along could be acknowledged by then.
-    onEvents: (listener) =>
-      cancelOf(native.onEventsWaiting(() => listener(ringStatus().events))),
+    setIdleDeadline: (afterMs) => native.setIdleDeadline(afterMs),
+    ringStatus: () => native.ringStatus() as RingStatus,
+    onChange: (listener) =>
+      cancelOf(native.onChange((status) => listener(status as RingStatus))),
     acknowledge: (throughSequence) => native.acknowledge(throughSequence),
   };
 }

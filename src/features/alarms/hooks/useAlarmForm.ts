@@ -2,8 +2,11 @@ import equal from "fast-deep-equal";
 import { useStore } from "jotai";
 import { useCallback, useState } from "react";
 
-import { savedAlarmsAtom } from "#/atoms/alarms";
-import { savedCodesAtom, savedSettingsAtom } from "#/atoms/saved";
+import {
+  savedAlarmsAtom,
+  savedCodesAtom,
+  savedSettingsAtom,
+} from "#/atoms/saved";
 import { useDevice } from "#/hooks/useDevice";
 
 import {

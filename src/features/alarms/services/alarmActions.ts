@@ -1,11 +1,17 @@
 import { atom, type Getter, type Setter } from "jotai";
 
-import { changeAlarmsAtom, savedAlarmsAtom } from "#/atoms/alarms";
 import { uses24HoursAtom } from "#/atoms/clock";
+import { changeAlarmsAtom, savedAlarmsAtom } from "#/atoms/saved";
 import { sayNotSavedAtom, toastAtom } from "#/atoms/toast";
 import { t } from "#/core/i18n";
+import { freshlySaved } from "#/core/scheduling/saving";
 import { alarmName } from "#/core/text/alarmText";
-import { type Alarm, isListed, MAX_ALARMS } from "#/models/Alarm";
+import {
+  type Alarm,
+  type AlarmDefinition,
+  isListed,
+  MAX_ALARMS,
+} from "#/models/Alarm";
 
 class TooManyAlarms extends Error {}
 
@@ -13,17 +19,10 @@ function hasRoom(alarms: Alarm[]): boolean {
   return alarms.filter(isListed).length < MAX_ALARMS;
 }
 
-/** After a change by the user, no earlier trigger is owed and no miss is news. */
-function rescheduled(alarm: Alarm, enabled: boolean): Alarm {
-  return { ...alarm, enabled, nextTriggerAt: null, missedAt: undefined };
-}
-
-function withAlarm(alarms: Alarm[], alarm: Alarm): Alarm[] {
-  const current = alarms.find(({ id }) => id === alarm.id);
-  if (current) {
-    // It may have rung while its editor was open.
-    const edited = { ...alarm, rungOccurrences: current.rungOccurrences };
-    return alarms.map((other) => (other === current ? edited : other));
+function withAlarm(alarms: Alarm[], definition: AlarmDefinition): Alarm[] {
+  const alarm = freshlySaved(definition);
+  if (alarms.some(({ id }) => id === alarm.id)) {
+    return alarms.map((other) => (other.id === alarm.id ? alarm : other));
   }
   if (!hasRoom(alarms)) throw new TooManyAlarms();
   return [...alarms, alarm];
@@ -44,7 +43,7 @@ async function attempt(
     return true;
   } catch (error) {
     if (error instanceof TooManyAlarms) refuseOneMore(set);
-    else set(sayNotSavedAtom);
+    else set(sayNotSavedAtom, error);
     return false;
   }
 }
@@ -60,9 +59,9 @@ export const claimRoomAtom = atom(null, (get, set) => {
  * Saving enables the alarm. Resolves to whether there was room for it.
  * Rejects, with nothing scheduled, if the write fails.
  */
-export const saveAlarmAtom = atom(null, (get, set, alarm: Alarm) =>
+export const saveAlarmAtom = atom(null, (get, set, alarm: AlarmDefinition) =>
   get(changeAlarmsAtom)((alarms) =>
-    withAlarm(alarms, rescheduled(alarm, true)),
+    withAlarm(alarms, { ...alarm, enabled: true }),
   ).then(
     () => true,
     (error: unknown) => {
@@ -76,7 +75,9 @@ export const saveAlarmAtom = atom(null, (get, set, alarm: Alarm) =>
 
 export const switchAlarmAtom = atom(null, (get, set, id: string, on: boolean) =>
   attempt(get, set, (alarms) =>
-    alarms.map((alarm) => (alarm.id === id ? rescheduled(alarm, on) : alarm)),
+    alarms.map((alarm) =>
+      alarm.id === id ? freshlySaved({ ...alarm, enabled: on }) : alarm,
+    ),
   ),
 );
 
@@ -85,8 +86,7 @@ export const deleteAlarmAtom = atom(null, async (get, set, id: string) => {
   if (!alarm) return true;
   const remove = (alarms: Alarm[]): Alarm[] =>
     alarms.filter((other) => other.id !== id);
-  const restore = (alarms: Alarm[]): Alarm[] =>
-    withAlarm(alarms, rescheduled(alarm, alarm.enabled));
+  const restore = (alarms: Alarm[]): Alarm[] => withAlarm(alarms, alarm);
 
   if (!(await attempt(get, set, remove))) return false;
   set(toastAtom, {

@@ -2,7 +2,7 @@ import uuid from "react-native-uuid";
 
 import type { Clock } from "#/core/device/Clock";
 import { t } from "#/core/i18n";
-import { characterCount } from "#/core/text/characterCount";
+import { characterCount } from "#/core/text/userText";
 import { toIso } from "#/core/time/units";
 import { localTime } from "#/core/time/wallClock";
 import { chainError } from "#/features/quests/chainError";

@@ -1,5 +1,5 @@
-import { hourOnDial, twoDigits } from "#/core/time/timeText";
-import type { TimeOfDay } from "#/core/time/wallClock";
+import { hourOnDial } from "#/core/time/timeText";
+import { type TimeOfDay, twoDigits } from "#/core/time/wallClock";
 import { HOUR, MINUTE } from "#/models/Alarm";
 
 export const PERIODS = ["am", "pm"] as const;

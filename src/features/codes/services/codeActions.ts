@@ -30,8 +30,8 @@ export const deleteCodeAtom = atom(
       );
       set(toastAtom, { text: t("codes.deleted", { name }) });
       return true;
-    } catch {
-      set(sayNotSavedAtom);
+    } catch (error) {
+      set(sayNotSavedAtom, error);
       return false;
     }
   },

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { Cancel } from "#/core/device/Cancel";
-import type { Device } from "#/core/device/Device";
+import type { Cancel, Device } from "#/core/device/Device";
 import { SECOND_MS } from "#/core/time/units";
 import { useDevice } from "#/hooks/useDevice";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { savedCodesAtom } from "#/atoms/saved";
-import { characterCount } from "#/core/text/characterCount";
+import { characterCount } from "#/core/text/userText";
 import { useDevice } from "#/hooks/useDevice";
 import type { StepOf } from "#/models/QuestStep";
 import { Icon } from "#/ui/components/Icon";

@@ -1,5 +1,5 @@
-import type { Cancel } from "#/core/device/Cancel";
 import type { Clock } from "#/core/device/Clock";
+import type { Cancel } from "#/core/device/Device";
 import { SECOND_MS } from "#/core/time/units";
 
 const CONFIRM_WITHIN_MS = 3 * SECOND_MS;

@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
-import { ringSessionAtom } from "#/atoms/ring";
+import { ringSoundAtom } from "#/atoms/ring";
 import { SECOND_MS } from "#/core/time/units";
 import { useDelay } from "#/hooks/useDelay";
 import { Appear } from "#/ui/components/Appear";
@@ -18,20 +18,15 @@ export function VolumeNotice({
 }: {
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const session = useAtomValue(ringSessionAtom);
-  const attempts = session?.volumeLowerAttempts ?? 0;
+  const sound = useAtomValue(ringSoundAtom);
+  const attempts = sound?.attempts ?? 0;
   const [answered, setAnswered] = useState(attempts);
   useDelay(SHOWN_MS, () => setAnswered(attempts), attempts);
-  if (!session || attempts <= answered) return null;
+  if (!sound || attempts <= answered) return null;
 
   return (
     <Appear style={[styles.untouchable, style]}>
-      <Notice
-        compact
-        tone="calm"
-        icon="lock-outline"
-        {...attemptText(session)}
-      />
+      <Notice compact tone="calm" icon="lock-outline" {...attemptText(sound)} />
     </Appear>
   );
 }

@@ -1,9 +1,9 @@
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 
+import { sendRingEventAtom } from "#/atoms/ring";
 import { useDevice } from "#/hooks/useDevice";
 
-import { sendRingEventAtom } from "../atoms";
 import { CHECKPOINT_MS } from "../services/ringRules";
 
 /** Stores a step's time as it passes, so a restart does not put off the way out. */

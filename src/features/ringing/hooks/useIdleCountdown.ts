@@ -1,11 +1,11 @@
 import { useStore } from "jotai";
 import { useEffect, useState } from "react";
 
-import type { Cancel } from "#/core/device/Cancel";
+import { lastInputAtAtom } from "#/atoms/ring";
+import type { Cancel } from "#/core/device/Device";
 import { SECOND_MS } from "#/core/time/units";
 import { useDevice } from "#/hooks/useDevice";
 
-import { lastInputAtAtom } from "../atoms";
 import { IDLE_LIMIT_MS } from "../services/ringRules";
 
 const WARNING_MS = 15 * SECOND_MS;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { nextRingAtom } from "#/atoms/alarms";
 import { uses24HoursAtom } from "#/atoms/clock";
+import { sendRingEventAtom } from "#/atoms/ring";
 import { durationText, timeText } from "#/core/time/timeText";
 import { localTime } from "#/core/time/wallClock";
 import { QuestIcons } from "#/features/quests/components/QuestIcons";
@@ -17,7 +18,6 @@ import { Text } from "#/ui/components/Text";
 import { DAYLIGHT } from "#/ui/sky/daylight";
 import { spacing } from "#/ui/tokens";
 
-import { sendRingEventAtom } from "../atoms";
 import { Landscape } from "../components/Landscape";
 
 export function GoodMorningScreen({

@@ -2,10 +2,10 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { sendRingEventAtom } from "#/atoms/ring";
 import { QuestRunner } from "#/features/quests/runner/QuestRunner";
 import type { RingSession } from "#/models/RingSession";
 
-import { sendRingEventAtom } from "../atoms";
 import { QuestNotices } from "../components/QuestNotices";
 import { useCheckpoints } from "../hooks/useCheckpoints";
 

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { clockReadingAtom } from "#/atoms/clock";
+import { ringSoundAtom, sendRingEventAtom } from "#/atoms/ring";
 import { dateText } from "#/core/time/timeText";
 import type { RingSession } from "#/models/RingSession";
 import { Button } from "#/ui/components/Button";
@@ -13,7 +14,6 @@ import { Text } from "#/ui/components/Text";
 import { DAYLIGHT } from "#/ui/sky/daylight";
 import { spacing } from "#/ui/tokens";
 
-import { sendRingEventAtom } from "../atoms";
 import { ChainTags } from "../components/ChainTags";
 import { Footnote } from "../components/Footnote";
 import { Landscape } from "../components/Landscape";
@@ -29,6 +29,7 @@ export function RingingScreen({
   const { top } = useSafeAreaInsets();
   const { local } = useAtomValue(clockReadingAtom);
   const send = useAtomValue(sendRingEventAtom);
+  const sound = useAtomValue(ringSoundAtom);
   const { alarm, currentStep, waiting, wentIdle } = session;
 
   return (
@@ -61,8 +62,8 @@ export function RingingScreen({
               label={t("ringing.start")}
               onPress={() => send({ type: "questStarted" })}
             />
-            {alarm.volumeLock && (
-              <Footnote icon="lock-outline" text={lockText(session)} />
+            {sound?.locked && (
+              <Footnote icon="lock-outline" text={lockText(sound)} />
             )}
             {wentIdle && (
               <Footnote icon="volume-high" text={t("ringing.wentIdle")} />

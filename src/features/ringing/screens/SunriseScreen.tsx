@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
 
+import { sendRingEventAtom } from "#/atoms/ring";
 import { countdownText } from "#/core/time/timeText";
 import { localTime } from "#/core/time/wallClock";
 import { useDevice } from "#/hooks/useDevice";
@@ -15,7 +16,6 @@ import { DAYLIGHT } from "#/ui/sky/daylight";
 import { Stars } from "#/ui/sky/Stars";
 import { radius } from "#/ui/tokens";
 
-import { sendRingEventAtom } from "../atoms";
 import { Landscape } from "../components/Landscape";
 import { useBrightness } from "../hooks/useBrightness";
 import { sunriseLight } from "../services/sunriseLight";

@@ -1,131 +1,140 @@
-import { isSounding, type RingSession } from "#/models/RingSession";
+import type { SleeperEvent, StepAddress } from "#/atoms/ring";
+import { toIso } from "#/core/time/units";
+import { isOpen, isSounding, type RingSession } from "#/models/RingSession";
 
-import { resumeRing } from "./resumeRing";
+import { followStatus } from "./followStatus";
+import { CHECKPOINT_MS, IDLE_LIMIT_MS, INPUT_REPORT_MS } from "./ringRules";
 import {
-  joinRing,
-  leaveRing,
-  openSession,
-  recordDue,
-  snapshot,
-} from "./ringQueue";
-import {
-  applyVolume,
-  awaitIdle,
-  CHECKPOINT_MS,
-  IDLE_LIMIT_MS,
-  restartTimeout,
-} from "./ringRules";
-import type {
-  Moment,
-  RingEffect,
-  RingEvent,
-  RingState,
-  StepAddress,
-  Transition,
+  type RingContext,
+  type RingEffect,
+  type RingEvent,
+  type RingState,
+  to,
+  type Transition,
 } from "./ringTypes";
+import { newSession } from "./sessions";
+
+interface Reduced {
+  state: RingState;
+  effects: RingEffect[];
+}
 
 /** The whole ring session: from a state and an event to a state and effects. */
 export function reduceRing(
   state: RingState,
   event: RingEvent,
-  moment: Moment,
-): { state: RingState; effects: RingEffect[] } {
-  const { monotonic } = moment;
-  const isInput = event.type === "input" || event.type === "questStarted";
-  const lastInputAt = isInput ? monotonic : state.lastInputAt;
-  const uncountedMs = monotonic - state.countedAt;
-  if (event.type === "input" && uncountedMs < CHECKPOINT_MS) {
-    return { state: { ...state, lastInputAt }, effects: [] };
-  }
+  context: RingContext,
+): Reduced {
+  const { monotonic } = context;
+  const uncountedMs = Math.max(0, monotonic - state.countedAt);
+  const counted = state.session && countTime(state.session, uncountedMs);
+  const { session, effects } =
+    event.type === "phoneChanged"
+      ? followStatus({ ...state, session: counted }, event.status, context)
+      : answer(counted, event, context);
 
-  const { session, effects } = transition(
-    state.session && countTime(state.session, uncountedMs),
-    event,
-    moment,
-    monotonic - lastInputAt,
-  );
-  return { state: { session, countedAt: monotonic, lastInputAt }, effects };
+  // Time alone is stored only now and then, and otherwise redraws nothing.
+  const isCheckpoint =
+    event.type === "timePassed" ||
+    (event.type === "input" && uncountedMs >= CHECKPOINT_MS);
+  const next =
+    session !== counted || isCheckpoint
+      ? { ...state, session, countedAt: monotonic }
+      : state;
+
+  if (event.type === "phoneChanged") {
+    const { ring } = event.status;
+    // The quest that the phone thinks is open went with the last process.
+    if (state.isStarting && ring?.questing) {
+      effects.push(["setIdleDeadline", null]);
+    }
+    const dozes = ring?.dozes ?? 0;
+    return { state: { ...next, isStarting: false, dozes }, effects };
+  }
+  return reportInput({ state: next, effects }, event, monotonic);
 }
 
-function transition(
+/** The phone keeps the idle deadline, so that it holds if JavaScript dies. */
+function reportInput(
+  { state, effects }: Reduced,
+  { type }: SleeperEvent,
+  monotonic: number,
+): Reduced {
+  const { session, reportedInputAt } = state;
+  if (session?.state !== "questing" || !isSounding(session)) {
+    return { state, effects };
+  }
+  const isInput = type === "input" || type === "questStarted";
+  const lastInputAt = isInput ? monotonic : state.lastInputAt;
+  const unreportedMs = lastInputAt - reportedInputAt;
+  const isDue =
+    type === "questStarted" ||
+    unreportedMs >= INPUT_REPORT_MS ||
+    (type !== "input" && unreportedMs > 0);
+  if (!isDue) return { state: { ...state, lastInputAt }, effects };
+  const leftMs = Math.ceil(lastInputAt + IDLE_LIMIT_MS - monotonic);
+  return {
+    state: { ...state, lastInputAt, reportedInputAt: lastInputAt },
+    effects: [...effects, ["setIdleDeadline", leftMs]],
+  };
+}
+
+function answer(
   session: RingSession | null,
-  event: RingEvent,
-  moment: Moment,
-  idleMs: number,
+  event: SleeperEvent,
+  context: RingContext,
 ): Transition {
   const ignored = to(session);
-  const heard = session && isSounding(session) ? session : null;
-  const questing = heard?.state === "questing" ? heard : null;
+  const inChain =
+    session?.state === "questing" && session.mode !== "check" ? session : null;
 
   switch (event.type) {
-    case "appStarted":
-      return resumeRing(session, event, moment);
-
-    case "sunriseStarted":
-      if (heard) return ignored;
-      return to(openSession(snapshot(event, moment), "pre", moment.now));
-
     case "sunriseTapped":
-      if (session?.state !== "pre") return ignored;
-      return to(null, { type: "stopSunrise" });
+      return session?.state === "pre" ? to(null, ["stopSunrise"]) : ignored;
 
-    case "sunriseEnded":
-      if (session?.state !== "pre") return ignored;
-      return session.alarmId === event.alarmId ? to(null) : ignored;
-
-    case "fired":
-      return joinRing(session, event, event.firedAtMillis, moment);
-
-    case "missed":
-      return to(session, ...recordDue(event, "missed", moment));
+    case "upEarly": {
+      const alarm = context.alarms.find(({ id }) => id === event.alarmId);
+      if (!alarm?.nextLocal || (session && isOpen(session))) return ignored;
+      const id = `${alarm.id}@${context.now}`;
+      return to(
+        newSession(
+          { id, alarm, state: "questing", mode: "early" },
+          context.now,
+        ),
+        ["stopSunrise"],
+      );
+    }
 
     case "questStarted":
-      if (heard?.state !== "ringing") return ignored;
-      return to({ ...heard, state: "questing" }, awaitIdle(IDLE_LIMIT_MS));
+      if (session?.state !== "ringing") return ignored;
+      return to({ ...session, state: "questing" });
 
     case "input":
     case "timePassed":
       return ignored;
 
-    case "deadlinePassed":
-      if (questing?.alarmId !== event.alarmId) return ignored;
-      return idleMs < IDLE_LIMIT_MS
-        ? to(questing, awaitIdle(IDLE_LIMIT_MS - idleMs))
-        : returnToRinging(questing);
-
     case "stepSwapped":
-      if (!questing || !isAt(questing, event) || questing.swap) return ignored;
-      return to({ ...questing, swap: event.reason });
+      if (!inChain || !isAt(inChain, event) || inChain.swap) return ignored;
+      return to({ ...inChain, swap: event.reason, swaps: inChain.swaps + 1 });
 
     case "stepCompleted":
-      if (!questing || !isAt(questing, event)) return ignored;
-      return completeStep(questing, moment);
+      if (!inChain || !isAt(inChain, event)) return ignored;
+      return completeStep(inChain, context.now);
 
-    case "volumeLowered": {
-      if (heard?.alarmId !== event.alarmId) return ignored;
-      const attempts = Math.max(heard.volumeLowerAttempts, event.attempts);
-      const counted = { ...heard, volumeLowerAttempts: attempts };
-      return to(counted, applyVolume(counted));
+    case "checkPassed":
+      return session?.mode === "check" ? to(null, ["passCheck"]) : ignored;
+
+    case "closed": {
+      if (session?.id !== event.sessionId) return ignored;
+      // "Good morning" stays until the phone has stopped the sound.
+      const isOver = session.state === "dismissed" && !session.finished.length;
+      return isOver || session.mode === "early" ? to(null) : ignored;
     }
-
-    case "stopped":
-      return leaveRing(session, event.alarmId, "dismissed", moment);
-
-    case "timedOut":
-      return leaveRing(session, event.alarmId, "timedOut", moment);
-
-    case "closed":
-      if (session?.state !== "dismissed") return ignored;
-      return session.id === event.sessionId ? to(null) : ignored;
   }
 }
 
-function to(session: RingSession | null, ...effects: RingEffect[]): Transition {
-  return { session, effects };
-}
-
 function countTime(session: RingSession, passedMs: number): RingSession {
-  if (!isSounding(session)) return session;
+  if (!isOpen(session)) return session;
   return {
     ...session,
     ringMs: session.ringMs + passedMs,
@@ -137,17 +146,25 @@ function isAt(session: RingSession, { sessionId, step }: StepAddress): boolean {
   return session.id === sessionId && session.currentStep === step;
 }
 
-function returnToRinging(session: RingSession): Transition {
-  const ringing: RingSession = { ...session, state: "ringing", wentIdle: true };
-  return to(ringing, applyVolume(ringing), restartTimeout);
-}
-
-function completeStep(session: RingSession, moment: Moment): Transition {
+/** If another alarm is waiting, the phone's answer to the stop opens its chain. */
+function completeStep(session: RingSession, now: number): Transition {
+  const { id, alarm, mode, finished, swaps, ringMs } = session;
   const currentStep = session.currentStep + 1;
-  if (currentStep < session.alarm.quests.length) {
-    return to({ ...session, currentStep, swap: null, stepMs: 0 });
+  if (currentStep < alarm.quests.length) {
+    return to({ ...session, currentStep, swap: null, stepMs: 0, deaths: 0 });
   }
-  const { alarmId } = session;
-  const left = leaveRing(session, alarmId, "dismissed", moment);
-  return to(left.session, { type: "stopRinging", alarmId }, ...left.effects);
+  const completedAt = toIso(now);
+  const done: RingSession = { ...session, state: "dismissed", completedAt };
+  if (mode === "early") {
+    const local = alarm.nextLocal ?? "";
+    return to(done, [
+      "finishEarly",
+      alarm.id,
+      local,
+      Math.round(ringMs),
+      swaps,
+    ]);
+  }
+  const stopping = { ...done, finished: [...finished, id] };
+  return to(stopping, ["stopRinging", alarm.id, swaps]);
 }

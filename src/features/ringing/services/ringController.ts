@@ -1,140 +1,136 @@
-import pLimit from "p-limit";
-
-import type { SchedulerEvent } from "#/core/device/AlarmScheduler";
+import type { SleeperEvent } from "#/atoms/ring";
+import type { RingStatus } from "#/core/device/AlarmScheduler";
 import type { Device } from "#/core/device/Device";
-import type { AlarmKeeper } from "#/core/scheduling/alarmKeeper";
-import { type Slot, untilNextTry } from "#/core/storage/slot";
-import type { StoredRingSession } from "#/models/RingSession";
+import { createRetry } from "#/core/time/retry";
+import { SECOND_MS } from "#/core/time/units";
+import type { RingSession, StoredRingSession } from "#/models/RingSession";
 
 import { reduceRing } from "./reduceRing";
-import { reviveSession } from "./resumeRing";
-import { soundingAlarms } from "./ringQueue";
+import { GOOD_MORNING_MS } from "./ringRules";
 import type {
-  Moment,
+  RingContext,
   RingEffect,
   RingEvent,
   RingState,
-  SleeperEvent,
 } from "./ringTypes";
+import { reviveSession } from "./sessions";
 
-/** Runs the reducer outside React, stores its session and calls the phone. */
+const LONGEST_RETRY_MS = 4 * SECOND_MS;
+
+/** Runs the reducer outside React. It waits for nothing, storage included. */
 interface RingController {
-  start(): void;
   send(event: SleeperEvent): void;
-  /** Takes in what the phone has recorded, then lists the sounding alarms. */
-  soundingIds(): string[];
-  /** Writes whatever is not stored yet. Rejects if that fails. */
-  save(): Promise<void>;
+  /** Follows the phone: this status, or else a fresh one. */
+  follow(status?: RingStatus): RingSession | null;
+  /** The phone says that something changed. Its word is used only if asking fails. */
+  notify(told: RingStatus): void;
 }
 
-interface Surroundings {
-  device: Pick<Device, "scheduler" | "clock">;
-  slot: Slot<StoredRingSession | null>;
-  keeper: AlarmKeeper;
-  saved(): Pick<Moment, "alarms" | "settings">;
-  show(state: RingState): void;
+interface Dependencies {
+  device: Pick<Device, "scheduler" | "clock" | "log">;
+  stored: StoredRingSession | null;
+  saved(): Pick<RingContext, "alarms" | "settings" | "cancelledIds">;
+  show(state: RingState, status: RingStatus | null): void;
+  /** There is a new session, or a new event from the phone, to store. */
+  onUnsaved(): void;
 }
 
 export function createRingController({
-  device: { scheduler, clock },
-  slot,
-  keeper,
+  device: { scheduler, clock, log },
+  stored,
   saved,
   show,
-}: Surroundings): RingController {
-  const inTurn = pLimit(1);
-  let applied = 0;
-  let acknowledged = 0;
-  let outcomesRecorded = 0;
-  let outcomesSaved = 0;
+  onUnsaved,
+}: Dependencies): RingController {
+  const retry = createRetry(clock, follow, LONGEST_RETRY_MS);
+  let isRunning = false;
+  let status: RingStatus | null = null;
   let state: RingState = {
-    session: slot.value && reviveSession(slot.value, moment(), clock),
+    session: stored && reviveSession(stored, context(), clock),
+    isStarting: true,
+    dozes: 0,
     countedAt: clock.monotonic(),
     lastInputAt: -Infinity,
+    reportedInputAt: -Infinity,
   };
 
-  function moment(): Moment {
+  function context(): RingContext {
     return { now: clock.now(), monotonic: clock.monotonic(), ...saved() };
   }
 
-  function dispatch(events: RingEvent[]): void {
-    for (const event of events) {
-      const next = reduceRing(state, event, moment());
-      state = next.state;
-      next.effects.forEach(perform);
-    }
-    show(state);
+  /** Returns whether the phone was given any order. */
+  function dispatch(event: RingEvent): boolean {
+    const next = reduceRing(state, event, context());
+    state = next.state;
+    next.effects.forEach(perform);
+    return next.effects.length > 0;
   }
 
-  function perform(effect: RingEffect): void {
-    switch (effect.type) {
-      case "startRinging":
-        return scheduler.startRinging(effect.alarmId);
-      case "stopRinging":
-        return scheduler.stopRinging(effect.alarmId);
-      case "stopSunrise":
-        return scheduler.stopSunrise();
-      case "setVolume":
-        return scheduler.setVolumeLock(effect.level, effect.locked);
-      case "setTimers":
-        return scheduler.setTimers(effect.timeoutMs, effect.deadlineMs);
-      case "sendLater":
-        return void clock.after(effect.delayMs, () => send(effect.event));
-      case "record":
-        outcomesRecorded += 1;
-        return keeper.record(effect.outcome);
+  function perform([order, ...values]: RingEffect): void {
+    try {
+      Reflect.apply(scheduler[order], scheduler, values);
+    } catch (error) {
+      log.error(`scheduler.${order} failed`, error);
     }
+  }
+
+  /** Returns whether the phone has to be asked again. */
+  function hearPhone(known?: RingStatus, told?: RingStatus): boolean {
+    try {
+      status = known ?? scheduler.ringStatus();
+    } catch (error) {
+      log.error("scheduler.ringStatus failed", error);
+      if (!told) return true;
+      status = told;
+    }
+    return dispatch({ type: "phoneChanged", status });
+  }
+
+  /** An order that did not take is given again: at once, and then until it does. */
+  function run(step: () => boolean): RingSession | null {
+    // The phone may answer an order before the call returns.
+    if (isRunning) return state.session;
+    const before = { session: state.session, event: lastSequence(status) };
+    isRunning = true;
+    try {
+      if (step() && hearPhone() && hearPhone()) retry.later();
+    } finally {
+      isRunning = false;
+    }
+
+    const { session } = state;
+    show(state, status);
+    if (isGoodMorning(session) && !isGoodMorning(before.session)) {
+      const closing = { type: "closed", sessionId: session.id } as const;
+      clock.after(GOOD_MORNING_MS, () => send(closing));
+    }
+    if (session !== before.session || lastSequence(status) > before.event) {
+      onUnsaved();
+    }
+    return session;
   }
 
   function send(event: SleeperEvent): void {
-    const before = state.session;
-    dispatch([event]);
-    if (state.session !== before) saveSoon();
+    run(() => dispatch(event) || state.session === null);
   }
 
-  function unseen(events: SchedulerEvent[]): SchedulerEvent[] {
-    const fresh = events.filter(({ sequence }) => sequence > applied);
-    applied = fresh.at(-1)?.sequence ?? applied;
-    return fresh;
-  }
-
-  function receive(events: SchedulerEvent[]): void {
-    const fresh = unseen(events);
-    if (fresh.length === 0) return;
-    dispatch(fresh);
-    saveSoon();
-  }
-
-  /** The phone forgets an event only once all that it caused is in storage. */
-  function save(): Promise<void> {
-    return inTurn(async () => {
-      const { session } = state;
-      const [through, recorded] = [applied, outcomesRecorded];
-      // If this fails the old session stays too, for the events to replay onto.
-      if (recorded > outcomesSaved) await keeper.settle();
-      outcomesSaved = recorded;
-      await slot.write(session);
-      if (through > acknowledged) scheduler.acknowledge(through);
-      acknowledged = through;
-    });
-  }
-
-  function saveSoon(): void {
-    save().catch(untilNextTry);
+  function follow(known?: RingStatus): RingSession | null {
+    return run(() => hearPhone(known));
   }
 
   return {
-    start() {
-      scheduler.onEvents(receive);
-      const { events, ...status } = scheduler.ringStatus();
-      dispatch([...unseen(events), { type: "appStarted", ...status }]);
-      saveSoon();
-    },
     send,
-    soundingIds() {
-      receive(scheduler.ringStatus().events);
-      return soundingAlarms(state.session).map(({ id }) => id);
-    },
-    save,
+    follow,
+    notify: (told) => void run(() => hearPhone(undefined, told)),
   };
+}
+
+function lastSequence(status: RingStatus | null): number {
+  return status?.events.at(-1)?.sequence ?? 0;
+}
+
+function isGoodMorning(session: RingSession | null): session is RingSession & {
+  state: "dismissed";
+} {
+  return session?.state === "dismissed" && session.finished.length === 0;
 }

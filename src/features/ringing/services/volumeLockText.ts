@@ -1,13 +1,11 @@
+import type { RingSound } from "#/atoms/ring";
 import { t } from "#/core/i18n";
 import { VOLUME } from "#/models/Alarm";
-import type { RingSession } from "#/models/RingSession";
 
-import { ATTEMPTS_TO_FULL_VOLUME, ringVolume } from "./ringRules";
+import { ATTEMPTS_TO_FULL_VOLUME } from "./ringRules";
 
 /** Where the lock holds the volume. */
-export function lockText(session: RingSession): string {
-  const level = ringVolume(session);
-  const count = session.volumeLowerAttempts;
+export function lockText({ level, attempts: count }: RingSound): string {
   if (level === 0) return t("ringing.lock.vibrationOnly");
   return count < ATTEMPTS_TO_FULL_VOLUME
     ? t("ringing.lock.held", { level })
@@ -15,17 +13,13 @@ export function lockText(session: RingSession): string {
 }
 
 /** What the lock did about the latest attempt, and what it will do next. */
-export function attemptText(session: RingSession): {
+export function attemptText({ level, attempts: count }: RingSound): {
   title: string;
   detail: string;
 } {
-  const count = session.volumeLowerAttempts;
-  const level = ringVolume(session);
-  const before = ringVolume({ ...session, volumeLowerAttempts: count - 1 });
+  const result = count === ATTEMPTS_TO_FULL_VOLUME ? "raised" : "restored";
   return {
-    title: t(`ringing.lock.${level > before ? "raised" : "restored"}`, {
-      level,
-    }),
+    title: t(`ringing.lock.${result}`, { level }),
     detail:
       level < VOLUME.max
         ? t("ringing.lock.left", { count: ATTEMPTS_TO_FULL_VOLUME - count })

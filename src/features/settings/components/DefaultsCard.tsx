@@ -4,8 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { savedCodesAtom, savedSettingsAtom } from "#/atoms/saved";
-import { saveSettingsAtom } from "#/atoms/settings";
-import { t } from "#/core/i18n";
+import { saveSettingsAtom } from "#/atoms/toast";
 import { kindOf } from "#/features/quests/questKinds";
 import type { QrCode } from "#/models/QrCode";
 import type { QuestStep } from "#/models/QuestStep";
@@ -27,7 +26,9 @@ export function DefaultsCard(): ReactNode {
       <Row
         icon="format-list-numbered"
         title={t("settings.defaultChain")}
-        detail={chainText(settings.defaultQuests, codes)}
+        detail={stepTexts(settings.defaultQuests, codes).join(
+          t("common.separator"),
+        )}
         onPress={() => navigation.navigate("DefaultChain")}
       />
       <SoundRow
@@ -40,9 +41,7 @@ export function DefaultsCard(): ReactNode {
   );
 }
 
-function chainText(chain: QuestStep[], codes: QrCode[]): string {
+function stepTexts(chain: QuestStep[], codes: QrCode[]): string[] {
   const wording = chain.length === 1 ? "summary" : "tag";
-  return chain
-    .map((step) => kindOf(step)[wording](step, codes))
-    .join(t("common.separator"));
+  return chain.map((step) => kindOf(step)[wording](step, codes));
 }

@@ -1,32 +1,34 @@
 import { atom } from "jotai";
 import uuid from "react-native-uuid";
 
+import { refusedAlarmIdsAtom } from "#/atoms/alarms";
+import { deviceAtom } from "#/atoms/device";
 import {
   changeAlarmsAtom,
-  refusedAlarmIdsAtom,
   savedAlarmsAtom,
-} from "#/atoms/alarms";
-import { deviceAtom } from "#/atoms/device";
-import { savedSettingsAtom } from "#/atoms/saved";
+  savedSettingsAtom,
+} from "#/atoms/saved";
 import { sayNotSavedAtom, toastAtom } from "#/atoms/toast";
 import { t } from "#/core/i18n";
 import { MINUTE_MS, toIso } from "#/core/time/units";
 import { localTime } from "#/core/time/wallClock";
-import { type Alarm, isListed, newAlarm } from "#/models/Alarm";
+import { type Alarm, newAlarm } from "#/models/Alarm";
 
 export const TEST_DELAY_MS = MINUTE_MS;
 
+const isTest = ({ purpose }: Alarm): boolean => purpose === "test";
+
 /** When the test alarm is due, or null unless one is waiting to ring. */
 export const testDueAtAtom = atom((get) => {
-  const due = get(savedAlarmsAtom).find(({ testAt }) => testAt)?.nextTriggerAt;
+  const due = get(savedAlarmsAtom).find(isTest)?.nextTriggerAt;
   return due ? Date.parse(due) : null;
 });
 
 /** There is at most one. A toast says so if the change cannot be written. */
 const replaceTestAtom = atom(null, (get, set, test: Alarm | null) =>
   get(changeAlarmsAtom)((alarms) =>
-    alarms.filter(isListed).concat(test ?? []),
-  ).catch(() => set(sayNotSavedAtom)),
+    alarms.filter((alarm) => !isTest(alarm)).concat(test ?? []),
+  ).catch((error: unknown) => set(sayNotSavedAtom, error)),
 );
 
 export const cancelTestAtom = atom(null, (_get, set) =>
@@ -45,7 +47,8 @@ export const startTestAtom = atom(null, async (get, set) => {
       minute,
       label: t("settings.test.label"),
       createdAt: toIso(now),
-      testAt: toIso(dueAt),
+      purpose: "test",
+      nextTriggerAt: toIso(dueAt),
     },
     get(savedSettingsAtom),
   );

@@ -12,7 +12,7 @@ import type {
 } from "react-native-vision-camera";
 
 import type { CameraViewProps } from "#/core/device/Camera";
-import type { Cancel } from "#/core/device/Cancel";
+import type { Cancel } from "#/core/device/Device";
 
 import { cancelOf } from "../cancelOf";
 

@@ -1,5 +1,8 @@
-import type { CodegenTypes, TurboModule } from "react-native";
-import { TurboModuleRegistry } from "react-native";
+import {
+  type CodegenTypes,
+  type TurboModule,
+  TurboModuleRegistry,
+} from "react-native";
 
 export interface Spec extends TurboModule {
   monotonic(): number;

@@ -1,5 +1,4 @@
-import type { TurboModule } from "react-native";
-import { TurboModuleRegistry } from "react-native";
+import { type TurboModule, TurboModuleRegistry } from "react-native";
 
 export interface Spec extends TurboModule {
   /** A `file://` URL of the object detector, copied out of the APK. */

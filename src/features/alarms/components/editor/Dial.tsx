@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
-import { hourOnDial, twoDigits } from "#/core/time/timeText";
+import { hourOnDial } from "#/core/time/timeText";
+import { twoDigits } from "#/core/time/wallClock";
 import {
   DIAL_SIZE,
   type DialFace,

@@ -3,12 +3,12 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { scheduleContextAtom } from "#/atoms/alarms";
 import { clockReadingAtom } from "#/atoms/clock";
-import { nextTrigger } from "#/core/time/nextTrigger";
+import { nextRing } from "#/core/scheduling/upcoming";
 import { countdownText } from "#/core/time/timeText";
 import type { AlarmForm } from "#/features/alarms/hooks/useAlarmForm";
 import { readTime, toTyped } from "#/features/alarms/services/typedTime";
-import { useDevice } from "#/hooks/useDevice";
 import { Card } from "#/ui/components/Card";
 import { FieldError } from "#/ui/components/FieldError";
 import { IconButton } from "#/ui/components/IconButton";
@@ -30,14 +30,15 @@ export function TimeCard({
   triedToSave,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useDevice();
   const { now, local } = useAtomValue(clockReadingAtom);
   const [focused, setFocused] = useState<TimePart | null>(null);
   const [dialOpen, setDialOpen] = useState(false);
 
   const uses24Hours = draft.time.period === null;
   const time = readTime(draft.time);
-  const trigger = time && nextTrigger({ ...draft, ...time }, now, clock);
+  const context = useAtomValue(scheduleContextAtom);
+  const trigger =
+    time && nextRing({ ...draft, ...time, saveId: undefined }, context);
   // A field that was just cleared to be typed in again is no mistake yet.
   const isRetyping = focused && draft.time[focused] === "" && !triedToSave;
   const shown = isRetyping ? { ...errors, [focused]: undefined } : errors;

@@ -5,15 +5,30 @@ import { StyleSheet, View } from "react-native";
 
 import { refusedAlarmIdsAtom } from "#/atoms/alarms";
 import { grantsAtom } from "#/atoms/permissions";
+import { journalAtom } from "#/atoms/saved";
+import { lastEntry } from "#/core/scheduling/journal";
+import { instantOf, type LocalDateTime } from "#/core/time/wallClock";
 import { useDayAndTime } from "#/hooks/useDayAndTime";
+import { useDevice } from "#/hooks/useDevice";
 import type { Alarm } from "#/models/Alarm";
+import { isMiss } from "#/models/Journal";
 import { Icon, type IconName } from "#/ui/components/Icon";
 import { Text } from "#/ui/components/Text";
 import { spacing } from "#/ui/tokens";
 
 export function RowProblems({ alarm }: { alarm: Alarm }): ReactNode {
   const { t } = useTranslation();
-  const { id, enabled, missedAt } = alarm;
+  const { id, saveId, enabled } = alarm;
+  const missed = useAtomValue(
+    useMemo(
+      () =>
+        atom((get) => {
+          const last = lastEntry(get(journalAtom), { id, saveId });
+          return last && isMiss(last) ? last.local : null;
+        }),
+      [id, saveId],
+    ),
+  );
   const { exactAlarms } = useAtomValue(grantsAtom);
   const isRefused = useAtomValue(
     useMemo(() => atom((get) => get(refusedAlarmIdsAtom).includes(id)), [id]),
@@ -26,14 +41,14 @@ export function RowProblems({ alarm }: { alarm: Alarm }): ReactNode {
       {enabled && !exactAlarms && (
         <Problem icon="clock-alert-outline" text={t("alarms.mayBeLate")} />
       )}
-      {missedAt !== undefined && <Missed atMillis={Date.parse(missedAt)} />}
+      {missed && <Missed local={missed} />}
     </>
   );
 }
 
-function Missed({ atMillis }: { atMillis: number }): ReactNode {
+function Missed({ local }: { local: LocalDateTime }): ReactNode {
   const { t } = useTranslation();
-  const when = useDayAndTime(atMillis);
+  const when = useDayAndTime(instantOf(local, useDevice().clock));
   return <Problem icon="alarm-off" text={t("alarms.missed", { when })} />;
 }
 

@@ -1,11 +1,12 @@
-import { useAtom, useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
-import { storageDamagedAtom } from "#/atoms/saved";
 import { Notice } from "#/ui/components/Notice";
 import { permissionButtonText } from "#/ui/permissions/permissionLook";
+
+import { StorageNotice } from "./StorageNotice";
 
 /** Most serious first: unheard, late, unseen, and seen only as a notification. */
 const OBSTACLES = [
@@ -20,7 +21,6 @@ export function Warnings(): ReactNode {
   const { t } = useTranslation();
   const grants = useAtomValue(grantsAtom);
   const fix = useSetAtom(fixPermissionAtom);
-  const [damaged, setDamaged] = useAtom(storageDamagedAtom);
   const obstacles = OBSTACLES.filter(({ permission }) => !grants[permission]);
   return (
     <>
@@ -37,15 +37,7 @@ export function Warnings(): ReactNode {
           }}
         />
       ))}
-      {damaged && (
-        <Notice
-          tone="warm"
-          icon="database-alert-outline"
-          title={t("warnings.storage.title")}
-          detail={t("warnings.storage.detail")}
-          action={{ label: t("common.ok"), onPress: () => setDamaged(false) }}
-        />
-      )}
+      <StorageNotice />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { t } from "#/core/i18n";
-import { characterCount } from "#/core/text/characterCount";
+import { characterCount } from "#/core/text/userText";
 import { MAX_CODE_NAME_LENGTH, type QrCode } from "#/models/QrCode";
 
 /** One line with single spaces, whatever was pasted. */

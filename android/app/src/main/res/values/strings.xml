@@ -9,6 +9,7 @@
 
     <string name="notification_ringing">Alarm</string>
     <string name="notification_sunrise">Sunrise</string>
+    <string name="notification_check">Still up?</string>
     <string name="notification_missed">Missed alarm</string>
 
     <string name="wake_unlock">Unlock to start quest</string>

@@ -1,3 +1,0 @@
-import type { createStore } from "jotai";
-
-export type Store = ReturnType<typeof createStore>;

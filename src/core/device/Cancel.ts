@@ -1,2 +1,0 @@
-/** Ends a subscription or a timer. */
-export type Cancel = () => void;

@@ -1,3 +1,0 @@
-export interface Randomness {
-  secureBytes(count: number): Promise<Uint8Array>;
-}

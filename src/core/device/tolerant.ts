@@ -1,0 +1,66 @@
+/* eslint-disable no-restricted-syntax -- JavaScript's own clock is the last resort here. */
+import { MINUTE_MS } from "#/core/time/units";
+
+import type { Cancel, Device } from "./Device";
+
+type Spares = { [Part in keyof Device]?: Partial<Device[Part]> };
+
+const nothing = (): void => {};
+const neverHeard = (): Cancel => nothing;
+
+/** What stands in when a call throws, for each call that ringing can do without. */
+const SPARES: Spares = {
+  clock: {
+    now: () => Date.now(),
+    monotonic: () => Date.now(),
+    offsetAt: (atMillis) => -new Date(atMillis).getTimezoneOffset() * MINUTE_MS,
+    after(delayMs, callback) {
+      const timer = setTimeout(callback, delayMs);
+      return () => clearTimeout(timer);
+    },
+    uses24Hours: () => true,
+    firstWeekday: () => 0,
+    onChange: neverHeard,
+  },
+  scheduler: { canScheduleExact: () => false, onChange: neverHeard },
+  permissions: {
+    // No warning on a guess, and no quest that waits for a camera.
+    granted: () => ({
+      notifications: true,
+      fullScreen: true,
+      camera: false,
+      returnAfterHome: true,
+      battery: true,
+      background: true,
+      doNotDisturb: true,
+    }),
+  },
+  display: {
+    onVisibilityChange: neverHeard,
+    onBack: neverHeard,
+    showOverLockScreen: nothing,
+    setBrightness: nothing,
+  },
+  feedback: { haptic: nothing, audition: neverHeard },
+  motion: { hasAccelerometer: () => false },
+};
+
+/** The same device, on which a fault in one of those calls is only logged. */
+export function tolerant(device: Device): Device {
+  const parts = Object.entries(SPARES).map(([partName, spares]) => {
+    const part = device[partName as keyof Device];
+    const method =
+      (_part: object, name: string) =>
+      (...values: unknown[]): unknown => {
+        try {
+          return Reflect.apply(Reflect.get(part, name), part, values);
+        } catch (error) {
+          if (!(name in spares)) throw error;
+          device.log.error(`${partName}.${name} failed`, error);
+          return Reflect.apply(Reflect.get(spares, name), spares, values);
+        }
+      };
+    return [partName, new Proxy({}, { get: method })];
+  });
+  return { ...device, ...Object.fromEntries(parts) };
+}

@@ -1,0 +1,140 @@
+import equal from "fast-deep-equal";
+
+import { type MirrorEntry, requestId } from "#/core/device/AlarmScheduler";
+import { MINUTE_MS } from "#/core/time/units";
+import { dateOf, instantOf, localAt } from "#/core/time/wallClock";
+import { type Alarm, isOneOff } from "#/models/Alarm";
+import { isMiss } from "#/models/Journal";
+
+import type { Due } from "./calendar";
+import { lastEntry } from "./journal";
+import {
+  contextText,
+  definitionText,
+  fromMirror,
+  type MirrorSources,
+  nextFields,
+} from "./mirror";
+import { nextRing, type ScheduleContext } from "./upcoming";
+
+export interface PlanContext extends ScheduleContext, MirrorSources {
+  mirror: ReadonlyMap<string, MirrorEntry>;
+  ringingIds: ReadonlySet<string>;
+}
+
+/**
+ * The alarms with their next rings filled in, and those that have none switched
+ * off. One that did not change is the same object, so its row is not redrawn.
+ */
+export function plan(alarms: Alarm[], context: PlanContext): Alarm[] {
+  const planned = alarms.flatMap((stored) => {
+    const alarm = withFields(stored, { saveId: stored.saveId ?? "" });
+    const updated = withFields(alarm, scheduling(alarm, context));
+    return isDisposedOf(updated, context) ? [] : updated;
+  });
+  const isSame =
+    planned.length === alarms.length &&
+    planned.every((alarm, index) => alarm === alarms[index]);
+  return isSame ? alarms : planned;
+}
+
+/** Adds the alarms of which only the phone still has a copy. */
+export function withRecovered(alarms: Alarm[], context: PlanContext): Alarm[] {
+  const ids = new Set(alarms.map(({ id }) => id));
+  const recovered = [...context.mirror.values()]
+    .filter(({ id }) => !ids.has(id))
+    .map(({ id, definition, next }) => ({
+      ...fromMirror(id, definition, next, context.settings).alarm,
+      spent: next ? undefined : true,
+    }));
+  return recovered.length > 0 ? [...alarms, ...recovered] : alarms;
+}
+
+/** Whether the phone already has this very alarm, and so knows its next ring. */
+export function isMirrored(alarm: Alarm, context: PlanContext): boolean {
+  const entry = context.mirror.get(alarm.id);
+  return (
+    entry?.definition === definitionText(alarm) &&
+    entry.context === contextText(alarm, context)
+  );
+}
+
+export function sunriseAt(alarm: Alarm, ringAt: number): number {
+  return ringAt - alarm.preAlarmMinutes * MINUTE_MS;
+}
+
+function scheduling(alarm: Alarm, context: PlanContext): Partial<Alarm> {
+  if (!alarm.enabled && !alarm.spent) {
+    return { ...nextFields(null), nativeRequestIds: [] };
+  }
+  const next = nextDue(alarm, context);
+  const needsDate = next && isOneOff(alarm) && !alarm.purpose;
+  return {
+    ...nextFields(next),
+    nativeRequestIds: next ? requestIds(alarm, next, context) : [],
+    // A one-off's switch stays on until its ring is over.
+    enabled:
+      next !== null || (alarm.enabled && context.ringingIds.has(alarm.id)),
+    spent: next ? undefined : true,
+    onceOn: alarm.onceOn ?? (needsDate ? dateOf(next.local) : undefined),
+  };
+}
+
+function nextDue(alarm: Alarm, context: PlanContext): Due | null {
+  const { now, zone, mirror, journal } = context;
+  const entry = mirror.get(alarm.id);
+  const held = entry?.definition === definitionText(alarm) ? entry : undefined;
+  if (held && (!held.next || isMirrored(alarm, context))) return held.next;
+  if (!held && alarm.spent) return null;
+
+  const last = lastEntry(journal, alarm);
+  if (!held && last && isOneOff(alarm)) return null;
+  const awaited = held?.next ?? storedNext(alarm, context);
+  if (alarm.purpose) return awaited;
+  // An overdue ring stays put, for the phone to ring or report as missed.
+  const isOwed =
+    awaited &&
+    awaited.atMillis <= now &&
+    !(last && !last.leftAhead && last.local >= awaited.local);
+  const after = isOwed ? awaited.atMillis - 1 : now;
+  return nextRing(alarm, { ...context, now: after });
+}
+
+/** The ring that the alarm was waiting for when it was last planned. */
+export function storedNext(
+  { nextTriggerAt, nextLocal, purpose }: Alarm,
+  { zone }: Pick<ScheduleContext, "zone">,
+): Due | null {
+  if (!nextTriggerAt) return null;
+  if (nextLocal && !purpose) {
+    return { local: nextLocal, atMillis: instantOf(nextLocal, zone) };
+  }
+  const atMillis = Date.parse(nextTriggerAt);
+  return { local: localAt(atMillis, zone), atMillis };
+}
+
+function requestIds(alarm: Alarm, next: Due, context: PlanContext): string[] {
+  const hasSunrise =
+    alarm.preAlarmMinutes > 0 &&
+    (isMirrored(alarm, context)
+      ? context.mirror.get(alarm.id)?.hasSunrise
+      : sunriseAt(alarm, next.atMillis) >= context.now);
+  const main = requestId(alarm.id, "main");
+  return hasSunrise ? [main, requestId(alarm.id, "pre")] : [main];
+}
+
+/** One that was missed stays: for its notice, or for a corrected clock. */
+function isDisposedOf(alarm: Alarm, { journal }: PlanContext): boolean {
+  if (alarm.enabled || !alarm.spent) return false;
+  if (alarm.purpose === "test") return true;
+  const last = lastEntry(journal, alarm);
+  if (alarm.purpose === "nap") return last?.outcome !== "missed";
+  return alarm.disposable === true && last !== undefined && !isMiss(last);
+}
+
+function withFields(alarm: Alarm, fields: Partial<Alarm>): Alarm {
+  const isSame = Object.entries(fields).every(([name, value]) =>
+    equal(alarm[name as keyof Alarm], value),
+  );
+  return isSame ? alarm : { ...alarm, ...fields };
+}

@@ -1,0 +1,45 @@
+import type { TFunction } from "i18next";
+import { useAtomValue, useSetAtom } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { closeDamageNoticeAtom, storageTroubleAtom } from "#/atoms/saved";
+import { sayNotSavedAtom } from "#/atoms/toast";
+import type { DamageNotice } from "#/core/storage/shapes";
+import { Notice } from "#/ui/components/Notice";
+
+/** Says what could not be read, and what damage cost, until that is closed. */
+export function StorageNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { notices, unread } = useAtomValue(storageTroubleAtom);
+  const close = useAtomValue(closeDamageNoticeAtom);
+  const sayNotSaved = useSetAtom(sayNotSavedAtom);
+  const sentences = notices.flatMap((notice) => costOf(notice, t));
+  if (unread.length > 0) sentences.push(t("storage.unread"));
+  if (sentences.length === 0) return null;
+
+  const onPress = (): void => void close().catch(sayNotSaved);
+  return (
+    <Notice
+      tone="warm"
+      icon="database-alert-outline"
+      title={t("storage.title")}
+      detail={[...new Set(sentences)].join(" ")}
+      action={notices.length ? { label: t("common.ok"), onPress } : undefined}
+    />
+  );
+}
+
+function costOf(
+  { key, lost, mended, recovered }: DamageNotice,
+  t: TFunction,
+): string[] {
+  if (key === "settings") return [t("storage.settings")];
+  const gone = (lost ?? 0) - recovered;
+  return [
+    recovered > 0 && t("storage.recovered", { count: recovered }),
+    lost === null && t(`storage.${key}.all`),
+    gone > 0 && t(`storage.${key}.lost`, { count: gone }),
+    mended > 0 && t(`storage.${key}.mended`, { count: mended }),
+  ].filter((sentence) => sentence !== false);
+}

@@ -1,0 +1,140 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "#/core/time/units";
+
+import { catchUp } from "./catchUp";
+import { followWallClock } from "./mirror";
+import { awaitAnswer, setLevel } from "./ringing";
+import { afterSilence } from "./ringTimers";
+import {
+  type AlarmState,
+  type ClockDoubt,
+  type ClockReading,
+  dueAt,
+  tell,
+} from "./state";
+import { isAhead, undoMissesOfZone, undoWrongClock } from "./undo";
+
+const SMALLEST_SET_MS = 2 * SECOND_MS;
+const GUARDED_MS = 30 * MINUTE_MS;
+const MOST_DOUBTS = 16;
+const BOOT_HEARD_MS = 10 * MINUTE_MS;
+
+type Timer = [at: number, latestAt: number | null];
+
+export function observe(state: AlarmState, reading: ClockReading): void {
+  const { seen } = state;
+  const { now, monotonic } = reading;
+  const rebooted = reading.boot !== seen.boot || monotonic < seen.monotonic;
+  const passedMs = rebooted ? 0 : monotonic - seen.monotonic;
+  const expected = seen.now + passedMs;
+  const wasSet = !rebooted && Math.abs(now - expected) >= SMALLEST_SET_MS;
+  const zoneChanged = reading.zone !== seen.zone;
+
+  state.seen = reading;
+  state.uptime += passedMs;
+  state.doubts = state.doubts.filter((it) => it.untilUptime >= state.uptime);
+  let forcedIds: string[] = [];
+  if (wasSet && !doubtCorrected(state, expected)) {
+    forcedIds = guardedIds(state, expected, now);
+  } else if (zoneChanged) {
+    forcedIds = guardedIds(state, now, now + GUARDED_MS);
+  }
+  if (rebooted) afterBoot(state, expected);
+  if (wasSet) afterClockSet(state, expected);
+  if (zoneChanged) undoMissesOfZone(state);
+  if (rebooted || wasSet || zoneChanged) followWallClock(state);
+
+  if (rebooted) afterSilence(state, now - expected, "phoneOff");
+  else afterSilence(state, passedMs, "stopped");
+  catchUp(state, {
+    forcedIds,
+    reasonFor(atMillis) {
+      if (wasSet || zoneChanged) return undefined;
+      if (atMillis < now - monotonic) {
+        return rebooted && monotonic < BOOT_HEARD_MS ? "phoneOff" : undefined;
+      }
+      return reading.exactAlarms && seen.exactAlarms ? "stopped" : undefined;
+    },
+  });
+}
+
+function guardedIds(
+  { mirror }: AlarmState,
+  after: number,
+  through: number,
+): string[] {
+  return mirror
+    .filter(
+      ({ next }) => next && next.atMillis > after && next.atMillis <= through,
+    )
+    .flatMap(({ alarm }) => (alarm.guarded ? alarm.id : []));
+}
+
+function afterBoot(state: AlarmState, lastSeen: number): void {
+  const { ring, seen } = state;
+  if (ring) {
+    if (ring.idleAt !== null) awaitAnswer(ring, state.uptime);
+    setLevel(ring, ring.volume.level);
+    ring.gentleUntil = 0;
+  }
+  doubt(state, lastSeen);
+  if (seen.now >= lastSeen) return;
+  moveTimers(state, (at, latestAt) => [
+    at + seen.now - lastSeen,
+    latestAt ?? at,
+  ]);
+  markWhatIsAhead(state);
+}
+
+function afterClockSet(state: AlarmState, expected: number): void {
+  const corrected = doubtCorrected(state, expected);
+  moveTimers(state, (at, latestAt) => {
+    const moved = at + state.seen.now - expected;
+    return corrected && latestAt !== null
+      ? [Math.min(moved, latestAt), null]
+      : [moved, latestAt];
+  });
+  if (corrected) undoWrongClock(state, corrected);
+  doubt(state, expected);
+  markWhatIsAhead(state);
+}
+
+function doubtCorrected(
+  { doubts, seen: { now } }: AlarmState,
+  expected: number,
+): ClockDoubt | undefined {
+  const isBack = now < expected;
+  return doubts.find(
+    ({ wentForward, before }) =>
+      wentForward === isBack &&
+      now >= before - HOUR_MS &&
+      (isBack || expected < before + DAY_MS),
+  );
+}
+
+function doubt(state: AlarmState, before: number): void {
+  const added = {
+    before,
+    wentForward: state.seen.now >= before,
+    sequence: state.lastSequence,
+    untilUptime: state.uptime + DAY_MS,
+  };
+  state.doubts = [...state.doubts, added].slice(-MOST_DOUBTS);
+}
+
+function markWhatIsAhead(state: AlarmState): void {
+  for (const record of state.records) {
+    record.leftAhead = isAhead(state, record.seenAt);
+  }
+  tell(state, { type: "clockSet" });
+}
+
+function moveTimers(state: AlarmState, move: (...timer: Timer) => Timer): void {
+  for (const check of state.checks) {
+    [check.atMillis, check.latestAt] = move(check.atMillis, check.latestAt);
+  }
+  for (const entry of state.mirror) {
+    if (entry.alarm.purpose === "alarm" || !entry.next) continue;
+    const [at, latestAt] = move(entry.next.atMillis, entry.latestAt);
+    Object.assign(entry, { next: dueAt(state, at), latestAt });
+  }
+}

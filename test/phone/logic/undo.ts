@@ -1,0 +1,104 @@
+import { HOUR_MS, MINUTE_MS } from "#/core/time/units";
+import { dateOf } from "#/core/time/wallClock";
+
+import { TOO_LATE_MS } from "./check";
+import { advance } from "./mirror";
+import { forget } from "./ringRecord";
+import {
+  type AlarmState,
+  type ClockDoubt,
+  dueIn,
+  entryOf,
+  type RingRecord,
+  tell,
+} from "./state";
+
+const CLOCK_SLACK_MS = 10 * MINUTE_MS;
+const LONGEST_TIMER_MS = 2 * HOUR_MS;
+
+export function isAhead(state: AlarmState, atMillis: number): boolean {
+  return atMillis > state.seen.now + CLOCK_SLACK_MS;
+}
+
+export function undoWrongClock(state: AlarmState, doubt: ClockDoubt): void {
+  const { now } = state.seen;
+  const trueSince = Math.min(doubt.before, now);
+  const undone = state.records
+    .filter(({ sequence }) => sequence > doubt.sequence)
+    .filter((record) =>
+      doubt.wentForward
+        ? wasTooSoon(state, record)
+        : wasInThePast(state, record, doubt),
+    );
+  for (const record of undone.reverse()) {
+    undo(state, record, doubt.wentForward ? undefined : trueSince);
+  }
+  for (const entry of state.mirror) {
+    entry.since = doubt.wentForward
+      ? Math.min(entry.since, now)
+      : Math.max(entry.since, trueSince);
+  }
+}
+
+export function undoMissesOfZone(state: AlarmState): void {
+  state.records
+    .filter(
+      ({ missed, occurrence }) => missed && occurrence.purpose === "alarm",
+    )
+    .filter((it) => it.seenAt <= state.seen.now && canStillRing(state, it))
+    .reverse()
+    .forEach((record) => undo(state, record));
+}
+
+function wasTooSoon(state: AlarmState, record: RingRecord): boolean {
+  const { purpose, atMillis } = record.occurrence;
+  const isTrueTimer =
+    purpose !== "alarm" &&
+    (record.seenAt - atMillis < MINUTE_MS ||
+      atMillis - state.seen.now > LONGEST_TIMER_MS);
+  if (isTrueTimer) return false;
+  return record.missed
+    ? canStillRing(state, record)
+    : isAhead(state, Math.min(record.seenAt, atMillis));
+}
+
+function wasInThePast(
+  state: AlarmState,
+  { occurrence }: RingRecord,
+  doubt: ClockDoubt,
+): boolean {
+  const onceOn = entryOf(state, occurrence.alarmId)?.alarm.onceOn;
+  if (occurrence.purpose !== "alarm") return false;
+  return onceOn
+    ? dateOf(occurrence.local) < onceOn
+    : occurrence.atMillis < doubt.before - TOO_LATE_MS;
+}
+
+function canStillRing(state: AlarmState, record: RingRecord): boolean {
+  return instantNow(state, record) > state.seen.now - TOO_LATE_MS;
+}
+
+function instantNow(state: AlarmState, { occurrence }: RingRecord): number {
+  const { purpose, local, atMillis } = occurrence;
+  return purpose === "alarm" ? dueIn(state, local).atMillis : atMillis;
+}
+
+function undo(
+  state: AlarmState,
+  record: RingRecord,
+  owedAfter = Math.min(state.seen.now, instantNow(state, record) - 1),
+): void {
+  const { occurrence } = record;
+  const { id, local, atMillis } = occurrence;
+  forget(state, occurrence);
+  for (const queued of state.ring?.queue ?? []) {
+    if (queued.occurrence.id === id) queued.undone = true;
+  }
+  state.checks = state.checks.filter((check) => check.occurrence.id !== id);
+  tell(state, { type: "undone", occurrence });
+
+  const entry = entryOf(state, occurrence.alarmId);
+  if (entry?.alarm.saveId !== occurrence.saveId) return;
+  if (entry.alarm.purpose === "alarm") advance(state, entry, owedAfter);
+  else entry.next = { local, atMillis };
+}
