@@ -1,5 +1,6 @@
 import type { QrCode } from "#/models/QrCode";
 import type { QuestStep } from "#/models/QuestStep";
+import type { Thing } from "#/models/Thing";
 
 import { kindOf } from "./questKinds";
 
@@ -7,8 +8,9 @@ import { kindOf } from "./questKinds";
 export function chainError(
   chain: QuestStep[],
   codes: QrCode[],
+  things: Thing[],
 ): string | undefined {
   return chain
-    .map((step) => kindOf(step).missingTarget?.(step, codes))
+    .map((step) => kindOf(step).missingTarget?.(step, codes, things))
     .find(Boolean);
 }

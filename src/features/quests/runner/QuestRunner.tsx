@@ -9,7 +9,7 @@ import {
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { savedCodesAtom } from "#/atoms/saved";
+import { savedCodesAtom, savedThingsAtom } from "#/atoms/saved";
 import { useDevice } from "#/hooks/useDevice";
 import type { QuestStep } from "#/models/QuestStep";
 import { DAYLIGHT } from "#/ui/sky/daylight";
@@ -50,7 +50,12 @@ function StepOrHardMath({ step, ...props }: RunningStepProps): ReactNode {
   const device = useDevice();
   const store = useStore();
   const [obstacle] = useState(() =>
-    obstacleTo(step, store.get(savedCodesAtom), device),
+    obstacleTo(
+      step,
+      store.get(savedCodesAtom),
+      store.get(savedThingsAtom),
+      device,
+    ),
   );
   const reportSwap = useEffectEvent(props.onSwap);
   useEffect(() => {

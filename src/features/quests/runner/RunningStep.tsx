@@ -22,6 +22,7 @@ export interface RunningStepProps {
   notices?: ReactNode;
   /** Keep it stable, or the number pad renders again. */
   onInput(): void;
+  onEffort?(): void;
   onComplete(): void;
   onSwap(reason: SwapReason): void;
   /** Only a preview can be closed. */
@@ -34,6 +35,7 @@ export function RunningStep({
   stepMs,
   notices,
   onInput,
+  onEffort = onInput,
   onComplete,
   onSwap,
   ...header
@@ -68,6 +70,7 @@ export function RunningStep({
           step={step}
           progress={progress}
           onInput={onInput}
+          onEffort={onEffort}
           onComplete={() => end("completed")}
           onUnavailable={end}
         />

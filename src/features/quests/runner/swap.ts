@@ -2,6 +2,7 @@ import type { Device } from "#/core/device/Device";
 import { MINUTE_MS } from "#/core/time/units";
 import type { QrCode } from "#/models/QrCode";
 import type { QuestStep, StepOf, SwapReason } from "#/models/QuestStep";
+import type { Thing } from "#/models/Thing";
 
 import { kindOf } from "../questKinds";
 
@@ -15,6 +16,7 @@ export const WAY_OUT_AFTER_MS = 3 * MINUTE_MS;
 export function obstacleTo(
   step: QuestStep,
   codes: QrCode[],
+  things: Thing[],
   { permissions, motion }: Pick<Device, "permissions" | "motion">,
 ): SwapReason | null {
   const { needs, missingTarget } = kindOf(step);
@@ -22,7 +24,7 @@ export function obstacleTo(
     return "cameraDenied";
   if (needs === "accelerometer" && !motion.hasAccelerometer())
     return "noAccelerometer";
-  return missingTarget?.(step, codes) ? "targetGone" : null;
+  return missingTarget?.(step, codes, things) ? "targetGone" : null;
 }
 
 export function hardMathFor(

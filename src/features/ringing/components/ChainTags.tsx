@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedCodesAtom } from "#/atoms/saved";
+import { savedCodesAtom, savedThingsAtom } from "#/atoms/saved";
 import { kindOf } from "#/features/quests/questKinds";
 import type { QuestStep } from "#/models/QuestStep";
 import { Icon } from "#/ui/components/Icon";
@@ -18,11 +18,12 @@ interface Props {
 export function ChainTags({ chain, stepsDone }: Props): ReactNode {
   const { t } = useTranslation();
   const codes = useAtomValue(savedCodesAtom);
+  const things = useAtomValue(savedThingsAtom);
   return (
     <View role="list" style={styles.tags}>
       {chain.map((step, index) => {
         const { icon, tag } = kindOf(step);
-        const name = tag(step, codes);
+        const name = tag(step, codes, things);
         const isDone = index < stepsDone;
         return (
           <View
