@@ -1,10 +1,7 @@
-import {
-  NavigationContainer,
-  useNavigationContainerRef,
-} from "@react-navigation/native";
+import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 
 import { EditorScreen } from "#/features/alarms/screens/EditorScreen";
 import { CodeScreen } from "#/features/codes/screens/CodeScreen";
@@ -15,30 +12,50 @@ import { welcomeShowsAtom } from "#/features/welcome/atoms";
 import { WelcomeScreen } from "#/features/welcome/screens/WelcomeScreen";
 import { useBackButton } from "#/hooks/useBackButton";
 import { LayerHost } from "#/ui/components/layers";
-import { navigationTheme } from "#/ui/theme";
 
+import { navigationRef } from "./navigationRef";
+import { navigationTheme } from "./navigationTheme";
 import type { StackRoutes } from "./routes";
+import { ScreenBoundary } from "./ScreenBoundary";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const withBoundary: ComponentProps<typeof Stack.Navigator>["screenLayout"] = ({
+  route,
+  navigation,
+  children,
+}) => {
+  const isFirst = route.name === "Welcome" || route.name === "Tabs";
+  return (
+    <ScreenBoundary
+      name={route.name}
+      onBack={isFirst ? undefined : navigation.goBack}
+    >
+      {children}
+    </ScreenBoundary>
+  );
+};
+
 export function MainStack(): ReactNode {
-  const navigation = useNavigationContainerRef();
   const welcomeShows = useAtomValue(welcomeShowsAtom);
   useBackButton(() => {
-    if (!navigation.canGoBack()) return false;
-    navigation.goBack();
+    if (!navigationRef.canGoBack()) return false;
+    navigationRef.goBack();
     return true;
   });
 
   return (
     <LayerHost>
       <NavigationContainer
-        ref={navigation}
+        ref={navigationRef}
         theme={navigationTheme}
         documentTitle={{ enabled: false }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={withBoundary}
+        >
           {welcomeShows ? (
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
           ) : (

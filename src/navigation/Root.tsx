@@ -1,14 +1,16 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ringFlowShowsAtom } from "#/atoms/ring";
 import { RingFlow } from "#/features/ringing/RingFlow";
 
 import { MainStack } from "./MainStack";
+import { ScreenBoundary } from "./ScreenBoundary";
 
-// One element for good, so that an alarm redraws none of the screens under it.
-const mainStack = <MainStack />;
+// Memoised, so that an alarm redraws none of the screens under it. The navigator
+// is named only in here, so that it loads on first use, inside the boundary.
+const MainScreens = memo(() => <MainStack />);
 
 /**
  * The ringing flow hides the other screens, which keep their drafts. On a
@@ -26,7 +28,11 @@ export function Root(): ReactNode {
         collapsable={false}
         style={ringFlowShows ? styles.hidden : styles.shown}
       >
-        {mainWasShown && mainStack}
+        {mainWasShown && (
+          <ScreenBoundary name="main">
+            <MainScreens />
+          </ScreenBoundary>
+        )}
       </View>
       {ringFlowShows && <RingFlow />}
     </>

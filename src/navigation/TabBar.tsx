@@ -22,7 +22,11 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactNode {
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const isOpen = index === state.index;
         const ink = isOpen ? "text" : "muted";

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AlarmsScreen } from "#/features/alarms/screens/AlarmsScreen";
@@ -7,14 +7,24 @@ import { CodesScreen } from "#/features/codes/screens/CodesScreen";
 import { SettingsScreen } from "#/features/settings/screens/SettingsScreen";
 
 import type { TabRoutes } from "./routes";
+import { ScreenBoundary } from "./ScreenBoundary";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const withBoundary: ComponentProps<typeof Tab.Navigator>["screenLayout"] = ({
+  route,
+  children,
+}) => <ScreenBoundary name={route.name}>{children}</ScreenBoundary>;
+
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator tabBar={TabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={TabBar}
+      screenOptions={{ headerShown: false }}
+      screenLayout={withBoundary}
+    >
       <Tab.Screen
         name="Alarms"
         component={AlarmsScreen}

@@ -1,7 +1,9 @@
 export type StackRoutes = {
   Welcome: undefined;
   Tabs: undefined;
-  Editor: { alarmId?: string };
+  /** `copyOf` is the id of an alarm to duplicate. `date` is local, as YYYY-MM-DD. */
+  Editor: { alarmId?: string; copyOf?: string; date?: string };
+  Mornings: undefined;
   Code: { codeId: string };
   DefaultChain: undefined;
   About: undefined;
