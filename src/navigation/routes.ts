@@ -1,8 +1,15 @@
+import type { LocalDate } from "#/core/time/wallClock";
+
 export type StackRoutes = {
   Welcome: undefined;
   Tabs: undefined;
-  /** `copyOf` is the id of an alarm to duplicate. `date` is local, as YYYY-MM-DD. */
-  Editor: { alarmId?: string; copyOf?: string; date?: string };
+  Editor: {
+    alarmId?: string;
+    /** A new alarm for this day. */
+    date?: LocalDate;
+    /** The alarm's dates have all passed, so it opens asking for a new one. */
+    needsDate?: boolean;
+  };
   Mornings: undefined;
   Code: { codeId: string };
   DefaultChain: undefined;
