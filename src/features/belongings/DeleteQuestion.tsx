@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isolated } from "#/core/text/userText";
+import { Question } from "#/ui/components/Question";
+
+import { usersText } from "./users";
+
+interface Props {
+  name: string;
+  users: string[];
+  /** The refusal's title, and what deleting would cost. */
+  words: Record<"inUse" | "warning", string>;
+  onDelete(): void;
+  onClose(): void;
+}
+
+/** Offers to delete a code or a thing only while no chain needs it. */
+export function DeleteQuestion({
+  name,
+  users,
+  words,
+  onDelete,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+
+  if (users.length > 0) {
+    return (
+      <Question
+        title={words.inUse}
+        detail={t("belongings.inUse", {
+          count: users.length,
+          users: usersText(users),
+        })}
+        answers={[{ label: t("common.ok"), onPress: onClose }]}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Question
+      title={t("belongings.confirmDelete", { name: isolated(name) })}
+      detail={words.warning}
+      answers={[
+        { label: t("common.delete"), tone: "danger", onPress: onDelete },
+        { label: t("common.cancel"), onPress: onClose },
+      ]}
+      onClose={onClose}
+    />
+  );
+}
