@@ -8,25 +8,38 @@ import { sayNotSavedAtom } from "#/atoms/toast";
 import type { DamageNotice } from "#/core/storage/shapes";
 import { Notice } from "#/ui/components/Notice";
 
-/** Says what could not be read, and what damage cost, until that is closed. */
+/** Says what is unread until it is read, and what damage cost until that is closed. */
 export function StorageNotice(): ReactNode {
   const { t } = useTranslation();
   const { notices, unread } = useAtomValue(storageTroubleAtom);
   const close = useAtomValue(closeDamageNoticeAtom);
   const sayNotSaved = useSetAtom(sayNotSavedAtom);
-  const sentences = notices.flatMap((notice) => costOf(notice, t));
-  if (unread.length > 0) sentences.push(t("storage.unread"));
-  if (sentences.length === 0) return null;
-
-  const onPress = (): void => void close().catch(sayNotSaved);
+  const costs = new Set(notices.flatMap((notice) => costOf(notice, t)));
   return (
-    <Notice
-      tone="warm"
-      icon="database-alert-outline"
-      title={t("storage.title")}
-      detail={[...new Set(sentences)].join(" ")}
-      action={notices.length ? { label: t("common.ok"), onPress } : undefined}
-    />
+    <>
+      {unread.length > 0 && (
+        <Notice
+          tone="warm"
+          icon="database-sync-outline"
+          title={t("storage.unread.title")}
+          detail={[...unread, "safe" as const]
+            .map((key) => t(`storage.unread.${key}`))
+            .join(" ")}
+        />
+      )}
+      {costs.size > 0 && (
+        <Notice
+          tone="warm"
+          icon="database-alert-outline"
+          title={t("storage.title")}
+          detail={[...costs].join(" ")}
+          action={{
+            label: t("common.ok"),
+            onPress: () => close().catch(sayNotSaved),
+          }}
+        />
+      )}
+    </>
   );
 }
 
