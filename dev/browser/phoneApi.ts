@@ -62,7 +62,7 @@ export function phoneApi(
     advance(ms) {
       clock.advance(ms);
       // The wall clock is whole milliseconds, so it can be due just before its timer.
-      alarms.update();
+      alarms.run("tick");
     },
     setTime: (ms) => handset.setTime(ms),
     setTimeZone: (zone) => handset.changeClock({ zone: checkedZone(zone) }),

@@ -1,6 +1,10 @@
 import { startRoust } from "#/app/startRoust";
 import { ringSessionAtom, sendRingEventAtom } from "#/atoms/ring";
-import { savedAlarmsAtom } from "#/atoms/saved";
+import {
+  journalAtom,
+  savedAlarmsAtom,
+  storageTroubleAtom,
+} from "#/atoms/saved";
 import { FIRST_SETTINGS } from "#/models/Settings";
 
 import { Handset } from "../phone/Handset";
@@ -105,7 +109,7 @@ export class FakePhone {
   }
 
   async send(event) {
-    const { id: sessionId, currentStep: step } = this.session;
+    const { id: sessionId, currentStep: step } = this.session ?? {};
     this.store.get(sendRingEventAtom)({ sessionId, step, ...event });
     await settled();
   }
@@ -124,6 +128,14 @@ export class FakePhone {
 
   get alarms() {
     return this.store.get(savedAlarmsAtom);
+  }
+
+  get journal() {
+    return this.store.get(journalAtom);
+  }
+
+  get trouble() {
+    return this.store.get(storageTroubleAtom);
   }
 
   get sound() {

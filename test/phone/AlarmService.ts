@@ -7,8 +7,8 @@ import { VOLUME } from "#/models/Alarm";
 import { catchUp } from "./logic/catchUp";
 import { observe } from "./logic/clockChanges";
 import { toRingStatus } from "./logic/messages";
-import { followWallClock } from "./logic/mirror";
-import { countAttempt, msToNextTimer, runTimers } from "./logic/ringTimers";
+import { carryOut, type Order } from "./logic/orders";
+import { msToNextTimer, runTimers } from "./logic/ringTimers";
 import { type Sound, soundOf } from "./logic/sound";
 import {
   type AlarmRequest,
@@ -34,6 +34,8 @@ export class AlarmService {
   /** After any change. True if something began to sound. */
   readonly changed = new Signal<boolean>();
   readonly statusChanged = new Signal<RingStatus>();
+  /** After each order, before the app hears of it. The step is from beforehand. */
+  readonly stepped = new Signal<{ order: Order; volumeStep: number }>();
   private guard: VolumeGuard;
   private cancelWakeUp: Cancel = () => {};
 
@@ -70,16 +72,17 @@ export class AlarmService {
     return { kind, file, volume: isSilent ? 0 : Math.max(1, heard) };
   }
 
-  /** Makes a change, deals with all that is then due, and tells the app. */
-  update(change: (state: AlarmState) => void = () => {}): void {
+  /** Carries out an order, deals with all that is then due, and tells the app. */
+  run(...order: Order): void {
     if (this.memory.forceStopped) return;
     const { state } = this;
+    const { volumeStep } = this.memory;
     const before = {
       sequence: state.lastSequence,
       sound: soundOf(state)?.kind,
     };
     observe(state, this.readClock());
-    change(state);
+    carryOut(state, order);
     runTimers(state);
     catchUp(state);
     this.guard.follow(state);
@@ -87,6 +90,7 @@ export class AlarmService {
     const added = state.events.filter((it) => it.sequence > before.sequence);
     added.forEach((event) => this.followMiss(event));
     this.awaitNextWakeUp();
+    this.stepped.emit({ order, volumeStep });
     const sound = soundOf(state)?.kind;
     if (added.length > 0 || sound || before.sound) {
       this.statusChanged.emit(toRingStatus(state));
@@ -98,17 +102,17 @@ export class AlarmService {
   /** A new process, after a boot or a force stop. */
   restart(): void {
     this.guard = new VolumeGuard(this.memory);
-    this.update(followWallClock);
+    this.run("restart");
   }
 
   pressVolumeDown(): void {
     const { memory } = this;
     if (this.state.ring?.volume.locked && !memory.forceStopped) {
-      return this.update(countAttempt);
+      return this.run("volumeKey");
     }
     const steps = Math.round(memory.volumeSteps * VOLUME_KEY_SHARE);
     memory.volumeStep = Math.max(1, memory.volumeStep - steps);
-    this.update();
+    this.run("tick");
   }
 
   private readClock(): ClockReading {
@@ -142,7 +146,7 @@ export class AlarmService {
       : Infinity;
     this.cancelWakeUp();
     this.cancelWakeUp = this.clock.after(Math.min(requestMs, tickMs), () =>
-      this.update(requestMs <= tickMs ? followWallClock : undefined),
+      this.run(requestMs <= tickMs ? "rearm" : "tick"),
     );
   }
 }

@@ -107,7 +107,7 @@ export class Handset {
 
   setPermission(permission: Permission, granted: boolean): void {
     this.memory.grants[permission] = granted;
-    this.alarms.update();
+    this.alarms.run("tick");
     this.display.resumeApp();
   }
 
@@ -118,12 +118,12 @@ export class Handset {
 
   setCall(call: Call): void {
     this.memory.call = call;
-    this.alarms.update();
+    this.alarms.run("tick");
   }
 
   /** The caller ends the app's process. `clockAt` is a wrong time to boot with. */
   powerCycle(offForMs: number = 0, clockAt?: number): void {
-    this.alarms.update();
+    this.alarms.run("rearm");
     this.clock.powerCycle(offForMs);
     if (clockAt !== undefined) {
       this.memory.wallOffset += clockAt - this.clock.now();
@@ -136,7 +136,7 @@ export class Handset {
 
   /** The caller ends the app's process. Nothing rings until `openApp`. */
   forceStop(): void {
-    this.alarms.update();
+    this.alarms.run("rearm");
     this.memory.forceStopped = true;
     this.memory.missedNotices = [];
     this.changed.emit();

@@ -8,16 +8,7 @@ import type {
 import type { Cancel } from "#/core/device/Device";
 
 import type { AlarmService } from "./AlarmService";
-import { passChecks } from "./logic/check";
 import { toMirrorMessage, toRingStatus } from "./logic/messages";
-import {
-  finishEarly,
-  followWallClock,
-  putRequest,
-  removeRequest,
-} from "./logic/mirror";
-import { answer, ringAgain, setLevel, withdraw } from "./logic/ringing";
-import { setIdleDeadline } from "./logic/ringTimers";
 import type { PhoneMemory } from "./memory";
 
 /** Stands in for the native alarm module. */
@@ -34,12 +25,11 @@ export class PhoneScheduler implements AlarmScheduler {
     alarm: MirroredAlarm,
     local: string,
   ): Promise<void> {
-    const due = { local, atMillis };
-    this.service.update((state) => putRequest(state, kind, alarm, due));
+    this.service.run("scheduleExact", atMillis, kind, alarm, local);
   }
 
   async cancel(id: string): Promise<void> {
-    this.service.update((state) => removeRequest(state, id));
+    this.service.run("cancel", id);
   }
 
   canScheduleExact(): boolean {
@@ -47,7 +37,7 @@ export class PhoneScheduler implements AlarmScheduler {
   }
 
   async rearm(): Promise<void> {
-    this.service.update(followWallClock);
+    this.service.run("rearm");
   }
 
   mirror(): MirrorEntry[] {
@@ -55,36 +45,35 @@ export class PhoneScheduler implements AlarmScheduler {
   }
 
   startRinging(alarmId: string): void {
-    this.service.update((state) => ringAgain(state, alarmId));
+    this.service.run("startRinging", alarmId);
   }
 
   stopRinging(alarmId: string, swaps: number): void {
-    this.service.update((state) => answer(state, alarmId, swaps));
+    this.service.run("stopRinging", alarmId, swaps);
   }
 
   withdrawRing(alarmId: string): void {
-    this.service.update((state) => withdraw(state, alarmId));
+    this.service.run("withdrawRing", alarmId);
   }
 
   finishEarly(id: string, local: string, takenMs: number, swaps: number): void {
-    const finish = { takenMs, swaps };
-    this.service.update((state) => finishEarly(state, id, local, finish));
+    this.service.run("finishEarly", id, local, takenMs, swaps);
   }
 
   passCheck(): void {
-    this.service.update(passChecks);
+    this.service.run("passCheck");
   }
 
   stopSunrise(): void {
-    this.service.update((state) => (state.sunriseId = null));
+    this.service.run("stopSunrise");
   }
 
   setVolumeLock(level: number, on: boolean): void {
-    this.service.update(({ ring }) => ring && setLevel(ring, level, on));
+    this.service.run("setVolumeLock", level, on);
   }
 
   setIdleDeadline(afterMs: number | null): void {
-    this.service.update((state) => setIdleDeadline(state, afterMs));
+    this.service.run("setIdleDeadline", afterMs);
   }
 
   ringStatus(): RingStatus {
@@ -96,8 +85,6 @@ export class PhoneScheduler implements AlarmScheduler {
   }
 
   acknowledge(through: number): void {
-    this.service.update((state) => {
-      state.events = state.events.filter(({ sequence }) => sequence > through);
-    });
+    this.service.run("acknowledge", through);
   }
 }

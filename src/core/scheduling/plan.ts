@@ -81,7 +81,7 @@ function scheduling(alarm: Alarm, context: PlanContext): Partial<Alarm> {
 }
 
 function nextDue(alarm: Alarm, context: PlanContext): Due | null {
-  const { now, zone, mirror, journal } = context;
+  const { now, mirror, journal } = context;
   const entry = mirror.get(alarm.id);
   const held = entry?.definition === definitionText(alarm) ? entry : undefined;
   if (held && (!held.next || isMirrored(alarm, context))) return held.next;

@@ -1,13 +1,72 @@
-import { tzOffset } from "@date-fns/tz";
 import fc from "fast-check";
 
-import { nextTrigger } from "#/core/time/nextTrigger";
-import { DAY_MS, HOUR_MS } from "#/core/time/units";
+import { calendarOf, localRings } from "#/core/scheduling/calendar";
+import { nextRing, upcomingRings } from "#/core/scheduling/upcoming";
+import { DAY_MS, HOUR_MS, toIso } from "#/core/time/units";
+import { dateOn } from "#/core/time/wallClock";
 
 import cases from "../../fixtures/next-trigger.json";
+import schedules from "../../fixtures/schedules.json";
+import { zoneNamed } from "../../phone/zones";
 
-const zoneNamed = (name) => ({
-  offsetAt: (at) => tzOffset(name, new Date(at)) * 60_000,
+const nextTrigger = (rule, now, zone) =>
+  nextRing(rule, { now, zone, journal: [] });
+
+function takeWhile(items, isWanted) {
+  const taken = [];
+  for (const item of items) {
+    if (!isWanted(item, taken.length)) break;
+    taken.push(item);
+  }
+  return taken;
+}
+
+test.each(schedules)("$zone: $what", ({ zone, now, alarm, pause, next }) => {
+  const rings = upcomingRings(alarm, {
+    now: Date.parse(now),
+    zone: zoneNamed(zone),
+    pause,
+    journal: [],
+  });
+  const firstSix = takeWhile(rings, (_due, index) => index < 6);
+  expect(firstSix.map(({ atMillis }) => toIso(atMillis))).toEqual(next);
+});
+
+test("any rotation rings on just the days that its rule names", () => {
+  const day = fc.integer({ min: 0, max: 99 });
+  const dates = fc.uniqueArray(day.map(dateOn));
+  const rotations = fc.integer({ min: 2, max: 56 }).chain((length) =>
+    fc.record({
+      length: fc.constant(length),
+      on: fc.uniqueArray(fc.nat(length - 1), { minLength: 1 }),
+    }),
+  );
+  const changes = fc.record({ added: dates, skips: dates, moved: dates });
+  const holds = (cycle, start, { added, skips, moved }, from, days) => {
+    const rotation = { ...cycle, start: dateOn(start) };
+    const moves = Object.fromEntries(moved.map((date) => [date, "04:15"]));
+    const pause = { from: dateOn(from), through: dateOn(from + days) };
+    const expected = Array.from({ length: 100 }, (_, each) => each)
+      .filter(
+        (each) =>
+          added.includes(dateOn(each)) ||
+          (each >= start &&
+            cycle.on.includes((each - start) % cycle.length) &&
+            (each < from || each > from + days)),
+      )
+      .map(dateOn)
+      .filter((date) => !skips.includes(date))
+      .map((date) => `${date}T${moves[date] ?? "07:00"}`);
+    const alarm = { hour: 7, minute: 0, repeatDays: [], rotation };
+    const calendar = calendarOf(
+      { ...alarm, dates: added, skips, moves },
+      pause,
+    );
+    expect(
+      takeWhile(localRings(calendar, 0), (local) => local < dateOn(100)),
+    ).toEqual(expected);
+  };
+  fc.assert(fc.property(rotations, day, changes, day, fc.nat(30), holds));
 });
 
 test.each(cases)("$zone: $what", ({ zone, now, expected, ...rule }) => {
@@ -21,7 +80,7 @@ test("a 23:30 that the clock skips rings after midnight", () => {
   expect(
     nextTrigger(rule, justAfterTheChange, zoneNamed("America/Nuuk")),
   ).toEqual({
-    occurrence: "2027-03-27T23:30",
+    local: "2027-03-27T23:30",
     atMillis: Date.parse("2027-03-28T01:30Z"),
   });
 });
@@ -72,14 +131,6 @@ describe("for any rule, instant and zone", () => {
   test("asking again just before it gives the same trigger", () => {
     holds((trigger, rule, _now, zone) => {
       expect(nextTrigger(rule, trigger.atMillis - 1, zone)).toEqual(trigger);
-    });
-  });
-
-  test("an occurrence that has rung gives way to the one after it", () => {
-    holds(({ atMillis, occurrence }, rule, now, zone) => {
-      expect(
-        nextTrigger({ ...rule, rungOccurrences: [occurrence] }, now, zone),
-      ).toEqual(nextTrigger(rule, atMillis, zone));
     });
   });
 });

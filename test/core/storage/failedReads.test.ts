@@ -1,14 +1,9 @@
-import {
-  changeCodesAtom,
-  savedSettingsAtom,
-  storageDamagedAtom,
-} from "#/atoms/saved";
-import { DAY_MS, HOUR_MS } from "#/core/time/units";
+import { changeCodesAtom, savedSettingsAtom } from "#/atoms/saved";
+import { HOUR_MS } from "#/core/time/units";
 import { saveAlarmAtom } from "#/features/alarms/services/alarmActions";
-import { FIRST_SETTINGS } from "#/models/Settings";
 
 import { FakePhone, settled } from "../../fakes/FakePhone";
-import { anAlarm, DAILY, hold } from "../../fakes/records";
+import { anAlarm, hold } from "../../fakes/records";
 import stored from "../../fixtures/stored-1.0.0.json";
 
 /** Returns the way to make reads work again. */
@@ -24,22 +19,25 @@ test("nothing is cancelled or replaced while reads fail", async () => {
   const phone = await FakePhone.started({ alarms: [anAlarm()] });
   const before = phone.disk.get("alarms");
   const mend = await startUnableToRead(phone);
-  expect(phone.store.get(storageDamagedAtom)).toBe(true);
+  expect(phone.trouble.unread).toContain("alarms");
   await expect(phone.act(saveAlarmAtom, anAlarm())).rejects.toThrow("I/O");
   mend();
   expect(phone.disk.get("alarms")).toBe(before);
   expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
 });
 
-test("a return to the app reads again", async () => {
+test("the list shows what the phone holds, until a return to the app reads again", async () => {
   const { settings } = stored;
-  const phone = await FakePhone.started({ alarms: [anAlarm()], settings });
+  const phone = await FakePhone.started({
+    alarms: [anAlarm(), anAlarm({ enabled: false })],
+    settings,
+  });
   const mend = await startUnableToRead(phone);
-  expect(phone.alarms).toEqual([]);
+  expect(phone.alarms).toMatchObject([{ enabled: true }]);
   mend();
   phone.handset.display.resumeApp();
   await settled();
-  expect(phone.alarms).toHaveLength(1);
+  expect(phone.alarms).toHaveLength(2);
   expect(phone.store.get(savedSettingsAtom)).toEqual(settings);
 });
 
@@ -58,19 +56,48 @@ test("a save adds to what could not be read at the start", async () => {
   expect(phone.stored("qrCodes")).toEqual([kitchen, hall]);
 });
 
-test("an unread alarm rings the default chain, and keeps its own", async () => {
-  const quests = [hold(9)];
-  const phone = await FakePhone.started({
-    alarms: [anAlarm({ repeatDays: DAILY, quests })],
-  });
-  const mend = await startUnableToRead(phone);
-  mend();
+test("on a start by alarm, an unread alarm rings its own chain", async () => {
+  const quests = [hold(9), hold(8)];
+  const phone = await FakePhone.started({ alarms: [anAlarm({ quests })] });
+  phone.kill();
   await phone.advance(HOUR_MS);
-  expect(phone.session.alarm.quests).toEqual(FIRST_SETTINGS.defaultQuests);
-  await phone.finishChain();
-  await phone.advance(DAY_MS);
+  await startUnableToRead(phone);
   expect(phone.session.alarm.quests).toEqual(quests);
 });
+
+test("with no chain in the mirror, it takes its own once that is read", async () => {
+  const quests = [hold(9), hold(8)];
+  const phone = await FakePhone.started({ alarms: [anAlarm({ quests })] });
+  phone.kill();
+  phone.handset.alarms.state.mirror[0].alarm.definition = "{}";
+  await phone.advance(HOUR_MS);
+  const mend = await startUnableToRead(phone);
+  expect(phone.session.alarm.quests).toHaveLength(1);
+  mend();
+  await phone.advance(1000);
+  expect(phone.session.alarm.quests).toEqual(quests);
+});
+
+test.each(["qrCodes", "alarms", "ringSession"])(
+  "a read of %s that hangs holds ringing back for under 2 seconds",
+  async (hanging) => {
+    const phone = await FakePhone.started({ alarms: [anAlarm()] });
+    await phone.advance(HOUR_MS);
+    phone.extraParts.storage = {
+      getItem: (key) =>
+        new Promise((resolve) => {
+          if (key !== hanging) resolve(phone.disk.get(key) ?? null);
+        }),
+      setItem: async (key, value) => void phone.disk.set(key, value),
+    };
+    const starting = phone.startApp();
+    await settled();
+    await phone.advance(1999);
+    await starting;
+    await phone.finishChain();
+    expect(phone.sound).toBeNull();
+  },
+);
 
 test("a ring that timed out behind an unread session is missed, and over", async () => {
   const phone = await FakePhone.started({ alarms: [anAlarm()] });
@@ -81,5 +108,5 @@ test("a ring that timed out behind an unread session is missed, and over", async
   mend();
   await phone.startApp();
   expect([phone.sound, phone.armed()]).toEqual([null, []]);
-  expect(phone.alarms[0].missedAt).toBe("2027-01-11T07:00:00.000Z");
+  expect(phone.journal).toMatchObject([{ outcome: "timedOut" }]);
 });

@@ -1,12 +1,17 @@
-import {
-  savedCodesAtom,
-  savedSettingsAtom,
-  storageDamagedAtom,
-} from "#/atoms/saved";
+import { savedCodesAtom, savedSettingsAtom } from "#/atoms/saved";
 
 import { FakePhone } from "../../fakes/FakePhone";
 // People have this on their phones. Add a file for a new shape; never edit it.
 import stored from "../../fixtures/stored-1.0.0.json";
+
+const MOVED = /rungOccurrences|missedAt|testAt/;
+const unmoved = JSON.parse(
+  JSON.stringify(stored, (name, value) =>
+    MOVED.test(name) ? undefined : value,
+  ),
+);
+// A session is named after the phone's ring.
+delete unmoved.ringSession.id;
 
 const opened = (data) =>
   FakePhone.started({
@@ -18,16 +23,29 @@ const opened = (data) =>
 describe("what 1.0.0 stored", () => {
   test("opens whole, and stays whole on the disk", async () => {
     const phone = await opened(stored);
-    expect(phone.store.get(storageDamagedAtom)).toBe(false);
+    expect(phone.trouble.notices).toEqual([]);
     expect({
       alarms: phone.alarms,
       qrCodes: phone.store.get(savedCodesAtom),
       settings: phone.store.get(savedSettingsAtom),
       ringSession: phone.session,
-    }).toMatchObject(stored);
-    for (const [key, value] of Object.entries(stored)) {
+    }).toMatchObject(unmoved);
+    for (const [key, value] of Object.entries(unmoved)) {
       expect(phone.stored(key)).toMatchObject(value);
     }
+  });
+
+  test("has its history moved to the journal, once", async () => {
+    const phone = await opened(stored);
+    await phone.startApp();
+    expect(phone.stored("journal")).toMatchObject([
+      { local: "2027-01-08T06:30" },
+      { local: "2027-01-09T14:00", outcome: "missed", label: "昼寝" },
+      { local: "2027-01-11T06:30" },
+      { local: "2027-01-11T06:35" },
+    ]);
+    expect(phone.alarms[3].purpose).toBe("test");
+    expect(phone.disk.get("alarms")).not.toMatch(MOVED);
   });
 
   test("is armed, and its ring can be finished", async () => {
@@ -48,7 +66,7 @@ describe("what 1.0.0 stored", () => {
       optional.test(name) ? undefined : value,
     );
     const phone = await opened(JSON.parse(bare));
-    expect(phone.store.get(storageDamagedAtom)).toBe(false);
+    expect(phone.trouble.notices).toEqual([]);
     expect(phone.alarms).toHaveLength(4);
     expect(phone.session).toMatchObject({
       currentStep: 2,

@@ -26,7 +26,7 @@ test("neither a clock change nor a reboot moves the timeout", async () => {
   const phone = await ringingPhone();
   await phone.advance(20 * MINUTE_MS);
   phone.handset.setTime(Date.parse("2027-01-11T12:00Z"));
-  phone.reboot(2 * HOUR_MS);
+  phone.reboot(59 * MINUTE_MS);
   await phone.startApp();
   await phone.advance(40 * MINUTE_MS - 1);
   expect(phone.session.state).toBe("ringing");
@@ -45,7 +45,7 @@ test("the timeout never strikes during a quest", async () => {
 });
 
 test("full volume lasts through a restart, and ends with its session", async () => {
-  const phone = await ringingPhone({ volume: 0 }, { volume: 35 });
+  const phone = await ringingPhone({ volume: 0 }, { minute: 5, volume: 35 });
   await phone.send({ type: "questStarted" });
   expect(phone.sound.volume).toBe(0);
   await phone.advance(MINUTE_MS);
@@ -53,6 +53,7 @@ test("full volume lasts through a restart, and ends with its session", async () 
   await phone.startApp();
   expect(phone.sound.volume).toBe(100);
   await phone.finishChain();
+  await phone.advance(4 * MINUTE_MS);
   expect(phone.sound.volume).toBe(35);
 });
 
@@ -127,9 +128,8 @@ test("a restart during a quest is an entry into ringing, with its own hour", asy
   expect(phone.session.state).toBe("timedOut");
 });
 
-test("word of a sunrise never takes the screen from a ring", async () => {
-  const phone = await ringingPhone({}, { hour: 8, preAlarmMinutes: 10 });
-  const [request] = phone.handset.scheduler.mirror.requests();
-  await phone.send({ type: "sunriseStarted", ...request });
-  expect(phone.session.state).toBe("ringing");
+test("a start by alarm covers the lock screen at once", async () => {
+  const phone = await ringingPhone();
+  await phone.startApp();
+  expect(phone.callsTo("display.showOverLockScreen")).toEqual([[true]]);
 });

@@ -1,3 +1,4 @@
+import { ringSoundAtom } from "#/atoms/ring";
 import {
   attemptText,
   lockText,
@@ -12,13 +13,13 @@ const ringing = (...alarms) =>
 async function turnDown(phone) {
   phone.handset.press("volumeDown");
   await settled();
-  const { title, detail } = attemptText(phone.session);
+  const { title, detail } = attemptText(phone.store.get(ringSoundAtom));
   return [phone.sound.volume, title, detail];
 }
 
 test("each attempt is undone, counted and explained; the third goes to 100", async () => {
   const phone = await ringing({ volume: 80 });
-  expect(lockText(phone.session)).toBe("Volume locked at 80%");
+  expect(lockText(phone.store.get(ringSoundAtom))).toBe("Volume locked at 80%");
   for (const answer of [
     [80, "Volume is back at 80%", "2 more tries and it’s 100%."],
     [80, "Volume is back at 80%", "One more try and it’s 100%."],
@@ -27,11 +28,13 @@ test("each attempt is undone, counted and explained; the third goes to 100", asy
   ]) {
     expect(await turnDown(phone)).toEqual(answer);
   }
-  expect(lockText(phone.session)).toBe("Volume locked at 100% after 4 tries");
+  expect(lockText(phone.store.get(ringSoundAtom))).toBe(
+    "Volume locked at 100% after 4 tries",
+  );
   expect(phone.stored("ringSession").volumeLowerAttempts).toBe(4);
 
   await phone.finishChain();
-  expect(phone.handset.memory.alarmVolume).toBe(50);
+  expect(phone.handset.memory.volumeStep).toBe(50);
 });
 
 test("an idle return is no attempt, and the lock then holds 100", async () => {
@@ -50,13 +53,15 @@ test("the third attempt makes a vibration-only alarm sound", async () => {
   const phone = await ringing({ volume: 0 });
   await turnDown(phone);
   await turnDown(phone);
-  expect(lockText(phone.session)).toBe("Volume locked, vibration only");
+  expect(lockText(phone.store.get(ringSoundAtom))).toBe(
+    "Volume locked, vibration only",
+  );
   expect(phone.sound.volume).toBe(0);
   await turnDown(phone);
   expect(phone.sound.volume).toBe(100);
 });
 
-test("the count outlives a reboot, and a waiting alarm starts its own", async () => {
+test("the count outlives a reboot, and holds for a waiting alarm", async () => {
   const phone = await ringing({}, { minute: 1, volume: 60 });
   await turnDown(phone);
   await turnDown(phone);
@@ -67,9 +72,9 @@ test("the count outlives a reboot, and a waiting alarm starts its own", async ()
 
   await phone.finishChain();
   expect(await turnDown(phone)).toEqual([
-    60,
-    "Volume is back at 60%",
-    "2 more tries and it’s 100%.",
+    100,
+    "Volume is back at 100%",
+    "You turned it down 4 times.",
   ]);
 });
 

@@ -45,6 +45,7 @@ export function createRingController({
   const retry = createRetry(clock, follow, LONGEST_RETRY_MS);
   let isRunning = false;
   let status: RingStatus | null = null;
+  let told: RingStatus | null = null;
   let state: RingState = {
     session: stored && reviveSession(stored, context(), clock),
     isStarting: true,
@@ -75,7 +76,7 @@ export function createRingController({
   }
 
   /** Returns whether the phone has to be asked again. */
-  function hearPhone(known?: RingStatus, told?: RingStatus): boolean {
+  function hearPhone(known?: RingStatus): boolean {
     try {
       status = known ?? scheduler.ringStatus();
     } catch (error) {
@@ -118,11 +119,12 @@ export function createRingController({
     return run(() => hearPhone(known));
   }
 
-  return {
-    send,
-    follow,
-    notify: (told) => void run(() => hearPhone(undefined, told)),
-  };
+  function notify(latest: RingStatus): void {
+    told = latest;
+    follow();
+  }
+
+  return { send, follow, notify };
 }
 
 function lastSequence(status: RingStatus | null): number {
