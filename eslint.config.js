@@ -1,14 +1,17 @@
 const reactNative = require("@react-native/eslint-config/flat");
 const importSort = require("eslint-plugin-simple-import-sort");
 
+const features = (...names) => names.map((name) => `features/${name}`);
+
 /** Top to bottom. A folder imports only from the rows below its own. */
 const LAYERS = [
   ["app"],
   ["navigation"],
-  ["alarms", "ringing", "codes", "settings", "welcome"].map(
-    (feature) => `features/${feature}`,
-  ),
-  ["features/quests"],
+  features("settings", "welcome", "voice"),
+  features("alarms", "ringing", "mornings", "backup"),
+  features("quests"),
+  features("codes", "things", "sounds"),
+  features("belongings"),
   ["ui"],
   ["hooks"],
   ["atoms"],
@@ -23,7 +26,7 @@ const STAND_INS = {
 
 const NATIVE_ONLY = {
   regex:
-    "/android(/|$)|async-storage|vision-camera|nitro|fast-tflite|quick-crypto|react-native-share",
+    "/android(/|$)|async-storage|vision-camera|nitro|fast-tflite|quick-crypto|react-native-(share|documents|localize)",
   message: "Only the Android adapters touch native code. Use the device.",
 };
 

@@ -79,6 +79,7 @@ export function createRingController({
   function hearPhone(known?: RingStatus): boolean {
     try {
       status = known ?? scheduler.ringStatus();
+      told = null;
     } catch (error) {
       log.error("scheduler.ringStatus failed", error);
       if (!told) return true;

@@ -1,6 +1,7 @@
 import about from "./about.json";
 import alarms from "./alarms.json";
 import backup from "./backup.json";
+import belongings from "./belongings.json";
 import builder from "./builder.json";
 import camera from "./camera.json";
 import codes from "./codes.json";
@@ -33,6 +34,7 @@ export const en = {
   about,
   alarms,
   backup,
+  belongings,
   builder,
   camera,
   codes,
