@@ -61,7 +61,7 @@ export function rotationText({ length, on }: Rotation): string {
   const pattern = days.join("");
   const ringing = days.filter(Boolean).length;
   if (pattern === "11001110011000") return t("alarms.repeat.twoTwoThree");
-  if (pattern === "11111110000000") return t("alarms.repeat.everyOtherWeek");
+  if (pattern === "11111000000000") return t("alarms.repeat.everyOtherWeek");
   if (ringing === length) return t("alarms.repeat.daily");
   return pattern.includes("01")
     ? t("alarms.repeat.someOf", { on: ringing, count: length })
