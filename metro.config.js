@@ -15,4 +15,9 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
         platform,
       ),
   },
+  server: {
+    // A debug build would fetch each `import()` at first use, and so lose the
+    // camera quests whenever Metro is out of reach.
+    rewriteRequestUrl: (url) => url.replace(/\blazy=true\b/, "lazy=false"),
+  },
 });

@@ -1,3 +1,6 @@
+// Metro runs a module only once it is used, and `useTranslation` needs this one.
+import "#/core/i18n";
+
 import { Provider } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";

@@ -1,4 +1,5 @@
 import type { LocalDate } from "#/core/time/wallClock";
+import type { AlarmDefinition } from "#/models/Alarm";
 
 export type StackRoutes = {
   Welcome: undefined;
@@ -9,6 +10,8 @@ export type StackRoutes = {
     date?: LocalDate;
     /** The alarm's dates have all passed, so it opens asking for a new one. */
     needsDate?: boolean;
+    /** What a voice assistant asked for in a new alarm. */
+    preset?: Partial<AlarmDefinition>;
   };
   Mornings: undefined;
   Code: { codeId: string };
