@@ -1,15 +1,15 @@
-import type { FrameLabel } from "#/core/device/Camera";
+import type { CodeFormat, FrameLabel } from "#/core/device/Camera";
 
 import { Signal } from "../../test/phone/Signal";
 
 export type Subject =
   | { kind: "room" }
-  | { kind: "code"; payload: string }
+  | { kind: "code"; payload: string; format?: CodeFormat }
   | { kind: "object"; labels: FrameLabel[] }
   | { kind: "picture"; image: ImageBitmap }
   | { kind: "webcam"; image: HTMLVideoElement; stream: MediaStream };
 
-/** A broken camera fails to open. A stalled one opens and gives no frames. */
+/** A broken camera fails to open. A stalled one reports no error, and gives no frames. */
 type Condition = "working" | "broken" | "stalled";
 
 interface LensState {

@@ -11,21 +11,25 @@ import {
 import type { CameraViewProps } from "#/core/device/Camera";
 import { repeatPaced } from "#/core/vision/repeatPaced";
 
+import { useFrames } from "../../test/phone/useFrames";
 import type { Lens, Subject } from "./Lens";
 import { LivePicture } from "./LivePicture";
-import { type Pen, SCENE_SIDE } from "./scene/pen";
+import type { Fit } from "./scene/drawPicture";
+import { drawSubject } from "./scene/drawSubject";
+import { SCENE_SIDE } from "./scene/pen";
 
 interface Props<Reading> extends CameraViewProps {
   lens: Lens;
   periodMs: number;
-  /** Draws one frame of the subject, and says what is in it. */
-  read(pen: Pen, subject: Subject): Promise<Reading>;
+  fit: Fit;
+  /** Says what is in one frame of the subject. */
+  read(subject: Subject): Promise<Reading>;
   onRead(reading: Reading): void;
   onError(error: unknown): void;
 }
 
 export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
-  const { lens, periodMs, torch } = props;
+  const { lens, periodMs, fit, torch } = props;
   const { condition, subject } = useSyncExternalStore(
     lens.changed.listen,
     lens.state,
@@ -34,23 +38,27 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
   const read = useEffectEvent(props.read);
   const onRead = useEffectEvent(props.onRead);
   const onError = useEffectEvent(props.onError);
-  const onOpen = useEffectEvent(props.onOpen);
   const onFailure = useEffectEvent(props.onFailure);
 
+  // Asks the lens, which can stall in the very task in which time is skipped.
+  useFrames(condition === "working", () => {
+    if (lens.state().condition === "working") props.onFrame();
+  });
   useEffect(() => {
-    if (condition === "working") onOpen();
     if (condition === "broken") onFailure("cameraFailed");
   }, [condition]);
 
   useEffect(() => {
-    const pen = canvas.current?.getContext("2d", { willReadFrequently: true });
+    const pen = canvas.current?.getContext("2d");
     if (!pen || condition !== "working") return;
     let watching = true;
-    const take = (seen: Subject): Promise<void> =>
-      read(pen, seen).then(
+    const take = (seen: Subject): Promise<void> => {
+      drawSubject(pen, seen, fit).catch(reportError);
+      return read(seen).then(
         (reading) => void (watching && onRead(reading)),
         (error) => void (watching && onError(error)),
       );
+    };
     // The view before this one looks away after this one has rendered.
     const stopFilming = repeatPaced(periodMs, () => take(lens.state().subject));
     const stopListening = lens.glimpsed.listen((seen) => {
@@ -63,7 +71,7 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
       stopFilming();
       stopListening();
     };
-  }, [lens, periodMs, condition, subject]);
+  }, [lens, periodMs, fit, condition, subject]);
 
   // Or the next quest would pass by itself.
   useEffect(() => () => lens.lookAway(), [lens]);

@@ -6,7 +6,6 @@ import { type ReactNode, useState, useSyncExternalStore } from "react";
 import type { Store } from "#/atoms/device";
 import { ringSessionAtom } from "#/atoms/ring";
 import { savedCodesAtom } from "#/atoms/saved";
-import { codeOf } from "#/features/quests/qr/codeOf";
 
 import type { Lens, Subject } from "../camera/Lens";
 import { pictureIn, webcam } from "../camera/subjects";
@@ -31,7 +30,10 @@ export function CameraControls({ lens, store }: Props): ReactNode {
   const [problem, setProblem] = useState<string | null>(null);
 
   const step = ring?.alarm.quests[ring.currentStep];
-  const rightCode = step?.type === "qr" ? codeOf(step, codes) : codes.at(-1);
+  const rightCode =
+    step?.type === "qr"
+      ? codes.find(({ id }) => id === step.qrCodeId)
+      : codes.at(-1);
 
   function pointAt(opening: Promise<Subject>, ifItFails: string): void {
     setProblem(null);
@@ -45,8 +47,7 @@ export function CameraControls({ lens, store }: Props): ReactNode {
         label="Right QR"
         disabled={!rightCode}
         onClick={() =>
-          rightCode &&
-          lens.pointAt({ kind: "code", payload: rightCode.payload })
+          rightCode && lens.pointAt({ ...rightCode, kind: "code" })
         }
       />
       <Control

@@ -19,9 +19,13 @@ export function SubjectMenu({ codes, onChoose }: Props): ReactNode {
       `${name} (scripted)`,
       { kind: "object", labels: [{ label: name, confidence: 0.9 }] },
     ]),
-    ...codes.map(({ name, payload }): Choice => [
-      `Code: ${name}`,
-      { kind: "code", payload },
+    [
+      "Shampoo barcode",
+      { kind: "code", payload: "2001234567893", format: "ean-13" },
+    ],
+    ...codes.map((code): Choice => [
+      `Code: ${code.name}`,
+      { ...code, kind: "code" },
     ]),
   ];
   return (

@@ -7,6 +7,7 @@ export const HOLD_SECONDS: Range = { min: 2, max: 10 };
 export const PROBLEM_COUNT: Range = { min: 1, max: 10 };
 export const SHAKE_COUNT: Range = { min: 10, max: 200 };
 export const DIFFICULTIES = ["easy", "medium", "hard", "brutal"] as const;
+export const OWN_THING = "own";
 
 export const questStepSchema = v.variant("type", [
   v.object({
@@ -26,7 +27,13 @@ export const questStepSchema = v.variant("type", [
     shakeCount: integerIn(SHAKE_COUNT),
   }),
   v.object({ id: idSchema, type: v.literal("qr"), qrCodeId: idSchema }),
-  v.object({ id: idSchema, type: v.literal("object"), objectClass: idSchema }),
+  v.object({
+    id: idSchema,
+    type: v.literal("object"),
+    /** A key of the catalogue, or `OWN_THING` with a `thingId`. */
+    objectClass: idSchema,
+    thingId: v.optional(idSchema),
+  }),
 ]);
 
 export const chainSchema = v.pipe(
@@ -40,10 +47,18 @@ export type QuestType = QuestStep["type"];
 export type StepOf<Type extends QuestType> = Extract<QuestStep, { type: Type }>;
 export type Difficulty = (typeof DIFFICULTIES)[number];
 
+/** The id of the code or the taught thing that a step needs. */
+export function targetIdOf(step: QuestStep): string | undefined {
+  if (step.type === "qr") return step.qrCodeId;
+  if (step.type === "object" && step.objectClass === OWN_THING)
+    return step.thingId;
+}
+
 /** Why a step was replaced by hard math. */
 export const SWAP_REASONS = [
   "cameraDenied",
   "cameraFailed",
+  "cameraStalled",
   "modelFailed",
   "noAccelerometer",
   "targetGone",

@@ -10,7 +10,8 @@ export const thingSchema = v.object({
   name: v.pipe(v.string(), v.nonEmpty()),
   /** The embedder that made it. Another one's numbers mean something else. */
   model: v.string(),
-  embedding: v.array(v.pipe(v.number(), v.finite())),
+  /** Two hex digits for each of the embedder's numbers. */
+  embedding: v.pipe(v.string(), v.regex(/^[0-9a-f]+$/i)),
   createdAt: instantSchema,
 });
 

@@ -1,4 +1,5 @@
 import type { Clock } from "#/core/device/Clock";
+import type { Cancel } from "#/core/device/Device";
 import type { Motion, MotionSample } from "#/core/device/Motion";
 import { SECOND_MS } from "#/core/time/units";
 
@@ -15,14 +16,21 @@ export interface Movement {
 export class Accelerometer implements Motion {
   fitted = true;
   movement: Movement | null = null;
+  /** How the phone is held: 1 is on its right side. */
+  quarterTurns = 0;
   private sampling?: ReturnType<typeof setInterval>;
   private readonly sampled = new Signal<MotionSample>();
-  readonly onSample = this.sampled.listen;
 
   constructor(private readonly clock: Pick<Clock, "monotonic">) {}
 
   hasAccelerometer(): boolean {
     return this.fitted;
+  }
+
+  onSample(listener: (sample: MotionSample) => void): Cancel {
+    // A real sensor reports at once, even at rest.
+    if (this.fitted) listener(this.sampleOf(1, this.clock.monotonic()));
+    return this.sampled.listen(listener);
   }
 
   /** A real sensor draws power for as long as this is true. */
@@ -31,7 +39,12 @@ export class Accelerometer implements Motion {
   }
 
   accelerate(g: number, atMs: number = this.clock.monotonic()): void {
-    if (this.fitted) this.sampled.emit({ g, atMs });
+    if (this.fitted) this.sampled.emit(this.sampleOf(g, atMs));
+  }
+
+  turn(quarterTurns: number): void {
+    this.quarterTurns = quarterTurns;
+    this.accelerate(1);
   }
 
   /** Keeps the phone moving, in real time. Null puts it down. */
@@ -43,6 +56,12 @@ export class Accelerometer implements Motion {
       () => this.accelerate(forceAt(movement, this.clock.monotonic())),
       SAMPLE_MS,
     );
+  }
+
+  /** Every push is straight up. */
+  private sampleOf(g: number, atMs: number): MotionSample {
+    const angle = (this.quarterTurns * Math.PI) / 2;
+    return { g, x: -g * Math.sin(angle), y: g * Math.cos(angle), z: 0, atMs };
   }
 }
 

@@ -1,9 +1,10 @@
+export type Picture = ImageBitmap | HTMLVideoElement;
 export type Fit = "contain" | "cover";
 
 /** Centres the image on a square canvas. */
 export function drawPicture(
   pen: CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D,
-  image: ImageBitmap | HTMLVideoElement,
+  image: Picture,
   fit: Fit,
 ): void {
   const side = pen.canvas.width;
@@ -12,4 +13,19 @@ export function drawPicture(
   const [width, height] = [image.width * scale, image.height * scale];
   pen.imageSmoothingQuality = "medium";
   pen.drawImage(image, (side - width) / 2, (side - height) / 2, width, height);
+}
+
+/** The image on white paper, since many a barcode file has a clear background. */
+export function squarePixels(
+  image: Picture,
+  side: number,
+  fit: Fit,
+): ImageData {
+  const pen = new OffscreenCanvas(side, side).getContext("2d", {
+    willReadFrequently: true,
+  })!;
+  pen.fillStyle = "white";
+  pen.fillRect(0, 0, side, side);
+  drawPicture(pen, image, fit);
+  return pen.getImageData(0, 0, side, side);
 }

@@ -1,4 +1,4 @@
-import type { BitMatrix } from "qrcode";
+import type { BarcodeSymbol } from "zxing-wasm/full";
 
 import { apart, type Pen, SCENE_SIDE, shaded } from "./pen";
 
@@ -6,11 +6,11 @@ const PAPER = 330;
 const CODE = 250;
 
 /** A code on a sheet of paper, taped up a little askew. */
-export function drawPrintout(pen: Pen, modules: BitMatrix): void {
+export function drawPrintout(pen: Pen, symbol: BarcodeSymbol): void {
+  const { data, width, height } = symbol;
   const ink = new Path2D();
-  modules.data.forEach((dark, index) => {
-    if (dark)
-      ink.rect(index % modules.size, Math.floor(index / modules.size), 1, 1);
+  data.forEach((level, index) => {
+    if (level === 0) ink.rect(index % width, Math.floor(index / width), 1, 1);
   });
 
   apart(pen, () => {
@@ -26,8 +26,8 @@ export function drawPrintout(pen: Pen, modules: BitMatrix): void {
     pen.fillStyle = "#d9b984c0";
     pen.fillRect(-48, -PAPER / 2 - 18, 96, 32);
 
-    pen.translate(-CODE / 2, -CODE / 2);
-    pen.scale(CODE / modules.size, CODE / modules.size);
+    pen.scale(CODE / width, CODE / width);
+    pen.translate(-width / 2, -height / 2);
     pen.fillStyle = "#14141e";
     pen.fill(ink);
   });

@@ -17,9 +17,12 @@ export async function drawSubject(
       drawRoom(pen);
       return drawObject(pen, subject.labels);
     case "code": {
-      const { default: qrcode } = await import("qrcode");
+      const { payload, format = "qr-code" } = subject;
+      const { symbolOf } = await import("../barcodes");
+      const symbol = await symbolOf({ payload, format });
       drawWall(pen);
-      return drawPrintout(pen, qrcode.create(subject.payload).modules);
+      if (symbol) drawPrintout(pen, symbol);
+      return;
     }
     case "picture":
     case "webcam":

@@ -6,18 +6,42 @@ export interface FrameLabel {
   confidence: number;
 }
 
-export type CameraFailure = "cameraFailed" | "modelFailed";
+/** As react-native-vision-camera-barcode-scanner names them. */
+export type CodeFormat =
+  | "aztec"
+  | "codabar"
+  | "code-39"
+  | "code-93"
+  | "code-128"
+  | "data-matrix"
+  | "ean-8"
+  | "ean-13"
+  | "itf"
+  | "pdf-417"
+  | "qr-code"
+  | "upc-a"
+  | "upc-e"
+  | "unknown";
+
+export interface ScannedCode {
+  /** Empty for a code that holds no text. */
+  payload: string;
+  format: CodeFormat;
+}
+
+export type CameraFailure = "cameraFailed" | "cameraStalled" | "modelFailed";
 
 export interface CameraViewProps {
   torch: boolean;
-  /** Pictures have begun to arrive. */
-  onOpen(): void;
+  /** A new picture has arrived. A working camera calls it at least once a second. */
+  onFrame(): void;
   onFailure(failure: CameraFailure): void;
 }
 
 export interface CodeScannerProps extends CameraViewProps {
-  /** Every QR code in one frame. Called again and again while any is in view. */
-  onCodes(payloads: string[]): void;
+  /** Every code in one frame. Called again and again while any is in view. */
+  onScan?(codes: ScannedCode[]): void;
+  onCodes?(payloads: string[]): void;
 }
 
 export interface ObjectLabellerProps extends CameraViewProps {

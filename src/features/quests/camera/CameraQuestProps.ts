@@ -9,5 +9,6 @@ export interface CameraQuestProps<Step extends QuestStep> extends Pick<
   "step" | "progress" | "onComplete"
 > {
   onInput?(): void;
+  onEffort?(): void;
   onUnavailable(failure: CameraFailure): void;
 }

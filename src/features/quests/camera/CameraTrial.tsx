@@ -1,18 +1,14 @@
-import { useAtomValue, useSetAtom } from "jotai";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
-import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
-import type { CameraFailure } from "#/core/device/Camera";
 import { useDevice } from "#/hooks/useDevice";
 import type { QuestStep } from "#/models/QuestStep";
+import { CameraGate } from "#/ui/camera/CameraGate";
+import { Verdict } from "#/ui/camera/Verdict";
 import { OverlayPage } from "#/ui/components/OverlayPage";
-import { spacing } from "#/ui/tokens";
 
 import type { CameraQuestProps } from "./CameraQuestProps";
-import { Verdict } from "./Verdict";
 
 interface Props<Step extends QuestStep> {
   title: string;
@@ -41,12 +37,10 @@ function Attempt<Step extends QuestStep>({
 }: Props<Step>): ReactNode {
   const { t } = useTranslation();
   const { feedback } = useDevice();
-  const grants = useAtomValue(grantsAtom);
-  const fixPermission = useSetAtom(fixPermissionAtom);
   const progress = useSharedValue(0);
-  const [outcome, setOutcome] = useState<"passed" | CameraFailure | null>(null);
+  const [hasPassed, setHasPassed] = useState(false);
 
-  if (outcome === "passed") {
+  if (hasPassed) {
     return (
       <Verdict
         icon="check"
@@ -56,46 +50,19 @@ function Attempt<Step extends QuestStep>({
       />
     );
   }
-  if (!grants.camera) {
-    return (
-      <Verdict
-        icon="camera-outline"
-        color="secondary"
-        title={t("camera.denied.title")}
-        detail={t("camera.denied.detail")}
-        action={{
-          label: t("camera.denied.action"),
-          onPress: () => fixPermission("camera"),
-        }}
-      />
-    );
-  }
-  if (outcome) {
-    return (
-      <Verdict
-        icon="camera-off-outline"
-        color="error"
-        title={t(`camera.${outcome}.title`)}
-        detail={t(`camera.${outcome}.detail`)}
-        action={{ label: t("camera.retry"), onPress: () => setOutcome(null) }}
-      />
-    );
-  }
   return (
-    <View style={styles.quest}>
-      <Quest
-        step={step}
-        progress={progress}
-        onComplete={() => {
-          feedback.haptic("success");
-          setOutcome("passed");
-        }}
-        onUnavailable={setOutcome}
-      />
-    </View>
+    <CameraGate>
+      {(onFailure) => (
+        <Quest
+          step={step}
+          progress={progress}
+          onComplete={() => {
+            feedback.haptic("success");
+            setHasPassed(true);
+          }}
+          onUnavailable={onFailure}
+        />
+      )}
+    </CameraGate>
   );
 }
-
-const styles = StyleSheet.create({
-  quest: { flex: 1, padding: spacing.base, paddingTop: 0 },
-});

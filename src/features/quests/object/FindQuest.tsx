@@ -32,6 +32,7 @@ export function FindQuest(
       />
       <Viewfinder
         cornerColor={streak > 0 ? "success" : "primary"}
+        onEffort={props.onEffort}
         onFailure={props.onUnavailable}
       >
         {(view) => (

@@ -10,12 +10,13 @@ import type { CodeScannerProps } from "#/core/device/Camera";
 import { useBackCamera } from "./useBackCamera";
 
 // A new array would build a new scanner, and restart the camera.
-const FORMATS: TargetBarcodeFormat[] = ["qr-code"];
+const FORMATS: TargetBarcodeFormat[] = ["all-formats"];
 
 /** Single frames fail, such as the one in hand when the camera pauses. */
 const MAX_FAILURES_IN_A_ROW = 10;
 
 export function CodeScanner({
+  onScan,
   onCodes,
   ...props
 }: CodeScannerProps): ReactNode {
@@ -25,8 +26,15 @@ export function CodeScanner({
     barcodeFormats: FORMATS,
     onBarcodeScanned(codes) {
       failures.current = 0;
-      // A code that holds no text is still a wrong code.
-      if (codes.length > 0) onCodes(codes.map((code) => code.rawValue ?? ""));
+      props.onFrame();
+      if (codes.length === 0) return;
+      onScan?.(
+        codes.map(({ rawValue = "", format }) => ({
+          payload: rawValue,
+          format,
+        })),
+      );
+      onCodes?.(codes.map((code) => code.rawValue ?? ""));
     },
     onError() {
       if (++failures.current === MAX_FAILURES_IN_A_ROW)

@@ -27,7 +27,7 @@ function onAppStateChange(listener: () => void): Cancel {
 }
 
 export function useBackCamera(props: CameraViewProps): BackCamera {
-  const { torch, onOpen, onFailure } = props;
+  const { torch, onFailure } = props;
   const camera = useRef<CameraRef>(null);
   const [streaming, setStreaming] = useState(false);
   const inForeground = useSyncExternalStore(
@@ -53,10 +53,7 @@ export function useBackCamera(props: CameraViewProps): BackCamera {
       style: StyleSheet.absoluteFill,
       // A TextureView, which can fade in and have round corners.
       implementationMode: "compatible",
-      onPreviewStarted() {
-        setStreaming(true);
-        onOpen();
-      },
+      onPreviewStarted: () => setStreaming(true),
       onPreviewStopped: () => setStreaming(false),
       onError: () => onFailure("cameraFailed"),
     },

@@ -4,7 +4,7 @@ import {
   TurboModuleRegistry,
 } from "react-native";
 
-type Sample = { g: number; atMs: number };
+type Sample = { g: number; x: number; y: number; z: number; atMs: number };
 
 export interface Spec extends TurboModule {
   hasAccelerometer(): boolean;
