@@ -15,6 +15,15 @@ export type SoundId = (typeof SOUND_IDS)[number];
 
 export const STANDARD_SOUND: SoundId = "pulse";
 
+export const MAX_OWN_SOUNDS = 20;
+export const MAX_SOUND_MEGABYTES = 30;
+
+/** One sound, or several in turn in its place. */
+export interface SoundChoice {
+  soundId: string;
+  soundIds?: string[];
+}
+
 /** A sound that the user added. The phone keeps its audio under the same id. */
 export const ownSoundSchema = v.object({
   id: idSchema,
@@ -32,7 +41,7 @@ export function playableSound(...candidates: string[]): SoundId {
 
 /** The sounds that an alarm takes in turn. One that is gone gives way to the default. */
 export function soundsInTurn(
-  { soundId, soundIds = [] }: { soundId: string; soundIds?: string[] },
+  { soundId, soundIds = [] }: SoundChoice,
   defaultSoundId: string,
   ownSounds: OwnSound[],
 ): string[] {
