@@ -1,11 +1,7 @@
-import { type ReactNode, useEffect } from "react";
-import type { ViewProps } from "react-native";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { type ReactNode, useMemo } from "react";
+import { Animated, type ViewProps } from "react-native";
+
+import { useGlide } from "#/hooks/useGlide";
 
 import { motion, spacing } from "../tokens";
 
@@ -20,14 +16,16 @@ export function Appear({
   style,
   ...props
 }: Props): ReactNode {
-  const shown = useSharedValue(0);
-  useEffect(() => {
-    const easing = Easing.out(Easing.cubic);
-    shown.set(withTiming(1, { duration: motion.calm, easing }));
-  }, [shown]);
-  const entrance = useAnimatedStyle(() => ({
-    opacity: shown.get(),
-    transform: [{ translateY: (1 - shown.get()) * rise }],
-  }));
-  return <Animated.View {...props} style={[style, entrance]} />;
+  const opacity = useGlide(1, motion.calm, 0);
+  const translateY = useMemo(
+    () => opacity.interpolate({ inputRange: [0, 1], outputRange: [rise, 0] }),
+    [opacity, rise],
+  );
+  return (
+    <Animated.View
+      collapsable={false}
+      {...props}
+      style={[style, { opacity, transform: [{ translateY }] }]}
+    />
+  );
 }

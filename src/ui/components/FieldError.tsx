@@ -13,7 +13,12 @@ interface Props {
 export function FieldError({ message, style }: Props): ReactNode {
   if (!message) return null;
   return (
-    <View role="alert" aria-live="polite" style={[styles.row, style]}>
+    <View
+      collapsable={false}
+      role="alert"
+      aria-live="polite"
+      style={[styles.row, style]}
+    >
       <Icon name="alert-circle-outline" size={18} color="error" />
       <Text variant="caption" color="error" style={styles.message}>
         {message}

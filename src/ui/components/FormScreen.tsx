@@ -5,16 +5,20 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { toastAtom } from "#/atoms/toast";
+import { GuardedRing } from "#/core/scheduling/guard";
 import type { LeaveGuard } from "#/hooks/useLeaveGuard";
 
 import { spacing } from "../tokens";
-import { Button } from "./Button";
 import { DiscardQuestion } from "./DiscardQuestion";
 import { Notice } from "./Notice";
 import { Screen } from "./Screen";
 
 interface Props {
   title: string;
+  headerActions?: ReactNode;
+  /** Stands beside Save, over its detail. */
+  summary?: ReactNode;
+  detail?: ReactNode;
   guard: LeaveGuard;
   /** Resolves to false if the form is not valid. Rejects if the write fails. */
   onSave(): Promise<boolean>;
@@ -24,6 +28,9 @@ interface Props {
 /** A screen with a draft, which neither a failed write nor a slip can lose. */
 export function FormScreen({
   title,
+  headerActions,
+  summary,
+  detail,
   guard,
   onSave,
   children,
@@ -33,19 +40,24 @@ export function FormScreen({
   const [writeFailed, setWriteFailed] = useState(false);
   const setToast = useSetAtom(toastAtom);
 
-  function leave(): void {
-    // A complaint about the draft goes with it. An Undo is still worth having.
+  // An Undo is still worth having.
+  const dropComplaint = (): void =>
     setToast((toast) => (toast?.action ? toast : null));
+
+  function discard(): void {
+    dropComplaint();
     guard.leave();
   }
 
   async function save(): Promise<void> {
     // It would hide a complaint at the bottom of the screen.
     Keyboard.dismiss();
+    dropComplaint();
     try {
-      if (await onSave()) leave();
-    } catch {
-      setWriteFailed(true);
+      if (await onSave()) guard.leave();
+    } catch (error) {
+      // "No backing out" explains itself.
+      setWriteFailed(!(error instanceof GuardedRing));
     }
   }
 
@@ -53,9 +65,12 @@ export function FormScreen({
     <Screen
       title={title}
       exit={{ kind: "close", onPress: navigation.goBack }}
-      headerActions={
-        <Button label={t("common.save")} onPress={save} style={styles.save} />
-      }
+      headerActions={headerActions}
+      footer={{
+        summary,
+        detail,
+        action: { label: t("common.save"), onPress: save },
+      }}
     >
       {writeFailed && (
         <View style={styles.failure}>
@@ -69,13 +84,12 @@ export function FormScreen({
       )}
       {children}
       {guard.asking && (
-        <DiscardQuestion onDiscard={leave} onKeep={guard.stay} />
+        <DiscardQuestion onDiscard={discard} onKeep={guard.stay} />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  save: { minWidth: 92 },
   failure: { marginHorizontal: spacing.base, marginBottom: spacing.md },
 });

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { IconButton as PaperIconButton } from "react-native-paper";
 
 import { type ColorName, radius, TOUCH_TARGET } from "../tokens";
 import { Icon, type IconName } from "./Icon";
-import { Touchable, type TouchableProps } from "./Touchable";
+import { type TouchableProps, useRipple } from "./Touchable";
 
 interface Props extends Omit<TouchableProps, "children"> {
   icon: IconName;
@@ -15,13 +16,24 @@ export function IconButton({
   icon,
   label,
   color = "text",
+  role,
+  repeatable,
+  onPress,
   style,
   ...props
 }: Props): ReactNode {
+  const glyph = <Icon name={icon} color={props.disabled ? "track" : color} />;
   return (
-    <Touchable aria-label={label} {...props} style={[styles.button, style]}>
-      <Icon name={icon} color={props.disabled ? "track" : color} />
-    </Touchable>
+    <PaperIconButton
+      icon={() => glyph}
+      aria-label={label}
+      // The target is large already. More would reach into its neighbour's.
+      hitSlop={0}
+      {...useRipple({ role, repeatable, onPress })}
+      {...props}
+      style={[styles.button, style]}
+      contentStyle={styles.target}
+    />
   );
 }
 
@@ -29,8 +41,8 @@ const styles = StyleSheet.create({
   button: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
-    alignItems: "center",
-    justifyContent: "center",
+    margin: 0,
     borderRadius: radius.round,
   },
+  target: { borderRadius: radius.round },
 });

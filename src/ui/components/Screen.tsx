@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radius, spacing } from "../tokens";
+import { ActionBar, type ActionBarProps } from "./ActionBar";
 import { Button, type ButtonProps } from "./Button";
 import { type Exit, TitleBar } from "./TitleBar";
 import { Toast } from "./Toast";
@@ -23,6 +24,10 @@ interface Props {
   headerActions?: ReactNode;
   /** Floats at the bottom right. */
   mainAction?: ButtonProps;
+  /** Floats beside the main action. */
+  secondAction?: ButtonProps;
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ActionBarProps;
   children: ReactNode;
 }
 
@@ -31,11 +36,13 @@ export function Screen({
   exit,
   headerActions,
   mainAction,
+  secondAction,
+  footer,
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  // Under a tab, the tab bar is what keeps clear of the home bar.
-  const bottom = exit ? insets.bottom : 0;
+  // A tab bar or a footer keeps clear of the home bar by itself.
+  const bottom = exit && !footer ? insets.bottom : 0;
   return (
     <View
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottom }]}
@@ -43,15 +50,33 @@ export function Screen({
       <TitleBar title={title} exit={exit}>
         {headerActions}
       </TitleBar>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {children}
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The footer's room for the home bar may go under the keyboard.
+        keyboardVerticalOffset={footer ? -insets.bottom : 0}
+        style={styles.fill}
+      >
+        <View style={styles.fill}>
+          {children}
+          <View style={styles.floating}>
+            {mainAction && (
+              <View style={styles.actions}>
+                {secondAction && (
+                  <Button
+                    size="large"
+                    tone="tonal"
+                    {...secondAction}
+                    style={styles.action}
+                  />
+                )}
+                <Button size="large" {...mainAction} style={styles.action} />
+              </View>
+            )}
+            <Toast />
+          </View>
+        </View>
+        {footer && <ActionBar {...footer} />}
       </KeyboardAvoidingView>
-      <View style={[styles.floating, { bottom }]}>
-        {mainAction && (
-          <Button size="large" {...mainAction} style={styles.mainAction} />
-        )}
-        <Toast />
-      </View>
     </View>
   );
 }
@@ -76,12 +101,19 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: 0,
     right: 0,
-    alignItems: "flex-end",
+    bottom: 0,
     gap: spacing.md,
     padding: spacing.base,
     pointerEvents: "box-none",
   },
-  mainAction: {
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  action: {
     paddingHorizontal: 20,
     borderRadius: radius.medium,
     boxShadow: `0 4px 16px ${colors.scrim}`,

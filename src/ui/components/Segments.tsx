@@ -25,6 +25,7 @@ export function Segments<Value extends string | number>({
 }: Props<Value>): ReactNode {
   return (
     <View
+      collapsable={false}
       role="radiogroup"
       aria-label={label}
       style={[styles.group, !vertical && styles.horizontal]}

@@ -12,9 +12,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radius, spacing } from "../tokens";
 import { Appear } from "./Appear";
+import { useGuardedPress } from "./DoubleTapGuard";
 import { IconButton } from "./IconButton";
 import { useLayer } from "./layers";
-import { TapShield } from "./TapShield";
 import { Text } from "./Text";
 
 interface Props {
@@ -22,10 +22,12 @@ interface Props {
   onClose(): void;
   /** Edge to edge, and outside the navigator: pass callbacks in. */
   children: ReactNode;
+  /** Stays in view while the children scroll. */
+  footer?: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: Props): ReactNode {
+export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const dialog = useLayer(title, onClose);
@@ -36,7 +38,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={useGuardedPress(onClose)}
           style={styles.fill}
         />
       </Appear>
@@ -71,9 +73,9 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           >
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </Appear>
       </KeyboardAvoidingView>
-      <TapShield />
     </Portal>
   );
 }
@@ -97,4 +99,9 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, minWidth: 0 },
   content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.base },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.base,
+  },
 });

@@ -11,11 +11,23 @@ import { Text } from "./Text";
 interface Props {
   label: string;
   value: number;
+  /** The value in words, as in "8 days". */
+  valueText?: string;
   range: Range;
+  fewerLabel?: string;
+  moreLabel?: string;
   onChange(value: number): void;
 }
 
-export function Stepper({ label, value, range, onChange }: Props): ReactNode {
+export function Stepper({
+  label,
+  value,
+  valueText,
+  range,
+  fewerLabel,
+  moreLabel,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const amount = label.toLowerCase();
   return (
@@ -25,7 +37,8 @@ export function Stepper({ label, value, range, onChange }: Props): ReactNode {
         <IconButton
           icon="minus-circle-outline"
           color="muted"
-          label={t("common.fewer", { amount })}
+          repeatable
+          label={fewerLabel ?? t("common.fewer", { amount })}
           disabled={value <= range.min}
           onPress={() => onChange(value - 1)}
         />
@@ -36,12 +49,13 @@ export function Stepper({ label, value, range, onChange }: Props): ReactNode {
           aria-live="polite"
           style={styles.value}
         >
-          {value}
+          {valueText ?? value}
         </Text>
         <IconButton
           icon="plus-circle-outline"
           color="muted"
-          label={t("common.more", { amount })}
+          repeatable
+          label={moreLabel ?? t("common.more", { amount })}
           disabled={value >= range.max}
           onPress={() => onChange(value + 1)}
         />

@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
+import { type ReactNode, useMemo } from "react";
+import { Animated, StyleSheet, View } from "react-native";
+
+import { useGlide } from "#/hooks/useGlide";
 
 import { colors, motion, radius, TOUCH_TARGET } from "../tokens";
 import { Touchable } from "./Touchable";
@@ -13,10 +14,12 @@ interface Props {
 
 /** Material 3's switch. Paper draws the older, thinner one. */
 export function Switch({ label, on, onChange }: Props): ReactNode {
-  const slide = {
-    transitionProperty: "transform",
-    transitionDuration: useReducedMotion() ? 0 : motion.quick,
-  } as const;
+  const slide = useGlide(on ? 1 : 0, motion.quick);
+  const transform = useMemo(() => {
+    const between = (...outputRange: number[]) =>
+      slide.interpolate({ inputRange: [0, 1], outputRange });
+    return [{ translateX: between(2, 22) }, { scale: between(2 / 3, 1) }];
+  }, [slide]);
   return (
     <Touchable
       role="switch"
@@ -27,7 +30,7 @@ export function Switch({ label, on, onChange }: Props): ReactNode {
     >
       <View style={[styles.track, on && styles.trackOn]}>
         <Animated.View
-          style={[styles.thumb, on ? styles.thumbOn : styles.thumbOff, slide]}
+          style={[styles.thumb, on && styles.thumbOn, { transform }]}
         />
       </View>
     </Touchable>
@@ -54,13 +57,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   trackOn: { borderColor: colors.primary, backgroundColor: colors.primary },
-  thumb: { width: 24, height: 24, borderRadius: radius.round },
-  thumbOn: {
-    backgroundColor: colors.onPrimary,
-    transform: [{ translateX: 22 }, { scale: 1 }],
-  },
-  thumbOff: {
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: radius.round,
     backgroundColor: colors.outline,
-    transform: [{ translateX: 2 }, { scale: 2 / 3 }],
   },
+  thumbOn: { backgroundColor: colors.onPrimary },
 });

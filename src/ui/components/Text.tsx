@@ -32,7 +32,7 @@ export function Text({
   const isCapped = typeof cap === "number" && fontScale > cap;
   const look = [
     variants[variant],
-    { color: colors[color] },
+    inks[color],
     centered && styles.centered,
     tabular && styles.tabular,
     style,
@@ -60,6 +60,12 @@ function enlarged(look: TextStyle, scale: number): TextStyle {
 }
 
 const variants = StyleSheet.create(typography);
+
+const inks = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   centered: { textAlign: "center" },

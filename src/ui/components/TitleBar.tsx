@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Appbar } from "react-native-paper";
 
 import { spacing } from "../tokens";
 import { IconButton } from "./IconButton";
@@ -21,7 +22,7 @@ interface Props {
 export function TitleBar({ title, exit, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.bar}>
+    <Appbar style={styles.bar}>
       {exit && (
         <IconButton
           icon={exit.kind === "back" ? "arrow-left" : "close"}
@@ -30,29 +31,34 @@ export function TitleBar({ title, exit, children }: Props): ReactNode {
           style={styles.exit}
         />
       )}
-      <Text
-        role="heading"
-        variant="title"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.25}
+      <Appbar.Content
         style={styles.title}
-      >
-        {title}
-      </Text>
+        title={
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.25}
+          >
+            {title}
+          </Text>
+        }
+      />
       {children}
-    </View>
+    </Appbar>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
-    flexDirection: "row",
-    alignItems: "center",
     gap: spacing.xs,
+    height: "auto",
     minHeight: 64,
-    paddingHorizontal: spacing.base,
+    paddingLeft: spacing.base,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
+    backgroundColor: "transparent",
   },
   exit: { marginLeft: -spacing.md },
-  title: { flex: 1, minWidth: 0 },
+  title: { minWidth: 0, marginLeft: 0 },
 });

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Snackbar } from "react-native-paper";
 
 import { toastAtom } from "#/atoms/toast";
 import { SECOND_MS } from "#/core/time/units";
@@ -13,42 +14,64 @@ import { Button } from "./Button";
 import { Text } from "./Text";
 
 const SHOWN_MS = 8 * SECOND_MS;
+/** Paper's own entrance ignores reduced motion. */
+const STILL = { animation: { scale: 0 } };
 
 /** Shows `toastAtom` on whichever screen is in front. */
 export function Toast(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
   const isInFront = useIsFocused();
-  useDelay(SHOWN_MS, () => setToast(null), toast);
+  const dismiss = (): void => setToast(null);
+  useDelay(SHOWN_MS, dismiss, toast);
   if (!toast || !isInFront) return null;
 
   const { text, action } = toast;
   return (
-    <Appear key={text} style={styles.wide}>
-      <View role="status" aria-live="polite" style={styles.toast}>
-        <Text style={styles.text}>{text}</Text>
-        {action && (
-          <Button
-            tone="text"
-            label={action.label}
-            onPress={() => {
-              setToast(null);
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+    <Appear key={text}>
+      <Snackbar
+        visible
+        collapsable={false}
+        role="status"
+        // Paper's timer would start again on each screen that shows the toast.
+        duration={Infinity}
+        elevation={0}
+        theme={STILL}
+        onDismiss={dismiss}
+        wrapperStyle={styles.place}
+        style={styles.toast}
+        contentStyle={styles.content}
+      >
+        <View style={styles.line}>
+          <Text style={styles.text}>{text}</Text>
+          {action && (
+            <Button
+              tone="text"
+              label={action.label}
+              onPress={() => {
+                dismiss();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      </Snackbar>
     </Appear>
   );
 }
 
 const styles = StyleSheet.create({
-  wide: { alignSelf: "stretch" },
+  place: { position: "relative", paddingBottom: 0 },
   toast: {
-    flexDirection: "row",
-    alignItems: "center",
-    padding: spacing.xs,
+    margin: 0,
     borderRadius: radius.medium,
     backgroundColor: colors.track,
   },
-  text: { flex: 1, padding: spacing.md },
+  content: { marginHorizontal: 0, marginVertical: 0, padding: spacing.xs },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  text: { flexGrow: 1, flexBasis: 150, padding: spacing.md },
 });

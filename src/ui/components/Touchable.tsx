@@ -1,33 +1,50 @@
 import type { ReactNode } from "react";
-import {
-  type KeyEvent,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
+import type {
+  KeyEvent,
+  PressableProps,
+  StyleProp,
+  ViewStyle,
 } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 
 import { colors } from "../tokens";
+import { type Press, useGuardedPress } from "./DoubleTapGuard";
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  "children" | "style" | "onPress"
+  | "children"
+  | "style"
+  | "disabled"
+  | "onPress"
+  | "onPressIn"
+  | "onPressOut"
+  | "onLongPress"
 > {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
+  disabled?: boolean;
+  /** Takes fast taps, as a number key does. It must reveal nothing. */
+  repeatable?: boolean;
   onPress(): void;
 }
 
-/** Whatever can be tapped. It shows Material's state layer while pressed. */
-export function Touchable({
-  children,
-  style,
+type Behaviour = Pick<TouchableProps, "role" | "repeatable" | "onPress">;
+
+interface RippleProps extends Pick<PressableProps, "role" | "onKeyDown"> {
+  borderless: true;
+  rippleColor: string;
+  underlayColor: string;
+  onPress(press: Press): void;
+}
+
+/** The props that make each of Paper's touchables behave alike. */
+export function useRipple({
   role = "button",
+  repeatable,
   onPress,
-  ...props
-}: TouchableProps): ReactNode {
+}: Behaviour): RippleProps {
+  const guardedPress = useGuardedPress(onPress);
+
   // Pressable takes Space on buttons alone, but switches and tabs need it too.
   function pressOnSpace(event: KeyEvent): void {
     if (role === "button" || event.nativeEvent.key !== " ") return;
@@ -35,29 +52,28 @@ export function Touchable({
     if (!event.nativeEvent.repeat) onPress();
   }
 
-  return (
-    <Pressable
-      role={role}
-      onPress={() => onPress()}
-      onKeyDown={pressOnSpace}
-      {...props}
-      style={[styles.clipped, style]}
-    >
-      {({ pressed }) => (
-        <>
-          {children}
-          {pressed && <View style={styles.stateLayer} />}
-        </>
-      )}
-    </Pressable>
-  );
+  return {
+    role,
+    // Paper's word for a ripple that keeps within rounded corners.
+    borderless: true,
+    rippleColor: colors.pressed,
+    underlayColor: colors.pressed,
+    onPress: repeatable ? () => onPress() : guardedPress,
+    onKeyDown: pressOnSpace,
+  };
 }
 
-const styles = StyleSheet.create({
-  clipped: { overflow: "hidden" },
-  stateLayer: {
-    ...StyleSheet.absoluteFill,
-    backgroundColor: colors.pressed,
-    pointerEvents: "none",
-  },
-});
+/** Whatever can be tapped. */
+export function Touchable({
+  children,
+  role,
+  repeatable,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
+  return (
+    <TouchableRipple {...useRipple({ role, repeatable, onPress })} {...props}>
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

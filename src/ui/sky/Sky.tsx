@@ -4,8 +4,10 @@ import type { SharedValue } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
 import { type ColorName, colors } from "../tokens";
-import { MovingSky, StillSky } from "./skies";
-import { GLOW } from "./Sun";
+import { SUN_DEPTH, SUN_OPACITY, valueAt } from "./daylight";
+import { MovingSky } from "./MovingSky";
+import { SkyWash } from "./SkyWash";
+import { GLOW, Sun } from "./Sun";
 
 const HORIZON_CURVE = 14;
 
@@ -63,6 +65,30 @@ export function Sky({
         ]}
       />
     </View>
+  );
+}
+
+/** Plain views, which mount fast and change in a single frame. */
+function StillSky({
+  progress,
+  sunSize,
+  onHorizon,
+}: {
+  progress: number;
+  sunSize: number;
+  onHorizon: ViewStyle;
+}): ReactNode {
+  const risen = {
+    opacity: valueAt(progress, SUN_OPACITY),
+    transform: [{ translateY: sunSize * valueAt(progress, SUN_DEPTH) }],
+  };
+  return (
+    <>
+      <SkyWash progress={progress} />
+      <View style={[onHorizon, risen]}>
+        <Sun size={sunSize} />
+      </View>
+    </>
   );
 }
 

@@ -1,16 +1,15 @@
 import { type ReactNode, useId } from "react";
 import { StyleSheet } from "react-native";
-import { interpolateColor } from "react-native-reanimated";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import { skyColors } from "../tokens";
-import { DAYLIGHT } from "./daylight";
+import { colorAt } from "./daylight";
 
 /** The sky's gradient alone, filling its parent. */
 export function SkyWash({ progress }: { progress: number }): ReactNode {
   const id = useId();
   const band = (name: keyof typeof skyColors): string =>
-    interpolateColor(progress, Object.values(DAYLIGHT), skyColors[name]);
+    colorAt(progress, skyColors[name]);
   return (
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>

@@ -8,6 +8,7 @@ import {
   changeSettingsAtom,
   savedCodesAtom,
   savedSettingsAtom,
+  savedThingsAtom,
 } from "#/atoms/saved";
 import { toastAtom } from "#/atoms/toast";
 import { ChainBuilder } from "#/features/quests/builder/ChainBuilder";
@@ -22,13 +23,14 @@ export function DefaultChainScreen(): ReactNode {
   const { t } = useTranslation();
   const saved = useAtomValue(savedSettingsAtom).defaultQuests;
   const codes = useAtomValue(savedCodesAtom);
+  const things = useAtomValue(savedThingsAtom);
   const changeSettings = useAtomValue(changeSettingsAtom);
   const showToast = useSetAtom(toastAtom);
   const [chain, setChain] = useState(saved);
   const guard = useLeaveGuard(!equal(chain, saved));
 
   async function save(): Promise<boolean> {
-    const error = chainError(chain, codes);
+    const error = chainError(chain, codes, things);
     if (error) showToast({ text: error });
     else await changeSettings((old) => ({ ...old, defaultQuests: chain }));
     return !error;

@@ -1,0 +1,146 @@
+import { atom, useAtom, useAtomValue, useSetAtom } from "jotai";
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+} from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useDelay } from "#/hooks/useDelay";
+
+/** Android allows 300 ms between the taps. A sleepy hand is slower. */
+export const DOUBLE_TAP_MS = 400;
+/** How far the second tap may stray: less than from one control to the next. */
+const REACH = 32;
+
+interface Place {
+  pageX: number;
+  pageY: number;
+}
+
+/** A key or a screen reader presses at no place, or at 0, 0. */
+export interface Press {
+  nativeEvent?: Partial<Place>;
+}
+
+interface Patch {
+  left: `${number}%`;
+  top: `${number}%`;
+  wasTapped: boolean;
+}
+
+const patchAtom = atom<Patch | null>(null);
+const exemptionsAtom = atom(0);
+const CoverContext = createContext<((place: Place) => void) | null>(null);
+
+/**
+ * After each tap, an unseen patch lies where the finger was, and takes the
+ * second tap of a double tap. It is a real view, drawn together with whatever
+ * the tap revealed, so it also protects native sliders, fields and gestures,
+ * and never stands in the way of keys, screen readers or a tap elsewhere.
+ */
+export function DoubleTapGuard({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const app = useRef<View>(null);
+  const setPatch = useSetAtom(patchAtom);
+
+  const cover = useCallback(
+    ({ pageX, pageY }: Place) => {
+      if (!app.current) return;
+      const { x, y, width, height } = app.current.getBoundingClientRect();
+      setPatch({
+        left: `${(100 * (pageX - x)) / width}%`,
+        top: `${(100 * (pageY - y)) / height}%`,
+        wasTapped: false,
+      });
+    },
+    [setPatch],
+  );
+
+  return (
+    <CoverContext value={cover}>
+      <View ref={app} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+      <PatchLayer />
+    </CoverContext>
+  );
+}
+
+function PatchLayer(): ReactNode {
+  const [patch, setPatch] = useAtom(patchAtom);
+  return patch && <TimedPatch patch={patch} onChange={setPatch} />;
+}
+
+function TimedPatch({
+  patch,
+  onChange,
+}: {
+  patch: Patch;
+  onChange(patch: Patch | null): void;
+}): ReactNode {
+  const isExempt = useAtomValue(exemptionsAtom) > 0;
+  useDelay(DOUBLE_TAP_MS, () => onChange(null), patch);
+
+  // It outlasts the tap that it takes, but drumming cannot keep it for ever.
+  function takeTap(): boolean {
+    if (!patch.wasTapped) onChange({ ...patch, wasTapped: true });
+    return true;
+  }
+
+  if (isExempt) return null;
+  return (
+    <View aria-hidden style={styles.layer}>
+      <View
+        collapsable={false}
+        onStartShouldSetResponder={takeTap}
+        style={[styles.patch, { left: patch.left, top: patch.top }]}
+      />
+    </View>
+  );
+}
+
+/**
+ * Guards a press against a double tap. `Touchable` and all that is built on it
+ * use this, and so must any other `Pressable` or tap gesture.
+ */
+export function useGuardedPress(onPress: () => void): (press?: Press) => void {
+  const cover = use(CoverContext);
+  return (press) => {
+    const { pageX, pageY } = press?.nativeEvent ?? {};
+    if (pageX && pageY) cover?.({ pageX, pageY });
+    onPress();
+  };
+}
+
+/** While its caller is mounted, no press is taken for a second tap. */
+export function useEveryPress(): void {
+  const setExemptions = useSetAtom(exemptionsAtom);
+  useLayoutEffect(() => {
+    setExemptions((count) => count + 1);
+    return () => setExemptions((count) => count - 1);
+  }, [setExemptions]);
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  layer: {
+    ...StyleSheet.absoluteFill,
+    overflow: "hidden",
+    pointerEvents: "box-none",
+  },
+  patch: {
+    position: "absolute",
+    width: 2 * REACH,
+    height: 2 * REACH,
+    margin: -REACH,
+    // On Android, gesture handler looks through a view with no background.
+    backgroundColor: "#00000001",
+  },
+});
