@@ -1,10 +1,5 @@
 import type { ReactNode } from "react";
-import type {
-  KeyEvent,
-  PressableProps,
-  StyleProp,
-  ViewStyle,
-} from "react-native";
+import type { PressableProps, StyleProp, ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { colors } from "../tokens";
@@ -30,7 +25,7 @@ export interface TouchableProps extends Omit<
 
 type Behaviour = Pick<TouchableProps, "role" | "repeatable" | "onPress">;
 
-interface RippleProps extends Pick<PressableProps, "role" | "onKeyDown"> {
+interface RippleProps extends Pick<PressableProps, "role"> {
   borderless: true;
   rippleColor: string;
   underlayColor: string;
@@ -44,14 +39,6 @@ export function useRipple({
   onPress,
 }: Behaviour): RippleProps {
   const guardedPress = useGuardedPress(onPress);
-
-  // Pressable takes Space on buttons alone, but switches and tabs need it too.
-  function pressOnSpace(event: KeyEvent): void {
-    if (role === "button" || event.nativeEvent.key !== " ") return;
-    event.preventDefault();
-    if (!event.nativeEvent.repeat) onPress();
-  }
-
   return {
     role,
     // Paper's word for a ripple that keeps within rounded corners.
@@ -59,7 +46,6 @@ export function useRipple({
     rippleColor: colors.pressed,
     underlayColor: colors.pressed,
     onPress: repeatable ? () => onPress() : guardedPress,
-    onKeyDown: pressOnSpace,
   };
 }
 
