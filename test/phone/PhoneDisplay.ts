@@ -1,10 +1,15 @@
 import type { Cancel } from "#/core/device/Device";
-import type { Display } from "#/core/device/Display";
+import type { Display, KeyStroke } from "#/core/device/Display";
 
 import type { PhoneMemory } from "./memory";
 import { Signal } from "./Signal";
 
 type Foreground = "app" | "lockScreen" | "launcher";
+
+interface KeyClaim {
+  taken: string[];
+  listener(stroke: KeyStroke): void;
+}
 
 /** Stands in for the window manager: what is in front, and how bright. */
 export class PhoneDisplay implements Display {
@@ -12,6 +17,7 @@ export class PhoneDisplay implements Display {
   private appIsOpen = true;
   private overLockScreen = false;
   private backListeners: (() => boolean)[] = [];
+  private keyClaims: KeyClaim[] = [];
   private visibility = new Signal<boolean>();
   readonly onVisibilityChange = this.visibility.listen;
 
@@ -56,6 +62,25 @@ export class PhoneDisplay implements Display {
       );
     };
   }
+
+  /** Returns whether the app has taken the key from its views. */
+  strike(stroke: KeyStroke): boolean {
+    const claim = this.keyClaims.at(-1);
+    if (!claim || this.foreground() !== "app") return false;
+    claim.listener(stroke);
+    return claim.taken.includes(stroke.key);
+  }
+
+  onKey(taken: string[], listener: KeyClaim["listener"]): Cancel {
+    const claim = { taken, listener };
+    this.keyClaims.push(claim);
+    return () => {
+      this.keyClaims = this.keyClaims.filter((kept) => kept !== claim);
+    };
+  }
+
+  /** This phone is JavaScript too, so it has no screen to offer when that fails. */
+  heartbeat(): void {}
 
   showOverLockScreen(on: boolean): void {
     this.rearrange(() => {

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { clamp } from "react-native-reanimated";
 
+import { useFocusKeys } from "#/hooks/useKeys";
 import type { Range } from "#/models/fields";
 
 import { colors, radius, TOUCH_TARGET } from "../tokens";
@@ -14,6 +15,8 @@ interface Props {
   step: number;
   onChange(value: number): void;
 }
+
+const KEYS = ["ArrowLeft", "ArrowRight", "Home", "End"];
 
 const STEPS_BY_COMMAND: Record<string, number> = {
   increment: 1,
@@ -32,11 +35,14 @@ export function Slider({
   step,
   onChange,
 }: Props): ReactNode {
-  function runCommand(command: string): boolean {
+  function runCommand(command: string): void {
     const steps = STEPS_BY_COMMAND[command];
     if (steps) onChange(clamp(value + steps * step, range.min, range.max));
-    return steps !== undefined;
   }
+
+  const keys = useFocusKeys(KEYS, ({ key, action }) => {
+    if (action !== "up") runCommand(key);
+  });
 
   return (
     <View
@@ -51,9 +57,7 @@ export function Slider({
       onAccessibilityAction={(event) =>
         runCommand(event.nativeEvent.actionName)
       }
-      onKeyDown={(event) => {
-        if (runCommand(event.nativeEvent.key)) event.preventDefault();
-      }}
+      {...keys}
       style={styles.target}
     >
       <View aria-hidden>
@@ -76,5 +80,6 @@ export function Slider({
 
 const styles = StyleSheet.create({
   target: { flex: 1, borderRadius: radius.small },
+  // This sizes a wrapper. Android's control has its height from `styles.xml`.
   slider: { height: TOUCH_TARGET },
 });

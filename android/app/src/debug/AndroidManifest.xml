@@ -1,5 +1,6 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android">
 
-    <!-- For Metro. -->
+    <!-- Both are for Metro. -->
     <uses-permission android:name="android.permission.INTERNET" />
+    <application android:usesCleartextTraffic="true" />
 </manifest>

@@ -9,6 +9,11 @@ export function createClock(native: Spec): Clock {
     monotonic: () => native.monotonic(),
     offsetAt: (atMillis) => native.offsetAt(atMillis),
     after(delayMs, callback) {
+      // Android runs no timer out of sight, where alarms still have to be armed.
+      if (delayMs === 0) {
+        const task = requestIdleCallback(() => callback());
+        return () => cancelIdleCallback(task);
+      }
       const timer = setTimeout(callback, delayMs);
       return () => clearTimeout(timer);
     },

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
+import { useFocusKeys } from "#/hooks/useKeys";
 import { Button } from "#/ui/components/Button";
 import { Icon } from "#/ui/components/Icon";
 import { radius, TOUCH_TARGET } from "#/ui/tokens";
@@ -49,13 +50,19 @@ export function DragHandle({
   });
   const moves = MOVES.filter((move) => allows(place, move));
 
-  function runCommand(command: string): boolean {
+  function runCommand(command: string): void {
     const asked = moves.find(
       (move) => move.name === command || move.key === command,
     );
     if (asked) onMove(index + asked.by);
-    return asked !== undefined;
   }
+
+  const keys = useFocusKeys(
+    moves.map(({ key }) => key),
+    ({ key, action }) => {
+      if (action !== "up") runCommand(key);
+    },
+  );
 
   return (
     <View
@@ -70,9 +77,7 @@ export function DragHandle({
       onAccessibilityAction={(event) =>
         runCommand(event.nativeEvent.actionName)
       }
-      onKeyDown={(event) => {
-        if (runCommand(event.nativeEvent.key)) event.preventDefault();
-      }}
+      {...keys}
       style={styles.target}
     >
       <GestureDetector gesture={pan}>

@@ -1,7 +1,12 @@
-import { type ReactNode, useEffect, useRef } from "react";
-import { type KeyEvent, StyleSheet, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useKeys } from "#/hooks/useKeys";
 
 import type { PadKey } from "./drill";
+
+const TYPING_KEYS = [..."0123456789", "Backspace"];
+const MOVES_FOCUS = /^(Tab|Arrow)/;
 
 interface Props {
   onKey(key: PadKey): void;
@@ -10,39 +15,25 @@ interface Props {
 
 /** Lets a keyboard's digits, Backspace and Enter work the pad inside it. */
 export function HardwareKeys({ onKey, children }: Props): ReactNode {
-  const area = useRef<View>(null);
-  useEffect(() => area.current?.focus(), []);
+  // For someone who has moved to a button, Enter presses that button.
+  const [isOnButton, setIsOnButton] = useState(false);
+  const taken = isOnButton ? TYPING_KEYS : [...TYPING_KEYS, "Enter"];
 
-  function onKeyDown(event: KeyEvent): void {
-    const key = padKeyOf(event);
-    if (key === null) return;
-    event.preventDefault();
-    area.current?.focus();
-    if (!event.nativeEvent.repeat || key === "backspace") onKey(key);
-  }
+  useKeys(taken, ({ key, action }) => {
+    if (MOVES_FOCUS.test(key)) setIsOnButton(true);
+    if (!taken.includes(key) || action === "up") return;
+    setIsOnButton(false);
+    if (action === "down" || key === "Backspace") onKey(padKeyOf(key));
+  });
 
-  return (
-    <View ref={area} tabIndex={0} onKeyDown={onKeyDown} style={styles.area}>
-      {children}
-    </View>
-  );
+  return <View style={styles.area}>{children}</View>;
 }
 
-function padKeyOf(event: KeyEvent): PadKey | null {
-  const { key } = event.nativeEvent;
-  if (/^\d$/.test(key)) return Number(key);
-  if (key === "Backspace") return "backspace";
-  // On a key of the pad, Enter presses that key.
-  return key === "Enter" && event.target === event.currentTarget
-    ? "submit"
-    : null;
+function padKeyOf(key: string): PadKey {
+  if (key === "Enter") return "submit";
+  return key === "Backspace" ? "backspace" : Number(key);
 }
 
 const styles = StyleSheet.create({
-  area: {
-    flex: 1,
-    justifyContent: "space-between",
-    outlineStyle: "solid",
-    outlineWidth: 0,
-  },
+  area: { flex: 1, justifyContent: "space-between" },
 });

@@ -1,12 +1,14 @@
 import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { type KeyEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
   type GestureTouchEvent,
   usePanGesture,
 } from "react-native-gesture-handler";
 
+import type { KeyStroke } from "#/core/device/Display";
+import { useFocusKeys } from "#/hooks/useKeys";
 import { radius } from "#/ui/tokens";
 
 import type { Hold } from "./hold";
@@ -53,16 +55,13 @@ export function HoldTarget({
     onTouchesCancel: liftAll,
   });
 
-  function onKeyDown(event: KeyEvent): void {
-    // A repeat belongs to an earlier press, and each hold needs a fresh one.
-    if (event.nativeEvent.repeat) event.preventDefault();
-    else if (event.nativeEvent.key === " ") hold.press("key");
-  }
+  // Android gives no view the focus until a key asks for it.
+  const space = useFocusKeys([" "], onSpace, { startsFocused: true });
 
-  function onKeyUp(event: KeyEvent): void {
-    if (event.nativeEvent.key !== " ") return;
-    event.preventDefault();
-    hold.lift("key");
+  // A repeat belongs to an earlier press, and each hold needs a fresh one.
+  function onSpace({ action }: KeyStroke): void {
+    if (action === "down") hold.press("key");
+    if (action === "up") hold.lift("key");
   }
 
   return (
@@ -76,9 +75,11 @@ export function HoldTarget({
       onClick={(event) => {
         if (!event.nativeEvent.pointerType) hold.activate();
       }}
-      onKeyDown={onKeyDown}
-      onKeyUp={onKeyUp}
-      onBlur={() => hold.lift("key")}
+      onFocus={space.onFocus}
+      onBlur={() => {
+        space.onBlur();
+        hold.lift("key");
+      }}
       style={styles.target}
     >
       <GestureDetector gesture={fingers}>

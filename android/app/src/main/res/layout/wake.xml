@@ -2,6 +2,7 @@
 <ScrollView xmlns:android="http://schemas.android.com/apk/res/android"
     android:layout_width="match_parent"
     android:layout_height="match_parent"
+    android:background="@color/roust_background"
     android:fillViewport="true"
     android:keepScreenOn="true">
 
@@ -9,8 +10,10 @@
         android:id="@+id/wake_page"
         android:layout_width="match_parent"
         android:layout_height="wrap_content"
+        android:focusable="false"
         android:importantForAccessibility="no"
-        android:orientation="vertical">
+        android:orientation="vertical"
+        android:paddingBottom="72dp">
 
         <LinearLayout
             android:layout_width="match_parent"
@@ -66,11 +69,25 @@
             android:id="@+id/wake_note"
             android:layout_width="match_parent"
             android:layout_height="wrap_content"
+            android:accessibilityLiveRegion="assertive"
             android:gravity="center_horizontal"
+            android:minLines="2"
             android:paddingHorizontal="24dp"
             android:paddingTop="16dp"
-            android:paddingBottom="72dp"
             android:textColor="@color/roust_muted"
+            android:textSize="16sp" />
+
+        <Button
+            android:id="@+id/wake_retry"
+            android:layout_width="wrap_content"
+            android:layout_height="wrap_content"
+            android:layout_gravity="center_horizontal"
+            android:background="?android:attr/selectableItemBackground"
+            android:minHeight="48dp"
+            android:paddingHorizontal="24dp"
+            android:text="@string/wake_retry"
+            android:textAllCaps="false"
+            android:textColor="@color/roust_primary"
             android:textSize="16sp" />
     </LinearLayout>
 </ScrollView>
