@@ -9,7 +9,7 @@ import { kindOf } from "../questKinds";
 export function QuestIcons({ chain }: { chain: QuestStep[] }): ReactNode {
   const names = chain.map((step) => kindOf(step).name()).join(", ");
   return (
-    <View role="img" aria-label={names} style={styles.icons}>
+    <View accessible role="img" aria-label={names} style={styles.icons}>
       {chain.map((step, index) => (
         <IconTile key={index} small icon={kindOf(step).icon} />
       ))}

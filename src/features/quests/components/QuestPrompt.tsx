@@ -14,7 +14,11 @@ interface Props {
 export function QuestPrompt({ title, detail }: Props): ReactNode {
   const isCompact = useIsCompact();
   return (
-    <View aria-live="polite" style={isCompact ? styles.tight : styles.roomy}>
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={isCompact ? styles.tight : styles.roomy}
+    >
       <Text
         role="heading"
         variant="headline"

@@ -1,5 +1,5 @@
 import { atom, useAtom, useStore } from "jotai";
-import { useCallback, useEffectEvent, useLayoutEffect, useState } from "react";
+import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { withTiming } from "react-native-reanimated";
 
 import { useDevice } from "#/hooks/useDevice";
@@ -7,6 +7,7 @@ import type { StepOf } from "#/models/QuestStep";
 import { motion } from "#/ui/tokens";
 
 import type { QuestProps } from "../QuestKind";
+import { useDeviceCallback } from "../runner/useDeviceCallback";
 import { afterKey, type Drill, type PadKey, startDrill } from "./drill";
 import type { Problem } from "./problems";
 
@@ -39,13 +40,10 @@ export function useDrill({
   });
   useLayoutEffect(() => onChange(drill), [drill]);
 
-  const press = useCallback(
-    (key: PadKey) => {
-      onInput();
-      setDrill((current) => afterKey(current, key, step));
-    },
-    [onInput, setDrill, step],
-  );
+  const press = useDeviceCallback((key: PadKey) => {
+    onInput();
+    setDrill((current) => afterKey(current, key, step));
+  });
 
   return [drill, press];
 }

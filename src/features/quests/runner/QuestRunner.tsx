@@ -6,16 +6,12 @@ import {
   useMemo,
   useState,
 } from "react";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { savedCodesAtom, savedThingsAtom } from "#/atoms/saved";
 import { useDevice } from "#/hooks/useDevice";
 import type { QuestStep } from "#/models/QuestStep";
-import { DAYLIGHT } from "#/ui/sky/daylight";
-import { SkyWash } from "#/ui/sky/SkyWash";
-import { spacing } from "#/ui/tokens";
 
+import { NightPage } from "../components/NightPage";
 import { RunningStep, type RunningStepProps } from "./RunningStep";
 import { hardMathFor, obstacleTo } from "./swap";
 
@@ -25,23 +21,19 @@ interface Props extends Omit<RunningStepProps, "step" | "total"> {
 
 /** Shows one step of a chain. Whoever mounts it keeps the place in the chain. */
 export function QuestRunner({ chain, ...props }: Props): ReactNode {
-  const { top, bottom } = useSafeAreaInsets();
   const step = chain[props.index];
 
   return (
-    <View style={styles.runner}>
-      <SkyWash progress={DAYLIGHT.night} />
-      <View style={[styles.content, { marginTop: top, marginBottom: bottom }]}>
-        {step && (
-          <StepOrHardMath
-            key={props.index}
-            {...props}
-            step={step}
-            total={chain.length}
-          />
-        )}
-      </View>
-    </View>
+    <NightPage>
+      {step && (
+        <StepOrHardMath
+          key={props.index}
+          {...props}
+          step={step}
+          total={chain.length}
+        />
+      )}
+    </NightPage>
   );
 }
 
@@ -69,8 +61,3 @@ function StepOrHardMath({ step, ...props }: RunningStepProps): ReactNode {
   );
   return <RunningStep key={swap} {...props} step={shown} swap={swap} />;
 }
-
-const styles = StyleSheet.create({
-  runner: { flex: 1 },
-  content: { flex: 1, padding: spacing.base },
-});

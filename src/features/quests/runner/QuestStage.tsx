@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { useIsCompact } from "#/hooks/useIsCompact";
-import { radius, spacing } from "#/ui/tokens";
+import { spacing } from "#/ui/tokens";
 
 /** The share of the screen that a quest keeps, however much the notices say. */
-const QUEST_SHARE = { touch: 0.66, hardware: 0.53 };
+const QUEST_SHARE = { touch: 0.64, hardware: 0.53 };
 
 interface Props {
   /** Such a quest has no controls along the bottom, but may get a way out there. */
@@ -26,13 +26,14 @@ export function QuestStage({
 }: Props): ReactNode {
   const { height } = useSafeAreaFrame();
   const minHeight = height * QUEST_SHARE[usesHardware ? "hardware" : "touch"];
-  const noticesBelow = !useIsCompact() && usesHardware;
+  const isCompact = useIsCompact();
+  const noticesBelow = !isCompact && usesHardware;
 
   return (
     <View style={[styles.stage, noticesBelow && styles.reversed]}>
       <ScrollView
         style={styles.noticeArea}
-        contentContainerStyle={styles.notices}
+        contentContainerStyle={{ gap: isCompact ? spacing.xs : spacing.sm }}
       >
         {notices}
       </ScrollView>
@@ -56,8 +57,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: spacing.sm,
   },
-  noticeArea: { flexGrow: 0, borderRadius: radius.card },
-  notices: { gap: spacing.sm },
+  noticeArea: { flexGrow: 0 },
   quest: { flex: 1 },
   // Leaves them room, so that a viewfinder keeps its size when one comes.
   aboveNotices: { maxHeight: 620 },

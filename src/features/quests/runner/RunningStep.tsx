@@ -1,14 +1,17 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { useSharedValue } from "react-native-reanimated";
 
 import { useDevice } from "#/hooks/useDevice";
 import type { QuestStep, SwapReason } from "#/models/QuestStep";
 
+import { Note } from "../components/Note";
 import { kindOf } from "../questKinds";
+import { FaultBoundary } from "./FaultBoundary";
 import { QuestStage } from "./QuestStage";
 import { StepHeader } from "./StepHeader";
-import { SwapNote } from "./SwapNote";
-import { WayOut } from "./WayOut";
+import { DEATHS_TO_WAY_OUT, WAY_OUT_AFTER_MS } from "./swap";
+import { WayOut, WayOutFirst } from "./WayOut";
 
 export interface RunningStepProps {
   step: QuestStep;
@@ -18,6 +21,10 @@ export interface RunningStepProps {
   swap: SwapReason | null;
   /** The time spent on this step, when it was last counted. */
   stepMs: number;
+  /** How often the app has died with this step open. */
+  deaths?: number;
+  /** The time of day, for the header. A preview has none. */
+  time?: string;
   /** Shown beside the quest, of which they cover nothing. */
   notices?: ReactNode;
   /** Keep it stable, or the number pad renders again. */
@@ -25,7 +32,7 @@ export interface RunningStepProps {
   onEffort?(): void;
   onComplete(): void;
   onSwap(reason: SwapReason): void;
-  /** Only a preview can be closed. */
+  /** Only a chain without sound can be closed. */
   onClose?(): void;
 }
 
@@ -33,6 +40,7 @@ export function RunningStep({
   step,
   swap,
   stepMs,
+  deaths = 0,
   notices,
   onInput,
   onEffort = onInput,
@@ -40,9 +48,13 @@ export function RunningStep({
   onSwap,
   ...header
 }: RunningStepProps): ReactNode {
+  const { t } = useTranslation();
   const { feedback } = useDevice();
   const progress = useSharedValue(0);
-  const { Quest, needs } = kindOf(step);
+  const { Quest, name, needs } = kindOf(step);
+  // More math is no way round math, and could be less of it.
+  const keepsDying = deaths >= DEATHS_TO_WAY_OUT && step.type !== "math";
+  const [isOpen, setIsOpen] = useState(!keepsDying);
 
   // A quest ends once. A late camera frame must not finish the math that replaced it.
   const hasEnded = useRef(false);
@@ -53,29 +65,55 @@ export function RunningStep({
     feedback.haptic("success");
     onComplete();
   }
+  const giveUp = (): void => end("gaveUp");
+
+  let quest = (
+    <Quest
+      step={step}
+      progress={progress}
+      onInput={onInput}
+      onEffort={onEffort}
+      onComplete={() => end("completed")}
+      onUnavailable={end}
+    />
+  );
+  if (!isOpen) {
+    quest = <WayOutFirst onTry={() => setIsOpen(true)} onPress={giveUp} />;
+  } else if (!swap) {
+    // Hard math has nothing to swap to, so its faults go on to the next boundary.
+    quest = (
+      <FaultBoundary name="A quest" onFault={() => end("questFailed")}>
+        {quest}
+      </FaultBoundary>
+    );
+  }
 
   return (
     <>
-      <StepHeader {...header} progress={progress} />
+      <StepHeader {...header} name={name()} progress={progress} />
       <QuestStage
-        usesHardware={needs !== undefined}
+        usesHardware={isOpen && needs !== undefined}
         notices={
-          <>
+          <FaultBoundary name="A quest's notices">
             {notices}
-            {swap && <SwapNote reason={swap} />}
-          </>
+            {swap && (
+              <Note
+                tone="calm"
+                icon="swap-horizontal"
+                title={t(`quests.swap.${swap}`)}
+              />
+            )}
+          </FaultBoundary>
         }
       >
-        <Quest
-          step={step}
-          progress={progress}
-          onInput={onInput}
-          onEffort={onEffort}
-          onComplete={() => end("completed")}
-          onUnavailable={end}
-        />
+        {quest}
       </QuestStage>
-      {needs && <WayOut stepMs={stepMs} onPress={() => end("gaveUp")} />}
+      {isOpen && needs && (
+        <WayOut
+          stepMs={keepsDying ? WAY_OUT_AFTER_MS : stepMs}
+          onPress={giveUp}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,8 +6,6 @@ import Animated, {
   useAnimatedStyle,
 } from "react-native-reanimated";
 
-import { clockReadingAtom } from "#/atoms/clock";
-import { timeText } from "#/core/time/timeText";
 import { IconButton } from "#/ui/components/IconButton";
 import { Text } from "#/ui/components/Text";
 import { colors, radius, spacing } from "#/ui/tokens";
@@ -16,6 +13,9 @@ import { colors, radius, spacing } from "#/ui/tokens";
 interface Props {
   index: number;
   total: number;
+  /** The quest's type, by the name under which it was chosen. */
+  name: string;
+  time?: string;
   progress: SharedValue<number>;
   onClose?(): void;
 }
@@ -23,11 +23,12 @@ interface Props {
 export function StepHeader({
   index,
   total,
+  name,
+  time,
   progress,
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { local, uses24Hours } = useAtomValue(clockReadingAtom);
   const filling = useAnimatedStyle(() => ({
     transform: [{ translateX: `${(progress.get() - 1) * 100}%` }],
   }));
@@ -35,11 +36,19 @@ export function StepHeader({
   return (
     <View style={styles.header}>
       <View style={styles.words}>
-        <Text variant="strong" maxFontSizeMultiplier={1.5} style={styles.step}>
+        <Text variant="strong" maxFontSizeMultiplier={1.3}>
           {t("quests.step", { number: index + 1, total })}
         </Text>
-        <Text color="muted" maxFontSizeMultiplier={1.5}>
-          {onClose ? t("quests.preview") : timeText(local, uses24Hours)}
+        <Text
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        <Text color="muted" maxFontSizeMultiplier={1.15}>
+          {time ?? t("quests.preview")}
         </Text>
         {onClose && (
           <IconButton
@@ -64,11 +73,11 @@ export function StepHeader({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.sm },
-  words: { flexDirection: "row", alignItems: "center" },
-  step: { flex: 1 },
+  words: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  name: { flex: 1 },
   close: {
     marginVertical: -spacing.md,
-    marginRight: -spacing.md,
+    marginHorizontal: -spacing.md,
   },
   bars: { flexDirection: "row", gap: 6, pointerEvents: "none" },
   bar: {

@@ -11,6 +11,7 @@ const FALLBACK_PROBLEMS = 5;
 // Giving up has to cost more than getting up.
 export const WAY_OUT_PROBLEMS = 10;
 export const WAY_OUT_AFTER_MS = 3 * MINUTE_MS;
+export const DEATHS_TO_WAY_OUT = 2;
 
 /** Why this phone cannot even begin the step, if it cannot. */
 export function obstacleTo(

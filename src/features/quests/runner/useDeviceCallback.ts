@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef, useState } from "react";
 
 /**
- * A stable listener for a sensor, the camera or a timer. React cannot see what
+ * A stable listener for a sensor, the camera or a key. React cannot see what
  * such a listener throws, so this passes it on to the nearest error boundary.
  */
 export function useDeviceCallback<Values extends unknown[]>(

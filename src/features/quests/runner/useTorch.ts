@@ -1,14 +1,7 @@
 import { atom, useStore } from "jotai";
 import { useState } from "react";
 
-import { ringSessionAtom } from "#/atoms/ring";
-
-/** Names the open step of a real chain. A preview or a trial has none. */
-const openStepAtom = atom((get) => {
-  const session = get(ringSessionAtom);
-  if (session?.state !== "questing") return null;
-  return `${session.id}/${session.currentStep}`;
-});
+import { openStepAtom } from "./openStep";
 
 const litStepAtom = atom<string | null>(null);
 

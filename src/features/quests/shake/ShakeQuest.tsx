@@ -15,14 +15,17 @@ import { useShakes } from "./useShakes";
 export function ShakeQuest(props: QuestProps<StepOf<"shake">>): ReactNode {
   const { t } = useTranslation();
   const total = props.step.shakeCount;
-  const shakes = useShakes(props);
+  const { shakes, isTooWeak } = useShakes(props);
   const [room, setRoom] = useState(Infinity);
   const size = Math.min(useRingSize(), room);
   const figures = { fontSize: size * 0.32, lineHeight: size * 0.34 };
 
   return (
     <>
-      <QuestPrompt title={t("shake.title")} detail={t("shake.detail")} />
+      <QuestPrompt
+        title={t(isTooWeak ? "shake.harder" : "shake.title")}
+        detail={t("shake.detail")}
+      />
       <View
         accessible
         role="progressbar"

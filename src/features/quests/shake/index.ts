@@ -10,7 +10,7 @@ export const shakeKind: QuestKind<StepOf<"shake">> = {
   name: () => t("shake.name"),
   pitch: () => t("shake.pitch"),
   create: (id) => ({ id, type: "shake", shakeCount: 30 }),
-  summary: (step) => t("shake.summary", { amount: step.shakeCount }),
+  summary: (step) => t("shake.summary", { count: step.shakeCount }),
   tag: () => t("shake.name"),
   Options: ShakeOptions,
   Quest: ShakeQuest,

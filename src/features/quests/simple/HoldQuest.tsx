@@ -1,37 +1,22 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { interpolate, useDerivedValue } from "react-native-reanimated";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { useIsCompact } from "#/hooks/useIsCompact";
 import type { StepOf } from "#/models/QuestStep";
-import { ProgressRing } from "#/ui/components/ProgressRing";
 import { Quantity } from "#/ui/components/Quantity";
 import { Text } from "#/ui/components/Text";
-import { DAYLIGHT } from "#/ui/sky/daylight";
-import { Sky } from "#/ui/sky/Sky";
 
 import { QuestPrompt } from "../components/QuestPrompt";
-import { useRingSize } from "../components/useRingSize";
 import type { QuestProps } from "../QuestKind";
-import { HoldTarget } from "./HoldTarget";
+import { HoldRing } from "./HoldRing";
 import { useHold } from "./useHold";
-
-/** At rest a sliver of sun shows, which invites the press. */
-const FIRST_LIGHT = 0.26;
 
 export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
   const { t } = useTranslation();
-  const { step, progress } = props;
-  const [{ phase, secondsLeft }, hold] = useHold(props);
+  const seconds = props.step.holdSeconds;
+  const [{ phase, secondsLeft }, hold] = useHold(seconds, props);
   const isCompact = useIsCompact();
-  const size = useRingSize();
-  const { height } = useSafeAreaFrame();
-  const marginBottom = interpolate(height, [640, 840], [8, 72], "clamp");
-  const daylight = useDerivedValue(() =>
-    interpolate(progress.get(), [0, 0.2, 1], [FIRST_LIGHT, DAYLIGHT.dawn, 1]),
-  );
 
   return (
     <>
@@ -51,19 +36,7 @@ export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
           </Quantity>
         </View>
       </View>
-      {/* Fixed to the bottom, so that no change of words moves it under the thumb. */}
-      <View style={[styles.ring, { marginBottom }]}>
-        <HoldTarget hold={hold} seconds={step.holdSeconds} size={size}>
-          <ProgressRing size={size} progress={progress}>
-            <Sky
-              progress={daylight}
-              sunSize={size / 3}
-              ground="card"
-              groundHeight={size / 5}
-            />
-          </ProgressRing>
-        </HoldTarget>
-      </View>
+      <HoldRing hold={hold} seconds={seconds} progress={props.progress} />
     </>
   );
 }
@@ -71,5 +44,4 @@ export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
 const styles = StyleSheet.create({
   words: { flex: 1, overflow: "hidden" },
   countdown: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
-  ring: { alignItems: "center" },
 });

@@ -10,7 +10,7 @@ export const simpleKind: QuestKind<StepOf<"simple">> = {
   name: () => t("simple.name"),
   pitch: () => t("simple.pitch"),
   create: (id) => ({ id, type: "simple", holdSeconds: 3 }),
-  summary: (step) => t("simple.summary", { seconds: step.holdSeconds }),
+  summary: (step) => t("simple.summary", { count: step.holdSeconds }),
   tag: () => t("simple.tag"),
   Options: HoldOptions,
   Quest: HoldQuest,

@@ -1,21 +1,28 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
-import { Easing, ReduceMotion, withTiming } from "react-native-reanimated";
+import {
+  Easing,
+  ReduceMotion,
+  type SharedValue,
+  withTiming,
+} from "react-native-reanimated";
 
 import { SECOND_MS } from "#/core/time/units";
 import { useDevice } from "#/hooks/useDevice";
-import type { StepOf } from "#/models/QuestStep";
 import { motion } from "#/ui/tokens";
 
-import type { QuestProps } from "../QuestKind";
 import { createHold, type Hold, type HoldStatus } from "./hold";
 
-/** Ties a hold to the ring's animation, the haptics and the runner. */
-export function useHold({
-  step: { holdSeconds },
-  progress,
-  onInput,
-  onComplete,
-}: QuestProps<StepOf<"simple">>): [HoldStatus, Hold] {
+interface Listeners {
+  progress: SharedValue<number>;
+  onInput?(): void;
+  onComplete(): void;
+}
+
+/** Ties a hold to the ring's animation, the haptics and whoever asked for it. */
+export function useHold(
+  holdSeconds: number,
+  { progress, onInput, onComplete }: Listeners,
+): [HoldStatus, Hold] {
   const { clock, display, feedback } = useDevice();
   const [status, setStatus] = useState<HoldStatus>({
     phase: "ready",
@@ -50,7 +57,7 @@ export function useHold({
     if (phase === "finished") return onComplete();
     if (phase === "ready" || phase === "broken") return;
     feedback.haptic("tick");
-    onInput();
+    onInput?.();
   });
   useLayoutEffect(() => onStatus(), [phase, secondsLeft]);
 

@@ -20,23 +20,29 @@ export function ChainTags({ chain, stepsDone }: Props): ReactNode {
   const codes = useAtomValue(savedCodesAtom);
   const things = useAtomValue(savedThingsAtom);
   return (
-    <View role="list" style={styles.tags}>
+    <View collapsable={false} role="list" style={styles.tags}>
       {chain.map((step, index) => {
-        const { icon, tag } = kindOf(step);
-        const name = tag(step, codes, things);
+        const kind = kindOf(step);
+        const name = kind.tag(step, codes, things);
         const isDone = index < stepsDone;
         return (
           <View
             key={index}
+            accessible
             role="listitem"
             aria-label={isDone ? t("ringing.stepDone", { name }) : undefined}
             style={styles.tag}
           >
             <Icon
               size={18}
-              name={isDone ? "check" : icon}
+              name={isDone ? "check" : kind.icon}
               color={isDone ? "success" : "text"}
             />
+            {name !== kind.name() && (
+              <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+                {kind.name()}
+              </Text>
+            )}
             <Text
               variant="caption"
               numberOfLines={1}
@@ -63,7 +69,7 @@ const styles = StyleSheet.create({
   tag: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
+    gap: 6,
     maxWidth: "100%",
     paddingHorizontal: 14,
     paddingVertical: 9,

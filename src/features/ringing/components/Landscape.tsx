@@ -13,6 +13,8 @@ interface Props {
   sunRoom?: number;
   inSky: ReactNode;
   onGround?: ReactNode;
+  /** Lies over the sun for a moment, clear of the clock and the footer. */
+  notice?: ReactNode;
   /** Stays in reach at the bottom, while the rest scrolls if it must. */
   footer: ReactNode;
 }
@@ -24,26 +26,30 @@ export function Landscape({
   sunRoom = 0.9,
   inSky,
   onGround,
+  notice,
   footer,
 }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const sun = useIsCompact() ? sunSize / 2 : sunSize;
   return (
     <View style={styles.screen}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.grow}>
-        <View style={styles.grow}>
-          <Sky progress={daylight} sunSize={sun} />
-          <View
-            style={[
-              styles.words,
-              { marginTop: top, marginBottom: sun * sunRoom },
-            ]}
-          >
-            {inSky}
+      <View style={styles.screen}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.grow}>
+          <View style={styles.grow}>
+            <Sky progress={daylight} sunSize={sun} />
+            <View
+              style={[
+                styles.words,
+                { marginTop: top, marginBottom: sun * sunRoom },
+              ]}
+            >
+              {inSky}
+            </View>
           </View>
-        </View>
-        <View style={styles.ground}>{onGround}</View>
-      </ScrollView>
+          <View style={styles.ground}>{onGround}</View>
+        </ScrollView>
+        <View style={styles.notice}>{notice}</View>
+      </View>
       <View style={[styles.footer, { marginBottom: bottom }]}>{footer}</View>
     </View>
   );
@@ -54,6 +60,13 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   words: { flexGrow: 1, justifyContent: "center", padding: spacing.base },
   ground: { minHeight: spacing.xl },
+  notice: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: 0,
+    pointerEvents: "none",
+  },
   footer: {
     gap: spacing.md,
     padding: spacing.lg,

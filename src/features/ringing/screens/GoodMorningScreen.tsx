@@ -4,13 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { nextRingAtom } from "#/atoms/alarms";
-import { uses24HoursAtom } from "#/atoms/clock";
-import { sendRingEventAtom } from "#/atoms/ring";
-import { durationText, timeText } from "#/core/time/timeText";
-import { localTime } from "#/core/time/wallClock";
+import { nextCheckAtAtom, sendRingEventAtom } from "#/atoms/ring";
+import { durationText } from "#/core/time/timeText";
+import { Note } from "#/features/quests/components/Note";
 import { QuestIcons } from "#/features/quests/components/QuestIcons";
 import { useDayAndTime } from "#/hooks/useDayAndTime";
-import { useDevice } from "#/hooks/useDevice";
 import { useIsCompact } from "#/hooks/useIsCompact";
 import type { RingSession } from "#/models/RingSession";
 import { Button } from "#/ui/components/Button";
@@ -19,6 +17,7 @@ import { DAYLIGHT } from "#/ui/sky/daylight";
 import { spacing } from "#/ui/tokens";
 
 import { Landscape } from "../components/Landscape";
+import { useTimeText } from "../hooks/useTimeText";
 
 export function GoodMorningScreen({
   session,
@@ -26,15 +25,13 @@ export function GoodMorningScreen({
   session: RingSession;
 }): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useDevice();
   const send = useAtomValue(sendRingEventAtom);
   const nextRing = useAtomValue(nextRingAtom);
   const isCompact = useIsCompact();
-  const upAt = localTime(
+  const checkAt = useAtomValue(nextCheckAtAtom);
+  const time = useTimeText(
     Date.parse(session.completedAt ?? session.startedAt),
-    clock,
   );
-  const time = timeText(upAt, useAtomValue(uses24HoursAtom));
 
   return (
     <Landscape
@@ -70,13 +67,30 @@ export function GoodMorningScreen({
         </View>
       }
       footer={
-        <Button
-          size="large"
-          label={t("common.done")}
-          onPress={() => send({ type: "closed", sessionId: session.id })}
-        />
+        <>
+          {checkAt !== null && <NextCheck atMillis={checkAt} />}
+          <Button
+            size="large"
+            label={t("common.done")}
+            onPress={() => send({ type: "closed", sessionId: session.id })}
+          />
+        </>
       }
     />
+  );
+}
+
+function NextCheck({ atMillis }: { atMillis: number }): ReactNode {
+  const { t } = useTranslation();
+  const time = useTimeText(atMillis);
+  return (
+    <View style={styles.check}>
+      <Note
+        tone="calm"
+        icon="eye-check-outline"
+        title={t("staying.check.dueAt", { time })}
+      />
+    </View>
   );
 }
 
@@ -90,6 +104,7 @@ function NextAlarm({ atMillis }: { atMillis: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  check: { alignItems: "center" },
   summary: {
     alignItems: "center",
     gap: spacing.md,

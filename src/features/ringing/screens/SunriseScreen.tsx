@@ -4,17 +4,19 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
 
 import { sendRingEventAtom } from "#/atoms/ring";
+import { isolated } from "#/core/text/userText";
 import { countdownText } from "#/core/time/timeText";
 import { localTime } from "#/core/time/wallClock";
 import { useDevice } from "#/hooks/useDevice";
 import { useThisSecond } from "#/hooks/useThisSecond";
 import type { RingSession } from "#/models/RingSession";
+import { Button } from "#/ui/components/Button";
 import { ClockText } from "#/ui/components/ClockText";
 import { Text } from "#/ui/components/Text";
 import { Touchable } from "#/ui/components/Touchable";
 import { DAYLIGHT } from "#/ui/sky/daylight";
 import { Stars } from "#/ui/sky/Stars";
-import { radius } from "#/ui/tokens";
+import { radius, TOUCH_TARGET } from "#/ui/tokens";
 
 import { Landscape } from "../components/Landscape";
 import { useBrightness } from "../hooks/useBrightness";
@@ -56,7 +58,7 @@ export function SunriseScreen({
               maxFontSizeMultiplier={1.5}
             >
               {t("sunrise.ringsIn", {
-                name: session.alarm.label || t("sunrise.yourAlarm"),
+                name: isolated(session.alarm.label) || t("sunrise.yourAlarm"),
                 countdown: countdownText(untilAlarmMs).replaceAll(
                   " ",
                   NO_BREAK_SPACE,
@@ -66,11 +68,21 @@ export function SunriseScreen({
           </>
         }
         footer={
-          <Touchable onPress={silence} style={styles.hint}>
-            <Text color="muted" centered maxFontSizeMultiplier={1.4}>
-              {t("sunrise.hint")}
-            </Text>
-          </Touchable>
+          <>
+            <Touchable onPress={silence} style={styles.hint}>
+              <Text color="muted" centered maxFontSizeMultiplier={1.4}>
+                {t("sunrise.hint")}
+              </Text>
+            </Touchable>
+            <Button
+              tone="tonal"
+              size="large"
+              label={t("staying.imUp")}
+              onPress={() =>
+                send({ type: "upEarly", alarmId: session.alarmId })
+              }
+            />
+          </>
         }
       />
       <Stars opacity={(1 - risen) ** 2} />
@@ -80,5 +92,9 @@ export function SunriseScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  hint: { minHeight: 72, justifyContent: "center", borderRadius: radius.card },
+  hint: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: "center",
+    borderRadius: radius.card,
+  },
 });
