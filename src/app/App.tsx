@@ -9,6 +9,7 @@ import { ThemeProvider } from "react-native-paper";
 
 import type { Store } from "#/atoms/device";
 import { Root } from "#/navigation/Root";
+import { DoubleTapGuard } from "#/ui/components/DoubleTapGuard";
 import { paperTheme } from "#/ui/theme";
 import { colors } from "#/ui/tokens";
 
@@ -18,7 +19,9 @@ export function App({ store }: { store: Store }): ReactNode {
     <Provider store={store}>
       <ThemeProvider theme={paperTheme}>
         <GestureHandlerRootView style={styles.app}>
-          <Root />
+          <DoubleTapGuard>
+            <Root />
+          </DoubleTapGuard>
         </GestureHandlerRootView>
       </ThemeProvider>
     </Provider>

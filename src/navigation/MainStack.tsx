@@ -5,6 +5,8 @@ import type { ComponentProps, ReactNode } from "react";
 
 import { EditorScreen } from "#/features/alarms/screens/EditorScreen";
 import { CodeScreen } from "#/features/codes/screens/CodeScreen";
+import { MorningsScreen } from "#/features/mornings/screens/MorningsScreen";
+import { GuardSheet } from "#/features/ringing/components/GuardSheet";
 import { AboutScreen } from "#/features/settings/screens/AboutScreen";
 import { CreditsScreen } from "#/features/settings/screens/CreditsScreen";
 import { DefaultChainScreen } from "#/features/settings/screens/DefaultChainScreen";
@@ -37,6 +39,7 @@ const withBoundary: ComponentProps<typeof Stack.Navigator>["screenLayout"] = ({
   );
 };
 
+/** With `getComponent`, a screen's modules run only when it is first opened. */
 export function MainStack(): ReactNode {
   const welcomeShows = useAtomValue(welcomeShowsAtom);
   useBackButton(() => {
@@ -57,22 +60,27 @@ export function MainStack(): ReactNode {
           screenLayout={withBoundary}
         >
           {welcomeShows ? (
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
           ) : (
             <>
               <Stack.Screen name="Tabs" component={Tabs} />
-              <Stack.Screen name="Editor" component={EditorScreen} />
-              <Stack.Screen name="Code" component={CodeScreen} />
+              <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
+              <Stack.Screen
+                name="Mornings"
+                getComponent={() => MorningsScreen}
+              />
+              <Stack.Screen name="Code" getComponent={() => CodeScreen} />
               <Stack.Screen
                 name="DefaultChain"
-                component={DefaultChainScreen}
+                getComponent={() => DefaultChainScreen}
               />
-              <Stack.Screen name="About" component={AboutScreen} />
-              <Stack.Screen name="Credits" component={CreditsScreen} />
+              <Stack.Screen name="About" getComponent={() => AboutScreen} />
+              <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
             </>
           )}
         </Stack.Navigator>
       </NavigationContainer>
+      <GuardSheet />
     </LayerHost>
   );
 }

@@ -27,17 +27,17 @@ export function Tabs(): ReactNode {
     >
       <Tab.Screen
         name="Alarms"
-        component={AlarmsScreen}
+        getComponent={() => AlarmsScreen}
         options={{ title: t("alarms.title") }}
       />
       <Tab.Screen
         name="Codes"
-        component={CodesScreen}
+        getComponent={() => CodesScreen}
         options={{ title: t("codes.title") }}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={{ title: t("settings.title") }}
       />
     </Tab.Navigator>
