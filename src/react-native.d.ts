@@ -2,14 +2,10 @@ import type { NativeSyntheticEvent } from "react-native";
 
 // View props that work at run time but are missing from React Native's types.
 declare module "react-native" {
-  type KeyEvent = NativeSyntheticEvent<{ key: string; repeat?: boolean }>;
-
   interface ViewProps {
-    onKeyDown?: (event: KeyEvent) => void;
-    onKeyUp?: (event: KeyEvent) => void;
     /** No `pointerType` means a keyboard or an accessibility service. */
     onClick?: (event: NativeSyntheticEvent<{ pointerType?: string }>) => void;
-    /** Keeps keyboard focus out. */
+    /** Keeps a browser's focus out. On Android, `aria-hidden` does: see `Keyboard.kt`. */
     inert?: boolean;
   }
 }

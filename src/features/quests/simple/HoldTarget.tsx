@@ -9,6 +9,7 @@ import {
 
 import type { KeyStroke } from "#/core/device/Display";
 import { useFocusKeys } from "#/hooks/useKeys";
+import { useEveryPress } from "#/ui/components/DoubleTapGuard";
 import { radius } from "#/ui/tokens";
 
 import type { Hold } from "./hold";
@@ -31,6 +32,7 @@ export function HoldTarget({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  useEveryPress();
   const target = useRef<View>(null);
   useEffect(() => target.current?.focus(), []);
 

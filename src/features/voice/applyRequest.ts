@@ -1,0 +1,54 @@
+import { atom } from "jotai";
+
+import { refusedAlarmIdsAtom, scheduleContextAtom } from "#/atoms/alarms";
+import { readClockAtom } from "#/atoms/clock";
+import { deviceAtom } from "#/atoms/device";
+import {
+  changeSavedAtom,
+  savedAlarmsAtom,
+  savedSettingsAtom,
+} from "#/atoms/saved";
+import type { VoiceRequest } from "#/core/device/Assistant";
+import { nextRing } from "#/core/scheduling/upcoming";
+import { saveAlarmAtom } from "#/features/alarms/services/alarmActions";
+import { blankAlarm } from "#/features/alarms/services/alarmDraft";
+import { isOneOff } from "#/models/Alarm";
+
+import { readRequest } from "./readRequest";
+import type { Reply } from "./replies";
+import { answers } from "./reuse";
+
+/** Sets the alarm that a request asks for. Rejects if it cannot be written. */
+export const applyRequestAtom = atom(
+  null,
+  async (get, set, request: VoiceRequest): Promise<Reply> => {
+    const reading = readRequest(request);
+    if (reading.type !== "alarm") return reading;
+    const { asked } = reading;
+
+    // After a cold start, a one-off that has rung looks on until the first pass.
+    await get(changeSavedAtom)(["alarms"], ({ alarms }) => ({ alarms }));
+    set(readClockAtom);
+    const context = get(scheduleContextAtom);
+    // An alarm takes its request's id, so one that a kill left unsettled is found too.
+    const found = get(savedAlarmsAtom).find(
+      (alarm) =>
+        alarm.id === request.id ||
+        (answers(alarm, asked, context) &&
+          !get(refusedAlarmIdsAtom).includes(alarm.id)),
+    );
+    if (found) return { type: "set", alarmId: found.id };
+
+    const blank = blankAlarm(get(deviceAtom).clock, get(savedSettingsAtom));
+    const alarm = { ...blank, ...asked, id: request.id };
+    const meant = nextRing(alarm, { ...context, now: request.askedAt });
+    if (isOneOff(alarm) && meant && meant.atMillis <= context.now) {
+      return { type: "refused", reason: "tooLate" };
+    }
+    const extras =
+      request.skipUi && isOneOff(alarm) ? { disposable: true } : {};
+    return (await set(saveAlarmAtom, alarm, extras))
+      ? { type: "set", alarmId: alarm.id }
+      : { type: "refused", reason: "tooMany" };
+  },
+);

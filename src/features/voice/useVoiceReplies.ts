@@ -1,0 +1,46 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { atom, useAtomValue, useStore } from "jotai";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ringFlowShowsAtom } from "#/atoms/ring";
+import { toastAtom } from "#/atoms/toast";
+import { announceAlarmAtom } from "#/features/alarms/services/alarmActions";
+import { useDevice } from "#/hooks/useDevice";
+import { MAX_ALARMS } from "#/models/Alarm";
+
+import { repliesAtom } from "./replies";
+
+const dueRepliesAtom = atom((get) =>
+  get(repliesAtom).size > 0 && !get(ringFlowShowsAtom)
+    ? get(repliesAtom)
+    : null,
+);
+
+/** Shows what came of each voice request, once no ring covers the caller. */
+export function useVoiceReplies(): void {
+  const { t } = useTranslation();
+  const { assistant } = useDevice();
+  const navigation = useNavigation();
+  const store = useStore();
+  const due = useAtomValue(dueRepliesAtom);
+
+  useEffect(() => {
+    if (!due) return;
+    const replies = store.get(repliesAtom);
+    store.set(repliesAtom, new Map());
+    for (const [requestId, reply] of replies) {
+      assistant.settle(requestId);
+      if (reply.type === "set") {
+        store.set(announceAlarmAtom, reply.alarmId);
+      } else if (reply.type === "noTime") {
+        // Pushed, so that an editor that is already open keeps its draft.
+        const preset = reply.details;
+        navigation.dispatch(StackActions.push("Editor", { preset }));
+      } else {
+        const text = t(`voice.refused.${reply.reason}`, { limit: MAX_ALARMS });
+        store.set(toastAtom, { text });
+      }
+    }
+  }, [due, assistant, navigation, store, t]);
+}
