@@ -1,0 +1,41 @@
+import type { Files } from "#/core/device/Files";
+
+function textOf(file: File): Promise<string> {
+  const reader = new FileReader();
+  return new Promise((resolve, reject) => {
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsText(file);
+  });
+}
+
+/** The browser's own chooser. Gives nothing if the user backs out. */
+export function chooseFile(accept = ""): Promise<File | undefined> {
+  const input = document.createElement("input");
+  Object.assign(input, { type: "file", accept });
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
+}
+
+export const browserFiles: Files = {
+  async choose() {
+    const file = await chooseFile();
+    if (!file) return null;
+    return {
+      bytes: file.size,
+      readText: async (maxBytes) => (file.size > maxBytes ? null : textOf(file)),
+    };
+  },
+  async saveJson(name, text) {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(
+      new Blob([text], { type: "application/json" }),
+    );
+    link.download = name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+    return true;
+  },
+};
