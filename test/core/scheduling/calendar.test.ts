@@ -5,6 +5,8 @@ import { nextRing, upcomingRings } from "#/core/scheduling/upcoming";
 import { DAY_MS, HOUR_MS, toIso } from "#/core/time/units";
 import { dateOn } from "#/core/time/wallClock";
 
+import { flatCalendar } from "../../simulation/trace";
+import calendars from "../../fixtures/calendars.json";
 import cases from "../../fixtures/next-trigger.json";
 import schedules from "../../fixtures/schedules.json";
 import { zoneNamed } from "../../phone/zones";
@@ -30,6 +32,12 @@ test.each(schedules)("$zone: $what", ({ zone, now, alarm, pause, next }) => {
   });
   const firstSix = takeWhile(rings, (_due, index) => index < 6);
   expect(firstSix.map(({ atMillis }) => toIso(atMillis))).toEqual(next);
+});
+
+test("Kotlin is tested on the calendars that these schedules compile to", () => {
+  expect(
+    schedules.map(({ alarm, pause }) => flatCalendar(calendarOf(alarm, pause))),
+  ).toEqual(calendars);
 });
 
 test("any rotation rings on just the days that its rule names", () => {
