@@ -71,7 +71,8 @@ export function phoneApi(
     unlock: () => display.setLocked(false),
     setCall: (call) => handset.setCall(call),
     reboot(offMs) {
-      handset.powerCycle(offMs);
+      handset.powerOff();
+      handset.powerOn(offMs);
       location.reload();
     },
     setPermission: (permission, granted) =>

@@ -3,6 +3,7 @@ import { ringSessionAtom, sendRingEventAtom } from "#/atoms/ring";
 import {
   journalAtom,
   savedAlarmsAtom,
+  savedSettingsAtom,
   storageTroubleAtom,
 } from "#/atoms/saved";
 import { FIRST_SETTINGS } from "#/models/Settings";
@@ -91,7 +92,8 @@ export class FakePhone {
 
   reboot(offForMs = 0, clockAt = undefined) {
     this.kill();
-    this.handset.powerCycle(offForMs, clockAt);
+    this.handset.powerOff();
+    this.handset.powerOn(offForMs, clockAt);
   }
 
   async advance(ms) {
@@ -128,6 +130,10 @@ export class FakePhone {
 
   get alarms() {
     return this.store.get(savedAlarmsAtom);
+  }
+
+  get settings() {
+    return this.store.get(savedSettingsAtom);
   }
 
   get journal() {

@@ -121,9 +121,13 @@ export class Handset {
     this.alarms.run("tick");
   }
 
-  /** The caller ends the app's process. `clockAt` is a wrong time to boot with. */
-  powerCycle(offForMs: number = 0, clockAt?: number): void {
+  /** The caller ends the app's process. */
+  powerOff(): void {
     this.alarms.run("rearm");
+  }
+
+  /** `clockAt` is a wrong time to boot with. */
+  powerOn(offForMs: number = 0, clockAt?: number): void {
     this.clock.powerCycle(offForMs);
     if (clockAt !== undefined) {
       this.memory.wallOffset += clockAt - this.clock.now();

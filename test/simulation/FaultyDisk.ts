@@ -4,7 +4,6 @@ import { NOTHING_LOST, raiseObjection } from "./model/promises";
 export class FaultyDisk {
   readFailure = 0;
   writeFailure = 0;
-  alarmWrites = 0;
   /** Corrupt text by key, until the app has backed it up and replaced it. */
   corrupt = new Map();
   private parsed = { text: undefined, alarms: [] };
@@ -27,7 +26,7 @@ export class FaultyDisk {
   async setItem(key, value) {
     this.risk(this.writeFailure, "failed writes");
     this.values.set(key, value);
-    if (key === "alarms") this.alarmWrites += 1;
+    this.risk(this.writeFailure / 4, "writes that landed and then failed");
   }
 
   damage(key, text) {
@@ -40,7 +39,7 @@ export class FaultyDisk {
     if (this.corrupt.has("alarms")) return null;
     const text = this.values.get("alarms");
     if (text !== this.parsed.text) {
-      this.parsed = { text, alarms: JSON.parse(text) };
+      this.parsed = { text, alarms: JSON.parse(text ?? "[]") };
     }
     return this.parsed.alarms;
   }

@@ -1,22 +1,20 @@
 import { FakePhone, settled } from "../fakes/FakePhone";
 import { Dice } from "./Dice";
 import { FaultyDisk } from "./FaultyDisk";
-import { MINUTE, wallAt, wallText } from "./model/calendar";
+import { FaultyScheduler } from "./FaultyScheduler";
+import { wallAt, wallText } from "./model/calendar";
+import { judgeStep } from "./model/judgeEvents";
 import { Model } from "./model/Model";
 import { ZONES } from "./moves/choices";
 
-const STEPS_SHOWN = 30;
+const STEPS_SHOWN = 40;
 
 /** One phone with the real app on it, and the model that watches both. */
 export class Life {
-  /** How far the phone's clock has been set from the true time. */
-  clockError = 0;
   /** Called before each effect of the app, during one move. */
   interference = null;
-  /** Since a fault, the app has had no clear run at its storage. */
-  storageLags = false;
-  /** The app may not have managed to read its alarms yet. */
-  private listMayBeEmpty = false;
+  /** Since a fault, the app has had no clear run at its storage and the phone. */
+  lags = false;
   private lastSerial = 0;
   private steps = [];
   private thrown = [];
@@ -25,19 +23,25 @@ export class Life {
     seed,
     readonly count,
   ) {
-    this.dice = new Dice(seed);
-    const now = this.dice.between(Date.UTC(2027, 0), Date.UTC(2037, 0));
-    const zone = this.dice.oneOf(ZONES);
+    const dice = (this.dice = new Dice(seed));
+    const now = dice.between(Date.UTC(2027, 0), Date.UTC(2037, 0));
+    const zone = dice.oneOf(ZONES);
     this.phone = new FakePhone({ now: new Date(now).toISOString(), zone });
     this.handset = this.phone.handset;
-    rememberOffsets(this.handset);
-    this.disk = new FaultyDisk(this.phone.disk, this.dice, count);
-    this.phone.extraParts.storage = this.disk;
+    const volumeSteps = dice.oneOf([7, 15, 100]);
+    Object.assign(this.handset.memory, { volumeSteps, volumeStep: 3 });
+    this.disk = new FaultyDisk(this.phone.disk, dice, count);
+    this.scheduler = new FaultyScheduler(this.handset.scheduler, dice, count);
+    this.phone.extraParts = {
+      storage: this.disk,
+      scheduler: this.scheduler.asPart(),
+      log: { error: (_what, cause) => this.logged(cause) },
+    };
     this.phone.beforeCall = (name) => {
       if (!name.startsWith("clock.")) this.interference?.(name);
     };
     this.model = new Model(now, zone, count);
-    this.reportEvents();
+    this.judgeEachStep();
   }
 
   get now() {
@@ -46,6 +50,10 @@ export class Life {
 
   get appRuns() {
     return this.phone.process?.alive ?? false;
+  }
+
+  get isHealthy() {
+    return this.disk.healthy && this.scheduler.healthy;
   }
 
   serial() {
@@ -85,18 +93,22 @@ export class Life {
     this.model.timePassed(this.now);
   }
 
+  /** Stops to listen at each instant at which a ring is owed. */
   async wait(ms) {
     this.note("wait", `${ms} ms`);
-    const resumeTimers = this.phone.process?.pauseTimers();
-    this.pass(ms);
-    resumeTimers?.();
-    await this.run();
-    this.check();
+    const end = this.now + ms;
+    do {
+      const resumeTimers = this.phone.process?.pauseTimers();
+      this.pass(Math.min(end, ...this.model.upcoming) - this.now);
+      resumeTimers?.();
+      await this.run();
+      this.check();
+    } while (this.now < end);
   }
 
   kill() {
     this.phone.kill();
-    this.model.appDied();
+    this.model.ring?.questClosed();
   }
 
   /** Starts the app, or returns to it. Resolves to whether it is still running. */
@@ -106,62 +118,64 @@ export class Life {
       this.note("return to the app");
       display.setAppOpen(false);
       display.setLocked(false);
-      await this.run();
     } else {
       this.tally("app starts");
       display.setLocked(false);
-      this.listMayBeEmpty = this.disk.readFailure > 0;
-      this.model.appStarted();
+      this.model.opened();
+      this.handset.alarms.run("rearm");
       await this.run(this.phone.startApp());
+      await this.run();
     }
-    const caughtUp = this.appRuns && this.disk.healthy;
-    if (caughtUp) this.listMayBeEmpty = false;
+    await this.run();
     this.check();
-    if (caughtUp) this.storageLags = false;
+    if (this.appRuns && this.isHealthy) this.lags = false;
+    this.check();
     return this.appRuns;
   }
 
   check() {
-    const { model, phone, disk, appRuns } = this;
-    for (const ring of model.rings) {
-      ring.shaken ||= this.storageLags || ring.alarm.damaged;
-    }
-    model.checkSound(phone.sound, appRuns);
-    disk.checkBackups();
-    const stored = disk.alarms();
-    if (stored) model.checkDisk(stored);
-    if (!appRuns) return;
-    model.checkScreen(phone.session, phone.sound);
-    if (!this.listMayBeEmpty) model.checkList(phone.alarms);
+    const { model, phone, handset, appRuns, lags } = this;
+    const { call, volumeSteps, grants } = handset.memory;
+    if (model.ring) model.ring.shaken ||= lags;
+    model.checkPhone(phone.sound, {
+      call,
+      volumeSteps,
+      muted: !grants.doNotDisturb,
+    });
+    this.disk.checkBackups();
+    if (!appRuns || this.scheduler.isLate) return;
+    if (model.ring?.current) model.ring.checkScreen(phone.session);
+    if (!lags) model.checkList(phone.alarms, phone.settings.pause);
   }
 
-  private reportEvents() {
-    const { scheduler, memory } = this.handset;
+  /** The app logs the faults that the simulation causes, and should meet no other. */
+  private logged(cause) {
+    const isCaused = /I\/O error|Refused|has not been read/.test(cause.message);
+    if (!isCaused) this.thrown.push(cause);
+  }
+
+  private judgeEachStep() {
+    const { alarms, memory } = this.handset;
     let seen = 0;
-    scheduler.onEvents((events) => {
-      for (const event of events.filter(({ sequence }) => sequence > seen)) {
-        seen = event.sequence;
-        this.note(`  phone: ${event.type}`, event.alarmId ?? event.alarm.id);
-        // Kept for later, since the app would catch what is thrown in its call.
-        try {
-          const notified = memory.missed.map(({ alarm }) => alarm.id);
-          this.model.timePassed(this.now);
-          this.model.phoneReported(event, notified);
-        } catch (error) {
-          this.thrown.push(error);
-        }
+    alarms.stepped.listen(({ order }) => {
+      const { ring, lastSequence } = alarms.state;
+      const events = alarms.state.events.filter((it) => it.sequence > seen);
+      seen = lastSequence;
+      for (const { type, occurrence: due } of events) {
+        if (due) this.note(`  phone: ${type}`, `${due.alarmId} ${due.local}`);
       }
-      // Swiped away, so that each miss needs a notification of its own.
-      memory.missed = [];
+      // Kept for later, since the app would catch what is thrown in its call.
+      try {
+        this.model.timePassed(this.now);
+        judgeStep(this.model, {
+          order,
+          events,
+          ringing: ring?.queue.map(({ key }) => key) ?? [],
+          notified: memory.missedNotices.map(({ alarmId }) => alarmId),
+        });
+      } catch (error) {
+        this.thrown.push(error);
+      }
     });
   }
-}
-
-/** Looking one up is slow, and zones change theirs only on the quarter hour. */
-function rememberOffsets({ clock, memory }) {
-  const lookUp = clock.offsetAt.bind(clock);
-  const known = {};
-  clock.offsetAt = (at) =>
-    ((known[memory.zone] ??= {})[Math.floor(at / (15 * MINUTE))] ??=
-      lookUp(at));
 }

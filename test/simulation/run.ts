@@ -13,18 +13,27 @@ if (![mornings, seed].every(Number.isSafeInteger) || mornings < 1) {
 
 const grouped = (number) => number.toLocaleString("en");
 
-function onProgress(lived) {
-  if (lived % 10_000 === 0) console.log(`${grouped(lived)} so far`);
+// With a trace, standard output is Replay.kt's.
+const isTraced = process.env.ROUST_TRACE === "1";
+const report = isTraced ? console.error : console.log;
+const trace = [];
+const onTrace = isTraced ? (line) => trace.push(line) : undefined;
+
+async function onProgress(lived) {
+  await new Promise((sent) =>
+    process.stdout.write(trace.splice(0).join(""), sent),
+  );
+  if (lived % 10_000 === 0) report(`${grouped(lived)} so far`);
 }
 
-console.log(`Living ${grouped(mornings)} mornings from seed ${seed}`);
-simulate({ mornings, seed, onProgress }).then(
+report(`Living ${grouped(mornings)} mornings from seed ${seed}`);
+simulate({ mornings, seed, onProgress, onTrace }).then(
   (counts) => {
-    console.log();
+    report();
     for (const what of Object.keys(counts).sort()) {
-      console.log(`${grouped(counts[what]).padStart(9)}  ${what}`);
+      report(`${grouped(counts[what]).padStart(9)}  ${what}`);
     }
-    console.log(`\nEvery promise held (${Math.round(process.uptime())} s).`);
+    report(`\nEvery promise held (${Math.round(process.uptime())} s).`);
   },
   (error) => {
     console.error(`Broken. ${error.message}`);

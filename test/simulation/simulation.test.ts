@@ -14,7 +14,14 @@ test("every promise holds through a year of mornings", async () => {
   expect(counts.rings).toBeGreaterThan(200);
   expect(Object.keys(counts)).toEqual(
     expect.arrayContaining([
-      "changes left in doubt by a kill",
+      "changes left in doubt",
+      "checks failed",
+      "clock corrections",
+      "finished early",
+      "force stops",
+      "naps",
+      "pauses",
+      "skips",
       "changes that landed as the alarm fired",
       "corrupt values",
       "failed reads",
@@ -40,9 +47,9 @@ function tamper(target, method, replacement) {
 }
 
 function forgetRequestsAtBoot({ handset }) {
-  tamper(handset, "powerCycle", (powerCycle, offForMs) => {
-    handset.memory.requests = {};
-    powerCycle(offForMs);
+  tamper(handset, "powerOn", (powerOn, ...values) => {
+    handset.alarms.state.mirror = [];
+    powerOn(...values);
   });
 }
 
@@ -56,8 +63,28 @@ test.each([
   [
     "gives in to the volume key",
     KEEPS_SOUNDING,
-    ({ handset: { scheduler, memory } }) =>
-      tamper(scheduler.ringer, "pressVolumeDown", () => (memory.ring = null)),
+    ({ handset: { alarms } }) =>
+      tamper(alarms, "pressVolumeDown", () => (alarms.state.ring = null)),
+  ],
+  [
+    "rings at half volume",
+    RINGS,
+    ({ handset }) =>
+      tamper(
+        handset.alarms,
+        "sound",
+        (sound) => sound() && { ...sound(), volume: sound().volume / 2 },
+      ),
+  ],
+  [
+    "keeps what a wrong clock did",
+    RINGS,
+    ({ handset }) =>
+      tamper(handset, "setTime", (setTime, at) => {
+        handset.alarms.state.doubts = [];
+        setTime(at);
+        handset.alarms.state.records.forEach((it) => (it.leftAhead = false));
+      }),
   ],
   [
     "will not stop ringing",
@@ -77,7 +104,7 @@ test.each([
   "the model objects to a phone that %s",
   async (_fault, promise, sabotage) => {
     await expect(
-      simulate({ mornings: 365, seed: 1, sabotage }),
+      simulate({ mornings: 3650, seed: 1, sabotage }),
     ).rejects.toThrow(promise);
   },
 );

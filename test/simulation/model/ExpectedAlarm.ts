@@ -1,117 +1,126 @@
-import { HOUR, occurrenceAfter, wallText, whenWallShows } from "./calendar";
-import { NOTHING_ELSE, raiseObjection, RINGS } from "./promises";
+import { HOUR, wallText } from "./calendar";
+import { NOTHING_ELSE, NOTHING_LOST, raiseObjection, RINGS } from "./promises";
+import { Version } from "./Version";
 
-/** One alarm as its owner understands it, and the rings that it owes. */
+const REMEMBERED_RINGS = 8;
+
+/** An alarm. While a fault leaves a change in doubt, it has several versions. */
 export class ExpectedAlarm {
-  /**
-   * Each is a record (null once deleted) with its next occurrence. There are
-   * two while a change is in doubt: it is written before it is scheduled, so
-   * until the app confirms it, the phone may rightly follow either.
-   */
-  versions = [{ record: null, next: null }];
-  /** Its record was damaged. It must still ring, but need not be listed. */
+  rung = [];
+  /** Its stored record was corrupted, so only the phone's copy is left. */
   damaged = false;
-  /** Its row must say that it was missed. */
-  missed = false;
-  private rung = new Set();
-  private due = [];
+  private saves = 0;
 
   constructor(
     readonly id,
-    private time,
-  ) {}
+    readonly model,
+  ) {
+    this.versions = [new Version(this, null, 0)];
+  }
 
-  get inDoubt() {
-    return this.versions.length > 1;
+  get isCertain() {
+    return this.versions.length === 1;
   }
 
   get records() {
     return this.versions.flatMap(({ record }) => record ?? []);
   }
 
-  propose(record) {
-    const next = record?.enabled ? this.after(this.time.now, record) : null;
-    this.versions.push({ record, next });
-    this.missed = false;
+  /** By when it is owed a ring, whichever version it is. */
+  get dueAt() {
+    return Math.max(...this.versions.map(({ dueAt }) => dueAt));
   }
 
-  /** What fell due for the version that won is owed after all. */
-  decide(changed) {
-    const version = this.versions[changed ? 1 : 0];
-    this.versions = [version];
-    this.due = this.due.filter((due) => due.version === version && !due.told);
-    this.due.forEach((due) => (due.certain = true));
-  }
-
-  /** After a clock or zone change. What was jumped over stays due. */
-  followClock() {
-    const { now, zone } = this.time;
-    for (const version of this.versions) {
-      if (!version.next || version.record.testAt) continue;
-      const moved = whenWallShows(version.next.wall, zone);
-      version.next = moved.at <= now ? moved : this.after(now, version.record);
+  /** A Skip or a Move amends a save. Anything else is a new one. */
+  propose(record, { amends = false } = {}) {
+    const earlier = this.versions.at(-1);
+    const version = new Version(
+      this,
+      record,
+      amends ? earlier.save : ++this.saves,
+    );
+    if (amends) {
+      version.meant = this.isCertain ? earlier.meant : null;
+      if (earlier.spent !== "no" || !this.isCertain) version.spent = "maybe";
     }
+    this.versions.push(version);
+    return version;
   }
 
-  /** `jumped`: the phone could not have noticed before now. */
-  collectDue(jumped) {
-    const { now } = this.time;
-    for (const version of this.versions) {
-      while (version.next && version.next.at <= now) {
-        const { record, next } = version;
-        const noticedAt = jumped ? now : next.at;
-        const shared = this.due.find(({ wall }) => wall === next.wall);
-        if (shared) shared.certain = true;
-        else {
-          const certain = !this.inDoubt;
-          this.due.push({ ...next, noticedAt, version, certain });
-        }
-        // One report stands for a whole run of mornings that were passed over.
-        const from = Math.max(next.at, noticedAt - HOUR);
-        const repeats = record.repeatDays.length > 0;
-        version.next = repeats ? this.after(from, record) : null;
-      }
-    }
+  saved(version) {
+    for (const each of this.versions) each.superseded = each !== version;
   }
 
-  /** The phone rang an occurrence, or reported it missed. Returns what was due. */
-  answer(wall, rang) {
-    const { now } = this.time;
-    const name = `${this.id} of ${wallText(wall)}`;
-    const due = this.due.find((each) => each.wall === wall);
-    if (!due) raiseObjection(NOTHING_ELSE, `${name} was not due`);
-    if (rang !== now - due.at < HOUR) {
-      const verb = rang ? "rang" : "was given up";
+  passed(occurrence, { missed = false, early = false } = {}) {
+    const { now, isRight } = this.model.time;
+    const allowing = this.versions.filter((it) => it.allows(occurrence));
+    if (allowing.length === 0) {
+      const what = missed ? "was missed" : "rang";
       raiseObjection(
-        RINGS,
-        `${name} ${verb} ${now - due.at} ms after its time`,
+        NOTHING_ELSE,
+        `${this.id} ${what} for ${wallText(occurrence.wall)}`,
       );
     }
-    if (due.certain && now !== due.noticedAt) {
-      raiseObjection(RINGS, `${name} came ${now - due.noticedAt} ms late`);
+    const isForced =
+      this.model.cause && allowing.some((it) => it.record.guarded);
+    if (!missed && !isForced && now - occurrence.at >= HOUR) {
+      raiseObjection(NOTHING_ELSE, `${this.id} rang an hour late`);
     }
-    this.due = this.due.filter((other) => other !== due);
-    // In doubt, a ring by either version answers for the other's.
-    this.due.forEach((other) => (other.told = !other.certain));
-    if (rang) this.rung.add(wall);
-    this.missed = !rang;
-    return due;
+
+    const isCertain = this.isCertain && isRight;
+    if (!missed) {
+      const saves = this.versions.map(({ save }) => save);
+      const rung = { ...occurrence, seenAt: now, early, saves, isCertain };
+      this.rung = [...this.rung, { ...rung, byWrongClock: !isRight }].slice(
+        -REMEMBERED_RINGS,
+      );
+    }
+    this.versions.forEach((it) => it.passed(occurrence, { missed, isCertain }));
+    return allowing.map(({ record }) => record);
   }
 
-  checkNothingIsOwed() {
-    const owed = this.due.find(({ certain }) => certain);
-    if (owed)
-      raiseObjection(RINGS, `${this.id} of ${wallText(owed.wall)} did neither`);
+  /** With the clock right and the phone running, nothing may be left overdue. */
+  checkOwed() {
+    const { now } = this.model.time;
+    for (const version of this.versions) {
+      if (version.dueAt > now || version.isExcused()) version.replan();
+    }
+    if (this.dueAt <= now) {
+      raiseObjection(
+        RINGS,
+        `${this.id} was due ${now - this.dueAt} ms ago, and is silent`,
+      );
+    }
   }
 
-  private after(instant, record) {
-    const { zone } = this.time;
-    if (!record.testAt)
-      return occurrenceAfter(instant, zone, record, this.rung);
-    const at = Date.parse(record.testAt);
-    return { at, wall: TEST_WALL };
+  /** The app has had a clear run, so its list settles any doubt. */
+  checkRow(row) {
+    const { damaged, isCertain, model } = this;
+    const wasUnarmed = !isCertain || this.dueAt === Infinity;
+    const listed = this.versions.filter(
+      (it) => (damaged || !it.superseded) && it.isListedAs(row),
+    );
+    if (damaged && !row && wasUnarmed) listed.push(new Version(this, null, 0));
+    if (listed.length === 0) {
+      raiseObjection(
+        NOTHING_LOST,
+        `${this.id} is listed as ${JSON.stringify(row)}`,
+      );
+    }
+    this.versions = listed;
+    this.damaged = false;
+    listed.forEach((version) => (version.superseded = false));
+    if (!row && !model.ring?.has(this.id)) model.alarms.delete(this.id);
+  }
+
+  checkTrigger(row) {
+    const shownAt = Date.parse(row?.nextTriggerAt ?? "");
+    if (this.dueAt < Infinity && !(shownAt <= this.dueAt)) {
+      const dueAt = new Date(this.dueAt).toISOString();
+      raiseObjection(
+        RINGS,
+        `${this.id} is due at ${dueAt}, but shows ${row?.nextTriggerAt}`,
+      );
+    }
   }
 }
-
-/** A test alarm has an instant, and no place on the wall clock. */
-export const TEST_WALL = 0;

@@ -1,144 +1,160 @@
-import equal from "fast-deep-equal";
-
 import { HOUR, MINUTE } from "./calendar";
-import { CAN_FINISH, KEEPS_SOUNDING, raiseObjection } from "./promises";
+import {
+  CAN_FINISH,
+  KEEPS_SOUNDING,
+  NOTHING_ELSE,
+  raiseObjection,
+  RINGS,
+} from "./promises";
 
-/** One sounding alarm. Its times are on `time.uptime`, which nobody can set. */
+/** The sound, and the alarms that share it. Its times are on the model's uptime. */
 export class ExpectedRing {
-  /** A fault came between the app and its storage, so progress may be lost. */
+  /** Each has its alarm's `id`, the `records` that it may be, and its `steps` done. */
+  members = [];
+  level = 0;
+  attempts = 0;
+  /** A fault may have cost finished steps, or word of an input. */
   shaken = false;
-  /** The sleeper is completing the last step at this moment. */
-  finishing = false;
-  /** Saved since it fired. A ring whose session is lost takes up the newest. */
-  laterChains = [];
-  private step = 0;
-  private furthestStep = 0;
-  private presses = 0;
-  private wentIdle = false;
-  private lastInput = null;
-  private earliestTimeout = 0;
-  private latestTimeout = 0;
+  private loweredAt = -Infinity;
 
-  constructor(
-    readonly alarm,
-    readonly wall,
-    private time,
-  ) {
-    // As it was when it fired: both versions, if a change was in doubt.
-    this.records = alarm.records;
-    this.shaken = alarm.damaged;
-    this.chains = this.records.map(({ quests }) => quests);
+  constructor(private time) {
+    this.startedAt = time.uptime;
   }
 
-  get questing() {
-    return this.lastInput !== null;
+  has(id) {
+    return this.members.some((member) => member.id === id);
   }
 
-  grantHour() {
-    const end = this.time.uptime + HOUR;
-    this.earliestTimeout = Math.max(this.earliestTimeout, end);
-    this.mayLastUntil(end);
+  get current() {
+    return this.members.find(({ finished }) => !finished);
   }
 
-  mayLastUntil(uptime) {
-    this.latestTimeout = Math.max(this.latestTimeout, uptime);
+  join(member) {
+    const { records } = member;
+    this.members.push({ steps: 0, round: 0, ...member });
+    this.level = Math.max(
+      this.level,
+      Math.min(...records.map((it) => it.volume)),
+    );
+    this.locked ||= records.every(({ volumeLock }) => volumeLock);
+    this.loweredAt = -Infinity;
+    this.entered();
+  }
+
+  /** The timeout counts from here. */
+  entered() {
+    this.earliestEnd = this.time.uptime + HOUR;
+    this.mayHaveEntered();
+  }
+
+  mayHaveEntered() {
+    this.latestEnd = this.time.uptime + MINUTE + HOUR;
+  }
+
+  mayBeTouched() {
+    this.catchUp();
+    this.mayHaveEntered();
+    this.mayBeQuietUntil = this.time.uptime + MINUTE;
   }
 
   touched() {
-    this.lastInput = this.time.uptime;
-    this.earliestTimeout = this.latestTimeout = this.lastInput + MINUTE + HOUR;
+    this.firstQuestAt ??= this.time.uptime;
+    this.idleAt = this.time.uptime + MINUTE;
+    this.entered();
   }
 
-  stepDone() {
-    this.step += 1;
-    this.furthestStep = Math.max(this.furthestStep, this.step);
+  /** An idle minute takes it to full volume. */
+  private catchUp() {
+    if (this.idleAt <= this.time.uptime) {
+      Object.assign(this, {
+        level: 100,
+        idleAt: undefined,
+        firstQuestAt: -Infinity,
+      });
+    }
+  }
+
+  questClosed() {
+    this.catchUp();
+    this.idleAt = undefined;
   }
 
   volumePressed() {
-    this.presses += 1;
+    const { uptime } = this.time;
+    if (this.locked && ++this.attempts === 3) this.level = 100;
+    if (!this.locked) this.loweredAt = uptime;
   }
 
-  /** Returns whether the idle minute has just run out. */
-  noticeIdle() {
-    if (!this.questing || this.time.uptime < this.lastInput + MINUTE) {
-      return false;
+  leave(id) {
+    const left = this.members.filter((member) => member.id === id);
+    if (left.includes(this.members[0])) {
+      this.questClosed();
+      this.entered();
     }
-    this.lastInput = null;
-    return (this.wentIdle = true);
+    this.members = this.members.filter((member) => member.id !== id);
+    return left;
   }
 
-  /** With the app dead, ringing is entered at some point of the idle minute. */
-  questCutShort() {
-    this.earliestTimeout = this.lastInput + HOUR;
-    this.lastInput = null;
-  }
-
-  checkTimeout() {
-    const early = this.earliestTimeout - this.time.uptime;
-    if (early > 0)
-      raiseObjection(KEEPS_SOUNDING, `it timed out ${early} ms early`);
-    const late = this.time.uptime - this.latestTimeout;
-    if (late > 0) raiseObjection(CAN_FINISH, `it timed out ${late} ms late`);
-  }
-
-  checkSound(sound, appRuns) {
-    if (sound?.kind !== "main") {
-      raiseObjection(KEEPS_SOUNDING, `${this.alarm.id} is silent`);
-    }
-    if (this.time.uptime >= this.latestTimeout) {
-      raiseObjection(CAN_FINISH, `${this.alarm.id} has outlasted its timeout`);
-    }
-    const least = Math.min(
-      ...this.records.map((record) => this.leastVolume(record, appRuns)),
+  /** The share of its level that the rules allow it to drop to now. */
+  private allowedGain(call) {
+    const { uptime } = this.time;
+    const all = (name) =>
+      this.members.every(({ records }) => records.some((it) => it[name]));
+    if (call === "internet") this.callAt ??= uptime;
+    const isCallQuiet =
+      call === "phone" ||
+      (call === "internet" && uptime < this.callAt + 2 * MINUTE);
+    const isQuestQuiet =
+      all("quietQuests") &&
+      uptime < this.mayBeQuietUntil &&
+      !(uptime >= this.firstQuestAt + 3 * MINUTE);
+    return Math.min(
+      isCallQuiet ? 0.14 : 1,
+      isQuestQuiet ? 0.2 : 1,
+      all("gentleStart") ? (uptime - this.startedAt) / MINUTE : 1,
+      uptime < this.loweredAt + MINUTE ? 0 : 1,
     );
-    if (sound.volume < least) {
+  }
+
+  checkVolume(heard, { call, volumeSteps }) {
+    this.catchUp();
+    // A phone has only so many steps, and takes the nearest.
+    const owed = (this.level - 50 / volumeSteps) * this.allowedGain(call) - 0.5;
+    if (heard < owed) {
       raiseObjection(
-        KEEPS_SOUNDING,
-        `the volume is ${sound.volume}, not ${least}`,
+        RINGS,
+        `it is heard at ${heard}, and set to ${this.level}`,
       );
     }
   }
 
-  /** `fallbacks`: the chains that may stand in for one that cannot be read. */
-  checkScreen(session, fallbacks) {
-    const state = this.questing ? "questing" : "ringing";
-    if (session?.alarmId !== this.alarm.id || session.state !== state) {
-      const shown = session ? `${session.alarmId} ${session.state}` : "nothing";
-      raiseObjection(
-        CAN_FINISH,
-        `${this.alarm.id} is ${state}, and ${shown} shows`,
-      );
-    }
-    const { currentStep, alarm } = session;
-    const chains = this.shaken
-      ? [...this.chains, ...this.laterChains, ...fallbacks]
-      : this.chains;
-    if (!chains.some((chain) => isSameChain(chain, alarm.quests))) {
-      raiseObjection(KEEPS_SOUNDING, `${this.alarm.id} asks for another chain`);
-    }
-    if (!alarm.quests[currentStep]) raiseObjection(CAN_FINISH, "no step shows");
-    // A step that was never stored is done again. None may be skipped.
-    if (this.shaken && currentStep <= this.furthestStep)
-      this.step = currentStep;
-    if (currentStep !== this.step) {
-      const promise = currentStep > this.step ? KEEPS_SOUNDING : CAN_FINISH;
-      raiseObjection(
-        promise,
-        `${currentStep} steps count as done, not ${this.step}`,
-      );
+  checkNotOverdue() {
+    if (this.time.uptime > this.latestEnd) {
+      raiseObjection(NOTHING_ELSE, "a ring outlasted its timeout");
     }
   }
 
-  private leastVolume({ volume, volumeLock }, appRuns) {
-    if (!volumeLock && this.presses > 0) return 0;
-    // Raising it is the app's rule, and is remembered in the app's storage.
-    const raised = this.wentIdle || this.presses >= 3;
-    return raised && appRuns && !this.shaken ? 100 : volume;
+  checkEnd(silentMs) {
+    if (this.time.uptime < this.earliestEnd && silentMs < HOUR) {
+      raiseObjection(KEEPS_SOUNDING, `${this.members[0].id} fell silent`);
+    }
   }
-}
 
-const withoutIds = (chain) => chain.map((step) => ({ ...step, id: "" }));
-
-export function isSameChain(one, other) {
-  return equal(one, other) || equal(withoutIds(one), withoutIds(other));
+  checkScreen(session) {
+    const { id, steps, chains } = this.current;
+    const isOpen = ["ringing", "questing"].includes(session?.state);
+    if (!isOpen || session.alarmId !== id || session.mode !== "ring") {
+      raiseObjection(CAN_FINISH, `${id} sounds without its screen`);
+    }
+    if (!chains.includes(JSON.stringify(session.alarm.quests))) {
+      raiseObjection(KEEPS_SOUNDING, `${id} has another alarm's chain`);
+    }
+    if (session.currentStep > steps) {
+      raiseObjection(KEEPS_SOUNDING, `${id} has skipped a step`);
+    }
+    if (session.currentStep < steps && !this.shaken) {
+      raiseObjection(CAN_FINISH, `${id} has lost a finished step`);
+    }
+    this.current.steps = session.currentStep;
+  }
 }

@@ -1,194 +1,173 @@
-import { HOUR, MINUTE } from "./calendar";
-import { ExpectedAlarm, TEST_WALL } from "./ExpectedAlarm";
-import { ExpectedRing } from "./ExpectedRing";
-import {
-  KEEPS_SOUNDING,
-  NOTHING_ELSE,
-  NOTHING_LOST,
-  raiseObjection,
-  RINGS,
-} from "./promises";
-import { checkRow, checkStored } from "./savedRecords";
+import { DAY, HOUR, MINUTE } from "./calendar";
+import { ExpectedAlarm } from "./ExpectedAlarm";
+import { NOTHING_ELSE, NOTHING_LOST, raiseObjection, RINGS } from "./promises";
 
-const FIRST_CHAIN = [{ type: "simple", holdSeconds: 3 }];
-
-/**
- * What a sleeper is entitled to expect. It is told what they did and what the
- * phone did, and throws an Objection when a promise is broken. Nothing in this
- * folder imports the app or its stand-ins.
- */
+/** What a sleeper is owed. It knows the true time, which the phone may not. */
 export class Model {
-  alarms = new Map();
-  /** The ring that is heard, then those that wait. */
-  rings = [];
-  defaultChains = [FIRST_CHAIN];
-  /** Occurrences that have rung or been reported missed. */
   mornings = 0;
-  private questWasCutShort = false;
+  alarms = new Map();
+  /** Several while a change to it is in doubt. */
+  pauses = [null];
+  ring = null;
+  /** Wake-up checks by alarm id. Each is due at a true time. */
+  checks = new Map();
+  /** Why time has just jumped: "phoneOff", "stopped", "clock" or "zone". */
+  cause = null;
+  /** How long that jump kept the phone silent, as its own clock has it. */
+  silentMs = 0;
+  /** Set while Roust is force-stopped. */
+  stoppedAt = null;
 
   constructor(
     now,
     zone,
-    private count,
+    readonly count,
   ) {
-    this.time = { now, zone, uptime: 0 };
-  }
-
-  get heard() {
-    return this.rings[0];
-  }
-
-  get inDoubt() {
-    return [...this.alarms.values()].some((alarm) => alarm.inDoubt);
-  }
-
-  /** Each armed occurrence, with the start of its sunrise. */
-  get upcoming() {
-    const upcoming = [];
-    for (const { id, versions, inDoubt } of this.alarms.values()) {
-      for (const { record, next } of versions) {
-        if (!next) continue;
-        const sunriseAt = next.at - record.preAlarmMinutes * MINUTE;
-        upcoming.push({ id, at: next.at, sunriseAt, inDoubt });
-      }
-    }
-    return upcoming.sort((a, b) => a.at - b.at);
+    this.time = { now, trueNow: now, uptime: 0, zone, isRight: true };
   }
 
   alarm(id) {
-    if (!this.alarms.has(id)) {
-      this.alarms.set(id, new ExpectedAlarm(id, this.time));
-    }
+    if (!this.alarms.has(id)) this.alarms.set(id, new ExpectedAlarm(id, this));
     return this.alarms.get(id);
   }
 
+  get versions() {
+    return [...this.alarms.values()].flatMap(({ versions }) => versions);
+  }
+
+  /** The instants ahead at which something is owed, soonest first. */
+  get upcoming() {
+    const { now, trueNow } = this.time;
+    const checks = [...this.checks.values()].map(
+      ({ at }) => at - trueNow + now,
+    );
+    return [...this.versions.map(({ dueAt }) => dueAt), ...checks]
+      .filter((at) => at > now && at < Infinity)
+      .sort((a, b) => a - b);
+  }
+
   timePassed(now) {
-    if (now === this.time.now) return;
-    this.time.uptime += now - this.time.now;
+    const passedMs = now - this.time.now;
     this.time.now = now;
-    this.alarms.forEach((alarm) => alarm.collectDue(false));
-    if (this.heard?.noticeIdle()) this.count("idle returns");
+    this.time.trueNow += passedMs;
+    this.time.uptime += passedMs;
   }
 
-  /** The clock was set, the zone changed, or the phone was off. */
-  timeJumped(now, zone = this.time.zone) {
-    Object.assign(this.time, { now, zone });
-    for (const alarm of this.alarms.values()) {
-      alarm.followClock();
-      alarm.collectDue(true);
+  rebooted(offForMs, clockAt) {
+    const { time } = this;
+    this.ring?.questClosed();
+    this.silentMs = (clockAt ?? time.now + offForMs) - time.now;
+    time.trueNow += offForMs;
+    time.now += offForMs;
+    if (clockAt !== undefined) {
+      this.clockSet(clockAt);
+      // The phone cannot know how long it was off.
+      for (const version of this.versions) {
+        if (version.timerAt) version.spent = "maybe";
+      }
+      for (const check of this.checks.values()) check.at = NaN;
+    }
+    this.cause = "phoneOff";
+  }
+
+  clockSet(now) {
+    const { time } = this;
+    const wasRight = time.isRight;
+    const backByMs = time.now - now;
+    Object.assign(time, { now, isRight: now === time.trueNow });
+    this.cause = "clock";
+    if (wasRight) this.wrongSince = time.uptime;
+    else if (!time.isRight) this.wrongSince = -Infinity;
+
+    // What is put ahead again may ring again, but a clock at 1970 revives nothing.
+    const rung = [...this.alarms.values()].flatMap((alarm) => alarm.rung);
+    rung.forEach((each) => (each.isCertain = false));
+    for (const version of this.versions) {
+      const mayRevive = backByMs > 0 && backByMs < 365 * DAY;
+      if (version.spent === "yes" && mayRevive) version.spent = "maybe";
+    }
+    if (!time.isRight || this.stoppedAt !== null) return;
+    for (const each of rung.filter(({ byWrongClock }) => byWrongClock)) {
+      each.undone = Math.min(each.at, each.seenAt) > now + 10 * MINUTE;
+      each.byWrongClock = false;
+    }
+    for (const version of this.versions) {
+      if (time.uptime - this.wrongSince < DAY) version.clockCorrected();
+      if (version.last?.byWrongClock) version.last = null;
+      // What lies an hour behind was the wrong clock's to ring.
+      if (version.dueAt <= now - HOUR && !version.timerAt) version.replan();
     }
   }
 
-  appDied() {
-    if (!this.heard?.questing) return;
-    this.heard.questCutShort();
-    this.questWasCutShort = true;
-  }
-
-  /** Coming back from a quest is an entry into ringing, and restarts the hour. */
-  appStarted() {
-    if (this.questWasCutShort || this.heard?.shaken) {
-      this.heard?.mayLastUntil(this.time.uptime + HOUR);
-    }
-    this.questWasCutShort = false;
-  }
-
-  /** `notified`: the ids of the alarms that have a "Missed alarm" posted. */
-  phoneReported({ type, alarm, alarmId = alarm.id }, notified) {
-    if (type === "fired") this.fired(this.alarm(alarmId), wallOf(alarm));
-    if (type === "missed") {
-      this.alarm(alarmId).answer(wallOf(alarm), false);
-      this.mornings += 1;
-      this.count("passed over and reported missed");
-    }
-    if (type === "stopped" || type === "timedOut") this.ended(alarmId, type);
-    if (type === "sunriseStarted") this.count("sunrises");
-    if (["missed", "timedOut"].includes(type) && !notified.includes(alarmId)) {
-      raiseObjection(RINGS, `no notification says that ${alarmId} was missed`);
+  zoneChanged(zone) {
+    this.time.zone = zone;
+    this.cause = "zone";
+    if (this.time.isRight && this.stoppedAt === null) {
+      this.versions.forEach((version) => version.zoneChanged());
     }
   }
 
-  checkSound(sound, appRuns) {
-    this.alarms.forEach((alarm) => alarm.checkNothingIsOwed());
-    if (this.heard) return this.heard.checkSound(sound, appRuns);
-    if (sound?.kind === "main") raiseObjection(NOTHING_ELSE, "no alarm is due");
-    const { now } = this.time;
-    if (sound && !this.upcoming.some(({ sunriseAt }) => sunriseAt <= now)) {
-      raiseObjection(NOTHING_ELSE, "a sunrise plays outside any lead time");
+  forceStopped() {
+    this.stoppedAt ??= this.time.trueNow;
+    this.ring?.questClosed();
+  }
+
+  opened() {
+    if (this.stoppedAt === null) return;
+    this.silentMs = this.time.trueNow - this.stoppedAt;
+    Object.assign(this, { cause: "stopped", stoppedAt: null });
+  }
+
+  checkPhone(sound, surroundings) {
+    if (this.stoppedAt !== null) return;
+    const { trueNow, uptime, isRight } = this.time;
+    if (isRight) this.alarms.forEach((alarm) => alarm.checkOwed());
+
+    const isRinging = sound?.kind === "main";
+    if (isRinging && !this.ring)
+      raiseObjection(NOTHING_ELSE, "an alarm sounds");
+    if (!isRinging) this.endRing();
+    this.ring?.checkNotOverdue();
+    if (!surroundings.muted) this.ring?.checkVolume(sound.volume, surroundings);
+
+    for (const [id, check] of this.ring ? [] : this.checks) {
+      if (!(check.at <= trueNow)) continue;
+      check.askedAt ??= uptime;
+      if (sound?.kind !== "check" || uptime >= check.askedAt + 2 * MINUTE) {
+        raiseObjection(RINGS, `the wake-up check of ${id} is silent`);
+      }
+    }
+    Object.assign(this, { cause: null, silentMs: 0 });
+  }
+
+  /** Returns the alarms that were in it. */
+  endRing() {
+    const { ring } = this;
+    ring?.checkEnd(this.silentMs);
+    this.ring = null;
+    if (ring) this.postponeChecks(this.silentMs > 0 ? NaN : this.time.trueNow);
+    return ring?.members ?? [];
+  }
+
+  postponeChecks(from) {
+    for (const check of this.checks.values()) {
+      Object.assign(check, { at: from + check.delayMs, askedAt: undefined });
     }
   }
 
-  checkScreen(session, sound) {
-    if (this.heard) return this.heard.checkScreen(session, this.defaultChains);
-    if (["ringing", "questing"].includes(session?.state)) {
-      raiseObjection(
-        NOTHING_ELSE,
-        `the screen shows ${session.alarmId} ringing`,
-      );
+  checkList(rows, pause = null) {
+    const known = this.pauses.map((each) => JSON.stringify(each));
+    if (!known.includes(JSON.stringify(pause))) {
+      raiseObjection(NOTHING_LOST, `the pause is ${JSON.stringify(pause)}`);
     }
-    if ((session?.state === "pre") !== (sound !== null)) {
-      raiseObjection(NOTHING_ELSE, "the sunrise and its screen disagree");
-    }
-  }
-
-  checkDisk(records) {
-    for (const alarm of this.alarms.values()) {
-      const found = records.find(({ id }) => id === alarm.id);
-      checkStored(alarm, found);
-    }
-  }
-
-  checkList(rows) {
-    const stranger = rows.find(({ id }) => !this.alarms.has(id));
-    if (stranger)
-      raiseObjection(NOTHING_LOST, `${stranger.id} came back from deletion`);
+    this.pauses = [pause];
+    rows.forEach(({ id }) => this.alarm(id));
     for (const alarm of this.alarms.values()) {
       const row = rows.find(({ id }) => id === alarm.id);
-      const sounding = this.rings.some((ring) => ring.alarm === alarm);
-      // An app that has read its alarms has scheduled them too.
-      if (alarm.inDoubt) alarm.decide(true);
-      checkRow(alarm, row, sounding);
-      const isGone = !row && !sounding && !alarm.versions[0].next;
-      alarm.checkNothingIsOwed();
-      if (isGone) this.alarms.delete(alarm.id);
+      alarm.checkRow(row);
+      if (!this.time.isRight) continue;
+      alarm.checkOwed();
+      alarm.checkTrigger(row);
     }
   }
-
-  private fired(alarm, wall) {
-    const own = this.rings.find((ring) => ring.alarm === alarm);
-    // A save that lands as it fires asks for it again. It is heard as one ring.
-    if (own?.wall !== wall) {
-      const { oddity } = alarm.answer(wall, true);
-      this.mornings += 1;
-      this.count("rings");
-      if (oddity) this.count(`rings at a time that daylight saving ${oddity}`);
-      if (this.heard) this.count("rings that overlapped another");
-    }
-    // A ring that stands for two occurrences may be as loud as either.
-    if (own) own.records.push(...alarm.records);
-    else this.rings.push(new ExpectedRing(alarm, wall, this.time));
-    if (this.heard.alarm === alarm) this.heard.grantHour();
-  }
-
-  private ended(alarmId, how) {
-    const ring = this.rings.shift();
-    if (ring?.alarm.id !== alarmId) {
-      raiseObjection(KEEPS_SOUNDING, `${alarmId} ended without being heard`);
-    }
-    if (how === "timedOut") {
-      ring.checkTimeout();
-      ring.alarm.missed = true;
-    } else if (!ring.finishing) {
-      raiseObjection(
-        KEEPS_SOUNDING,
-        `${alarmId} stopped with its chain unfinished`,
-      );
-    }
-    this.count(how === "timedOut" ? "timeouts" : "chains finished");
-    this.heard?.grantHour();
-  }
-}
-
-function wallOf({ pinned, occurrence }) {
-  return pinned ? TEST_WALL : Date.parse(`${occurrence}Z`);
 }

@@ -15,7 +15,10 @@ function readWall(instant, timeZone) {
     formats.set(timeZone, new Intl.DateTimeFormat("sv", style));
   }
   const text = formats.get(timeZone).format(instant);
-  return Date.parse(`${text.replace(" ", "T")}Z`) + (instant % SECOND);
+  return (
+    Date.parse(`${text.replace(" ", "T")}Z`) +
+    (instant - Math.floor(instant / SECOND) * SECOND)
+  );
 }
 
 /** How far the wall clock is ahead two days before this time, and two after. */
@@ -55,16 +58,40 @@ export function whenWallShows(wall, zone) {
   return { wall, at: instants[0] ?? wall - before, oddity };
 }
 
-/** The first occurrence after an instant, leaving out those that have rung. */
-export function occurrenceAfter(instant, zone, rule, rung) {
-  const { hour, minute, repeatDays } = rule;
-  const someDaysBack = (Math.floor(instant / DAY) - 2) * DAY;
-  for (let wall = someDaysBack + hour * HOUR + minute * MINUTE; ; wall += DAY) {
-    const weekday = new Date(wall).getUTCDay();
-    if (repeatDays.length > 0 && !repeatDays.includes(weekday)) continue;
-    const occurrence = whenWallShows(wall, zone);
-    if (occurrence.at > instant && !rung.has(wall)) return occurrence;
+export const dateText = (wall) => new Date(wall).toISOString().slice(0, 10);
+
+export const midnightOf = (wall) => Math.floor(wall / DAY) * DAY;
+
+export const repeats = ({ repeatDays, rotation }) =>
+  repeatDays.length > 0 || !!rotation;
+
+export const isOnce = (rule) => !repeats(rule) && !rule.dates?.length;
+
+/** The wall time at which a rule rings on this day, or null. */
+export function ringOn(midnight, rule, pauses) {
+  const { repeatDays, rotation, dates, skips, moves } = rule;
+  const date = dateText(midnight);
+  const turn = rotation && (midnight - Date.parse(rotation.start)) / DAY;
+  const isInPattern = rotation
+    ? turn >= 0 && rotation.on.includes(turn % rotation.length)
+    : repeatDays.includes(new Date(midnight).getUTCDay());
+  const isPaused = pauses.some(
+    (pause) => pause && pause.from <= date && date <= pause.through,
+  );
+  const isChosen = dates?.includes(date) || (isInPattern && !isPaused);
+  if (!isOnce(rule) && (!isChosen || skips?.includes(date))) return null;
+  const [hour, minute] = moves?.[date]?.split(":") ?? [rule.hour, rule.minute];
+  return midnight + hour * HOUR + minute * MINUTE;
+}
+
+/** The first wanted occurrence after an instant, looking ten weeks ahead. */
+export function occurrenceAfter(instant, zone, rule, pauses, isWanted) {
+  for (let day = -2; day < 70; day += 1) {
+    const wall = ringOn(midnightOf(instant) + day * DAY, rule, pauses);
+    const occurrence = wall !== null && whenWallShows(wall, zone);
+    if (occurrence.at > instant && isWanted(occurrence)) return occurrence;
   }
+  return null;
 }
 
 export function wallText(wall) {

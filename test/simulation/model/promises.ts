@@ -1,4 +1,5 @@
-export const RINGS = "Every due occurrence rings once or is reported missed";
+export const RINGS =
+  "A due alarm is heard at its volume, or is missed for a true cause";
 export const NOTHING_ELSE = "Nothing else rings";
 export const KEEPS_SOUNDING =
   "Only a finished chain or the timeout stops the sound";

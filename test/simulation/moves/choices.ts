@@ -1,4 +1,10 @@
-import { MINUTE, wallAt, wallChangeAfter } from "../model/calendar";
+import {
+  dateText,
+  DAY,
+  MINUTE,
+  wallAt,
+  wallChangeAfter,
+} from "../model/calendar";
 
 /** Changes at midnight, by half an hour and by two; both sides of the date line. */
 export const ZONES = [
@@ -10,6 +16,8 @@ export const ZONES = [
   "Antarctica/Troll",
   "Asia/Kathmandu",
   "Australia/Lord_Howe",
+  "Pacific/Auckland",
+  "Pacific/Honolulu",
   "Pacific/Kiritimati",
   "Pacific/Pago_Pago",
 ];
@@ -49,18 +57,47 @@ function someTime({ dice, model }) {
   ]);
 }
 
+export function someDate({ dice, model }, firstDay, lastDay) {
+  const { now, zone } = model.time;
+  return dateText(wallAt(now, zone) + dice.between(firstDay, lastDay) * DAY);
+}
+
+function someSchedule(life) {
+  const { dice } = life;
+  const length = dice.between(2, 9);
+  const on = [
+    0,
+    ...WEEK.filter((day) => day && day < length && dice.chance(0.5)),
+  ];
+  const dates = [someDate(life, 0, 2), someDate(life, 2, 6)];
+  const chosen = dice.weighted([
+    [3, {}],
+    [3, { repeatDays: WEEK }],
+    [2, { repeatDays: WEEK.filter(() => dice.chance(0.5)) }],
+    [2, { rotation: { start: someDate(life, -9, 3), length, on } }],
+    [1, { dates }],
+    [1, { repeatDays: [1, 4], dates }],
+  ]);
+  return { repeatDays: [], ...chosen };
+}
+
 /** All that the editor can set. Each save has a label of its own. */
 export function someChoices(life) {
   const { dice } = life;
   return {
     ...someTime(life),
     label: `Save ${life.serial()}`,
-    repeatDays: dice.oneOf([[], WEEK, WEEK.filter(() => dice.chance(0.5))]),
+    ...someSchedule(life),
     soundId: dice.oneOf(SOUNDS),
     volume: dice.oneOf([0, 35, 80, 100]),
     vibrate: true,
     preAlarmMinutes: dice.oneOf([0, 0, 0, 10, 20, 30]),
     volumeLock: dice.chance(0.5),
+    gentleStart: dice.chance(0.2),
+    quietQuests: dice.chance(0.2),
+    guarded: dice.chance(0.2),
+    checkMinutes: dice.oneOf([0, 0, 0, 0, 5, 15]),
+    soundIds: dice.chance(0.2) ? SOUNDS.slice(0, 3) : undefined,
     quests: someChain(dice),
   };
 }

@@ -6,6 +6,9 @@ import * as waking from "./waking";
 const openApp = (life) => life.openApp();
 
 const inApp = (move) => async (life) => {
+  life.scheduler.deliverNews();
+  await life.run();
+  life.check();
   if (life.appRuns || (await life.openApp())) await move(life);
 };
 
@@ -17,6 +20,9 @@ const MISHAPS = [
   [1, mishaps.changePermission],
   [2, mishaps.breakStorage],
   [1, mishaps.corrupt],
+  [1.5, mishaps.breakScheduler],
+  [0.7, mishaps.forceStop],
+  [1, mishaps.call],
   [1, waking.leaveApp],
   [3, openApp],
 ];
@@ -29,12 +35,21 @@ const IN_SILENCE = [
   [4, inApp(edits.toggle)],
   [2, inApp(edits.remove)],
   [2, inApp(edits.changeAsItFires)],
-  [1, inApp(edits.setTestAlarm)],
+  [2, inApp(edits.nap)],
+  [2, inApp(edits.skip)],
+  [1.5, inApp(edits.move)],
+  [1, inApp(edits.pause)],
   [0.5, inApp(edits.changeDefaults)],
   [0.5, waking.pressVolumeDown],
 ];
 
-const AT_SUNRISE = [...IN_SILENCE, [20, inApp(waking.tapSunrise)]];
+const AT_SUNRISE = [
+  ...IN_SILENCE,
+  [15, inApp(waking.tapSunrise)],
+  [15, inApp(waking.getUpEarly)],
+];
+
+const AT_CHECK = [...MISHAPS, [30, inApp(waking.passCheck)], [20, waking.doze]];
 
 const BEFORE_CLOCKS_CHANGE = [...IN_SILENCE, [150, inApp(edits.edit)]];
 
@@ -53,7 +68,8 @@ const WHILE_RINGING = [
 ];
 
 function movesFor({ model, phone }) {
-  if (model.heard) return WHILE_RINGING;
+  if (model.ring) return WHILE_RINGING;
+  if (phone.sound?.kind === "check") return AT_CHECK;
   if (phone.sound) return AT_SUNRISE;
   const { now, zone } = model.time;
   return wallChangeAfter(now, zone) ? BEFORE_CLOCKS_CHANGE : IN_SILENCE;
@@ -61,10 +77,11 @@ function movesFor({ model, phone }) {
 
 /** Does one thing that a sleeper or their phone might, then asks the model. */
 export async function makeMove(life) {
-  const { dice, disk } = life;
-  if (!disk.healthy && dice.chance(0.2)) mishaps.mendStorage(life);
+  const { dice, model } = life;
+  if (!life.isHealthy && dice.chance(0.2)) await mishaps.mend(life);
   if (dice.chance(0.1)) mishaps.planKill(life);
-  await dice.weighted(movesFor(life))(life);
+  const corrects = !model.time.isRight && dice.chance(0.3);
+  await (corrects ? mishaps.setClock : dice.weighted(movesFor(life)))(life);
   life.interference = null;
   life.check();
 }

@@ -1,0 +1,150 @@
+import {
+  DAY,
+  HOUR,
+  isOnce,
+  midnightOf,
+  MINUTE,
+  occurrenceAfter,
+  repeats,
+  ringOn,
+  whenWallShows,
+} from "./calendar";
+
+const CHOICES = [
+  ...["hour", "minute", "repeatDays", "rotation", "dates", "skips", "moves"],
+  ...["label", "soundId", "soundIds", "volume", "volumeLock", "quests"],
+  ...[
+    "preAlarmMinutes",
+    "gentleStart",
+    "quietQuests",
+    "guarded",
+    "checkMinutes",
+  ],
+];
+
+/** One thing that an alarm may be. A null record is no alarm at all. */
+export class Version {
+  /** A later change was reported as saved. */
+  superseded = false;
+  /** Its last ring is behind it: "no", "maybe" or "yes". */
+  spent = "no";
+  /** The wall time of the ring that it is owed next. */
+  awaited = null;
+
+  constructor(
+    private alarm,
+    readonly record,
+    readonly save,
+  ) {
+    const { trueNow, now } = this.time;
+    if (record?.purpose) {
+      this.timerAt = Date.parse(record.nextTriggerAt) - now + trueNow;
+    }
+    this.replan();
+    this.meant = this.time.isRight ? this.awaited : null;
+  }
+
+  private get time() {
+    return this.alarm.model.time;
+  }
+
+  /** When its next ring is owed, on the phone's clock. */
+  get dueAt() {
+    if (!this.record?.enabled || this.spent !== "no") return Infinity;
+    const { now, trueNow, zone } = this.time;
+    if (this.timerAt) return this.timerAt - trueNow + now;
+    return this.awaited === null
+      ? Infinity
+      : whenWallShows(this.awaited, zone).at;
+  }
+
+  replan(after = this.time.now) {
+    const { record, alarm } = this;
+    if (!record?.enabled || record.purpose) return;
+    const isNew = (occurrence) => !this.hasRung(occurrence, (it) => !it.undone);
+    const { pauses } = alarm.model;
+    const next = occurrenceAfter(after, this.time.zone, record, pauses, isNew);
+    this.awaited = next?.wall ?? null;
+  }
+
+  private hasRung({ wall, at }, counts) {
+    return this.alarm.rung.some(
+      (rung) =>
+        rung.wall === wall &&
+        Math.abs(rung.at - at) <= 3 * HOUR &&
+        (rung.early || rung.saves.includes(this.save)) &&
+        counts(rung),
+    );
+  }
+
+  /** Whether this is one of its rings, and not one that it has had. */
+  allows(occurrence) {
+    const { record, time } = this;
+    if (!record?.enabled || this.spent === "yes") return false;
+    if (this.timerAt)
+      return this.spent === "maybe" || time.trueNow >= this.timerAt;
+    const { wall } = occurrence;
+    return (
+      !this.hasRung(occurrence, (it) => it.isCertain) &&
+      this.alarm.model.pauses.some(
+        (pause) => ringOn(midnightOf(wall), record, [pause]) === wall,
+      )
+    );
+  }
+
+  /** This occurrence rang, was finished early or was missed. */
+  passed({ wall, at }, { missed, isCertain }) {
+    const { record, time } = this;
+    if (!record?.enabled) return;
+    const isOwn =
+      record.purpose || ringOn(midnightOf(wall), record, []) === wall;
+    // One gap gives one miss.
+    if (!isOwn && !(missed && this.dueAt <= time.now - HOUR)) return;
+    this.replan(Math.max(at, time.now - HOUR));
+    if (repeats(record) || (!isOnce(record) && this.awaited !== null)) return;
+    const wasOwed = this.spent === "no" && isOwn;
+    this.spent = isCertain && !missed ? "yes" : "maybe";
+    this.last = wasOwed ? { wall, missed, byWrongClock: !time.isRight } : null;
+  }
+
+  /** A one-off is never missed before its date. It waits for the next. */
+  isExcused() {
+    return (
+      isOnce(this.record) &&
+      !this.timerAt &&
+      this.dueAt <= this.time.now - HOUR &&
+      (this.meant === null || midnightOf(this.awaited) < midnightOf(this.meant))
+    );
+  }
+
+  /** Its last ring is owed again, if that is now this far ahead. */
+  reviveIf(isUndone, aheadMs) {
+    const { last, time } = this;
+    if (!last || !isUndone(last) || this.meant === null || this.timerAt) return;
+    const untilMs =
+      whenWallShows(Math.max(last.wall, this.meant), time.zone).at - time.now;
+    if (untilMs <= aheadMs || untilMs > 2 * DAY) return;
+    Object.assign(this, { spent: "no", last: null });
+    this.replan();
+  }
+
+  zoneChanged() {
+    this.reviveIf((last) => last.missed && !last.byWrongClock, 0);
+  }
+
+  clockCorrected() {
+    this.reviveIf((last) => last.byWrongClock, 10 * MINUTE);
+  }
+
+  isListedAs(row) {
+    const { record, spent } = this;
+    if (!row) return !record || (!!record.purpose && spent !== "no");
+    const isOn = row.enabled || !!row.spent;
+    return (
+      isOn === record?.enabled &&
+      CHOICES.every(
+        (name) => JSON.stringify(row[name]) === JSON.stringify(record[name]),
+      )
+    );
+  }
+}
