@@ -14,6 +14,7 @@ import { connectInput } from "./browser/input";
 import { loadHandset } from "./browser/loadHandset";
 import { phoneApi } from "./browser/phoneApi";
 import { downloads } from "./browser/sharing";
+import { browserSounds } from "./browser/sounds";
 import { connectSpeaker } from "./browser/speaker";
 import { browserCamera } from "./camera/browserCamera";
 import { Lens } from "./camera/Lens";
@@ -58,6 +59,7 @@ const device: Device = {
   permissions: handset.permissions,
   display: handset.display,
   feedback: connectSpeaker(handset),
+  sounds: browserSounds(handset),
   motion: handset.motion,
   camera: browserCamera(lens),
   sharing: downloads,

@@ -1,4 +1,4 @@
-import type { FrameLabel } from "#/core/device/Camera";
+import type { CodeFormat, FrameLabel } from "#/core/device/Camera";
 import type { Permission } from "#/core/device/Permissions";
 
 import type { HeardSound } from "../../test/phone/AlarmService";
@@ -29,8 +29,8 @@ interface PhoneApi {
   setCall(call: Call): void;
   setPermission(permission: Permission, granted: boolean): void;
   accelerate(g: number): void;
-  /** One scan of a printout of this payload. */
-  showCode(payload: string): void;
+  /** One scan of this code. */
+  showCode(payload: string, format?: CodeFormat): void;
   /** One frame with these labels. */
   showLabels(labels: FrameLabel[]): void;
   /** The camera fails to open. */
@@ -78,7 +78,8 @@ export function phoneApi(
     setPermission: (permission, granted) =>
       handset.setPermission(permission, granted),
     accelerate: (g) => handset.motion.accelerate(g),
-    showCode: (payload) => lens.glimpsed.emit({ kind: "code", payload }),
+    showCode: (payload, format) =>
+      lens.glimpsed.emit({ kind: "code", payload, format }),
     showLabels: (labels) => lens.glimpsed.emit({ kind: "object", labels }),
     breakCamera: () => lens.setCondition("broken"),
     stallCamera: () => lens.setCondition("stalled"),

@@ -4,6 +4,7 @@ import type { Store } from "#/atoms/device";
 import { changeAlarmsAtom, changeCodesAtom } from "#/atoms/saved";
 
 import type { Handset } from "../../test/phone/Handset";
+import { removeOwnSounds } from "../browser/sounds";
 import { useHandset } from "../desk/useHandset";
 import { SAMPLE_ALARMS, SAMPLE_CODES } from "../sampleData";
 import { Control, Group, Toggle } from "./controls";
@@ -29,7 +30,8 @@ export function DataControls({ handset, store }: Props): ReactNode {
     await store.get(changeAlarmsAtom)(adding(SAMPLE_ALARMS));
   }
 
-  function wipe(): void {
+  async function wipe(): Promise<void> {
+    await removeOwnSounds();
     // Last, since the phone saves itself as the page goes.
     addEventListener("pagehide", () => localStorage.clear());
     location.reload();

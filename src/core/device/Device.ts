@@ -6,6 +6,7 @@ import type { Feedback } from "./Feedback";
 import type { Motion } from "./Motion";
 import type { Permissions } from "./Permissions";
 import type { Sharing } from "./Sharing";
+import type { Sounds } from "./Sounds";
 
 /** Ends a subscription or a timer. */
 export type Cancel = () => void;
@@ -32,6 +33,7 @@ export interface Device {
   permissions: Permissions;
   display: Display;
   feedback: Feedback;
+  sounds: Sounds;
   motion: Motion;
   camera: Camera;
   sharing: Sharing;

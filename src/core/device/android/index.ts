@@ -11,6 +11,7 @@ import { createPermissions } from "./permissions";
 import { randomness } from "./randomness";
 import { createScheduler } from "./scheduler";
 import { createSharing } from "./sharing";
+import { createSounds } from "./sounds";
 import NativeRoustClock from "./specs/NativeRoustClock";
 import NativeRoustDetector from "./specs/NativeRoustDetector";
 import NativeRoustDisplay from "./specs/NativeRoustDisplay";
@@ -19,6 +20,7 @@ import NativeRoustMotion from "./specs/NativeRoustMotion";
 import NativeRoustPermissions from "./specs/NativeRoustPermissions";
 import NativeRoustPrinter from "./specs/NativeRoustPrinter";
 import NativeRoustScheduler from "./specs/NativeRoustScheduler";
+import NativeRoustSounds from "./specs/NativeRoustSounds";
 
 export function createAndroidDevice(): Device {
   return {
@@ -28,6 +30,7 @@ export function createAndroidDevice(): Device {
     permissions: createPermissions(NativeRoustPermissions, PermissionsAndroid),
     display: createDisplay(NativeRoustDisplay),
     feedback: createFeedback(NativeRoustFeedback),
+    sounds: createSounds(NativeRoustSounds),
     motion: createMotion(NativeRoustMotion),
     camera: createAndroidCamera(() => NativeRoustDetector.modelUrl()),
     sharing: createSharing(NativeRoustPrinter),
