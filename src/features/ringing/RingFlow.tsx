@@ -7,6 +7,7 @@ import { FaultBoundary } from "#/features/quests/runner/FaultBoundary";
 import { useBackButton } from "#/hooks/useBackButton";
 import type { RingSession } from "#/models/RingSession";
 
+import { useHeartbeat } from "./hooks/useHeartbeat";
 import { CheckScreen } from "./screens/CheckScreen";
 import { GoodMorningScreen } from "./screens/GoodMorningScreen";
 import { PlainScreen } from "./screens/PlainScreen";
@@ -37,6 +38,7 @@ export function RingFlow(): ReactNode {
 }
 
 function SessionScreen({ session }: { session: RingSession }): ReactNode {
+  useHeartbeat();
   useEffect(() => Keyboard.dismiss(), []);
 
   if (session.mode === "check") return <CheckScreen />;

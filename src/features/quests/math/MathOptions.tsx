@@ -37,6 +37,8 @@ export function MathOptions({
       <Stepper
         label={t("math.problems")}
         value={step.problemCount}
+        fewerLabel={t("math.fewer")}
+        moreLabel={t("math.more")}
         range={PROBLEM_COUNT}
         onChange={(problemCount) => onChange({ ...step, problemCount })}
       />

@@ -58,6 +58,7 @@ function Key({ value, onKey }: Props & { value: PadKey }): ReactNode {
   return (
     <Touchable
       aria-label={isDigit ? undefined : t(`math.${value}`)}
+      repeatable={value !== "submit"}
       onPress={() => onKey(value)}
       style={[styles.key, !isDigit && styles[value]]}
     >

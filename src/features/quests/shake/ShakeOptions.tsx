@@ -22,7 +22,11 @@ export function ShakeOptions({
   };
   return (
     <>
-      <Stepper {...shakes} />
+      <Stepper
+        {...shakes}
+        fewerLabel={t("shake.fewer")}
+        moreLabel={t("shake.more")}
+      />
       <View style={styles.row}>
         <Slider {...shakes} step={10} />
       </View>

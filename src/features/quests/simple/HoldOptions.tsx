@@ -15,6 +15,8 @@ export function HoldOptions({
     <Stepper
       label={t("simple.seconds")}
       value={step.holdSeconds}
+      fewerLabel={t("simple.fewer")}
+      moreLabel={t("simple.more")}
       range={HOLD_SECONDS}
       onChange={(holdSeconds) => onChange({ ...step, holdSeconds })}
     />

@@ -8,8 +8,11 @@ import { createHold, type HoldStatus } from "#/features/quests/simple/hold";
 import { useDevice } from "#/hooks/useDevice";
 import { HOLD_SECONDS } from "#/models/QuestStep";
 import type { RingSession } from "#/models/RingSession";
+import { useGuardedPress } from "#/ui/components/DoubleTapGuard";
 import { Text } from "#/ui/components/Text";
 import { colors, radius, spacing } from "#/ui/tokens";
+
+import { useHeartbeat } from "../hooks/useHeartbeat";
 
 /**
  * Stands in for any screen of the flow that fails, hard math included. It uses
@@ -20,6 +23,9 @@ export function PlainScreen({ session }: { session: RingSession }): ReactNode {
   const send = useAtomValue(sendRingEventAtom);
   const { id: sessionId, alarm, currentStep } = session;
   const name = alarm.label || t("sunrise.yourAlarm");
+  const silence = useGuardedPress(() => send({ type: "sunriseTapped" }));
+  const close = useGuardedPress(() => send({ type: "closed", sessionId }));
+  useHeartbeat();
 
   switch (session.state) {
     case "pre":
@@ -28,7 +34,7 @@ export function PlainScreen({ session }: { session: RingSession }): ReactNode {
           title={name}
           detail={t("sunrise.hint")}
           action={t("ringing.plain.silence")}
-          onPress={() => send({ type: "sunriseTapped" })}
+          onPress={silence}
         />
       );
     case "ringing":
@@ -48,7 +54,7 @@ export function PlainScreen({ session }: { session: RingSession }): ReactNode {
         <Page
           title={t("ringing.morning.title")}
           action={t("common.done")}
-          onPress={() => send({ type: "closed", sessionId })}
+          onPress={close}
         />
       );
   }

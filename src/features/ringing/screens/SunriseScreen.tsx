@@ -12,6 +12,7 @@ import { useThisSecond } from "#/hooks/useThisSecond";
 import type { RingSession } from "#/models/RingSession";
 import { Button } from "#/ui/components/Button";
 import { ClockText } from "#/ui/components/ClockText";
+import { useGuardedPress } from "#/ui/components/DoubleTapGuard";
 import { Text } from "#/ui/components/Text";
 import { Touchable } from "#/ui/components/Touchable";
 import { DAYLIGHT } from "#/ui/sky/daylight";
@@ -37,13 +38,14 @@ export function SunriseScreen({
   const { untilAlarmMs, risen, brightness } = sunriseLight(session, now);
   useBrightness(brightness);
   const silence = (): void => send({ type: "sunriseTapped" });
+  const silenceFromSky = useGuardedPress(silence);
 
   return (
     // A finger may land anywhere. Screen readers and keyboards get the footer.
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={silence}
+      onPress={silenceFromSky}
       style={styles.screen}
     >
       <Landscape
