@@ -10,6 +10,7 @@ import { startRoust } from "#/app/startRoust";
 import type { Device } from "#/core/device/Device";
 
 import { withFaults } from "../test/phone/faults";
+import { browserFiles } from "./browser/files";
 import { connectInput } from "./browser/input";
 import { loadHandset } from "./browser/loadHandset";
 import { phoneApi } from "./browser/phoneApi";
@@ -29,6 +30,7 @@ import { Panel } from "./panel/Panel";
 import { PermissionControls } from "./panel/PermissionControls";
 import { Readout } from "./panel/Readout";
 import { TimeControls } from "./panel/TimeControls";
+import { VoiceControls } from "./panel/VoiceControls";
 
 declare global {
   interface Window {
@@ -58,11 +60,13 @@ const device: Device = {
   clock: handset.clock,
   permissions: handset.permissions,
   display: handset.display,
+  assistant: handset.assistant,
   feedback: connectSpeaker(handset),
   sounds: browserSounds(handset),
   motion: handset.motion,
   camera: browserCamera(lens),
   sharing: downloads,
+  files: browserFiles,
   randomness: {
     secureBytes: async (count) => crypto.getRandomValues(new Uint8Array(count)),
   },
@@ -90,6 +94,7 @@ mount(
     <ButtonControls />
     <MotionControls handset={handset} />
     <CameraControls lens={lens} store={store} />
+    <VoiceControls />
     <PermissionControls handset={handset} />
   </Panel>,
 );

@@ -4,6 +4,7 @@ import type { Permission } from "#/core/device/Permissions";
 import type { HeardSound } from "../../test/phone/AlarmService";
 import type { Handset, PhoneButton } from "../../test/phone/Handset";
 import type { AlarmRequest, Call } from "../../test/phone/logic/state";
+import type { AlarmExtras } from "../../test/phone/PhoneAssistant";
 import type { Lens } from "../camera/Lens";
 import { checkedZone } from "./loadHandset";
 
@@ -27,6 +28,8 @@ interface PhoneApi {
   /** The phone stays off for this long. */
   reboot(offMs?: number): void;
   setCall(call: Call): void;
+  /** A `SET_ALARM` request, with Android's own values: Sunday is 1. */
+  askForAlarm(extras?: AlarmExtras): void;
   setPermission(permission: Permission, granted: boolean): void;
   accelerate(g: number): void;
   /** One scan of this code. */
@@ -70,6 +73,7 @@ export function phoneApi(
     lock: () => display.setLocked(true),
     unlock: () => display.setLocked(false),
     setCall: (call) => handset.setCall(call),
+    askForAlarm: (extras) => handset.assistant.askForAlarm(extras),
     reboot(offMs) {
       handset.powerOff();
       handset.powerOn(offMs);

@@ -14,6 +14,7 @@ export const OUTSIDE_NPM: Work[] = [
   ],
   ["Material Design Icons", "Apache-2.0", "By Pictogrammers"],
   ["TensorFlow COCO SSD MobileNet model", "Apache-2.0", TENSORFLOW],
+  ["TensorFlow MobileNet v3 embedder model", "Apache-2.0", TENSORFLOW],
 
   ["AndroidX", "Apache-2.0", AOSP],
   ["BLAKE3", "Apache-2.0", "Copyright 2019 Jack O'Connor and Samuel Neves"],

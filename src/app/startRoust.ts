@@ -6,6 +6,7 @@ import { readGrantsAtom } from "#/atoms/permissions";
 import type { Device } from "#/core/device/Device";
 import { tolerant } from "#/core/device/tolerant";
 import { createStorage } from "#/core/storage/storage";
+import { followAssistant } from "#/features/voice/followAssistant";
 
 import { connectAlarms } from "./connectAlarms";
 import { followPhone } from "./followPhone";
@@ -22,5 +23,6 @@ export async function startRoust(phone: Device): Promise<Store> {
   store.set(readClockAtom);
   store.set(readGrantsAtom);
   followPhone(store, device, connectAlarms(store, device, storage));
+  followAssistant(store, device);
   return store;
 }

@@ -66,6 +66,7 @@ export class FakePhone {
       permissions,
       display,
       motion,
+      assistant: this.handset.assistant,
       feedback: {
         haptic() {},
         audition: (soundId, volume) => {

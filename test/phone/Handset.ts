@@ -7,6 +7,7 @@ import { Accelerometer } from "./Accelerometer";
 import { AlarmService } from "./AlarmService";
 import { askedCheck, type Call, sunriseOf } from "./logic/state";
 import type { PhoneMemory } from "./memory";
+import { PhoneAssistant } from "./PhoneAssistant";
 import { PhoneClock, type TimeSource } from "./PhoneClock";
 import { PhoneDisplay } from "./PhoneDisplay";
 import { PhoneScheduler } from "./PhoneScheduler";
@@ -22,6 +23,7 @@ export class Handset {
   readonly scheduler: PhoneScheduler;
   readonly display: PhoneDisplay;
   readonly motion: Accelerometer;
+  readonly assistant: PhoneAssistant;
 
   /** Its user says yes to every prompt, and turns on whatever is shown. */
   readonly permissions: Permissions = {
@@ -42,6 +44,12 @@ export class Handset {
     this.scheduler = new PhoneScheduler(memory, this.alarms);
     this.display = new PhoneDisplay(memory, this.changed);
     this.motion = new Accelerometer(this.clock);
+    this.assistant = new PhoneAssistant(
+      memory,
+      this.clock,
+      this.display,
+      this.changed,
+    );
     this.alarms.changed.listen((beganToSound) => {
       const { notifications, fullScreen } = memory.grants;
       if (beganToSound && notifications && fullScreen)

@@ -1,4 +1,5 @@
 import type { Occurrence } from "#/core/device/AlarmScheduler";
+import type { VoiceRequest } from "#/core/device/Assistant";
 import type { Grants } from "#/core/device/Permissions";
 
 import type { AlarmState, Call } from "./logic/state";
@@ -24,6 +25,7 @@ export interface PhoneMemory {
   alarmState: AlarmState | null;
   /** Each "Missed alarm" notification. */
   missedNotices: Occurrence[];
+  voiceRequests: VoiceRequest[];
 }
 
 export function freshMemory(overrides: Partial<PhoneMemory>): PhoneMemory {
@@ -52,6 +54,7 @@ export function freshMemory(overrides: Partial<PhoneMemory>): PhoneMemory {
     volumeSteps: 100,
     alarmState: null,
     missedNotices: [],
+    voiceRequests: [],
     ...overrides,
   };
 }

@@ -1,8 +1,10 @@
 import type { AlarmScheduler } from "./AlarmScheduler";
+import type { Assistant } from "./Assistant";
 import type { Camera } from "./Camera";
 import type { Clock } from "./Clock";
 import type { Display } from "./Display";
 import type { Feedback } from "./Feedback";
+import type { Files } from "./Files";
 import type { Motion } from "./Motion";
 import type { Permissions } from "./Permissions";
 import type { Sharing } from "./Sharing";
@@ -37,6 +39,8 @@ export interface Device {
   motion: Motion;
   camera: Camera;
   sharing: Sharing;
+  files: Files;
   randomness: Randomness;
+  assistant: Assistant;
   log: Log;
 }

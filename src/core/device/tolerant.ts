@@ -38,9 +38,12 @@ const SPARES: Spares = {
   display: {
     onVisibilityChange: neverHeard,
     onBack: neverHeard,
+    onKey: neverHeard,
+    heartbeat: nothing,
     showOverLockScreen: nothing,
     setBrightness: nothing,
   },
+  assistant: { onRequest: neverHeard, settle: nothing },
   feedback: { haptic: nothing, audition: neverHeard },
   motion: { hasAccelerometer: () => false },
 };

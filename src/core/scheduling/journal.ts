@@ -127,6 +127,7 @@ export function hasRung(
     (entry) =>
       entry.local === local &&
       entry.outcome !== "missed" &&
+      entry.saveId !== undefined &&
       !entry.leftAhead &&
       (isSinceSave(entry, alarm) || entry.seenAt < entry.dueAt) &&
       Math.abs(Date.parse(entry.dueAt) - atMillis) <= SAME_MORNING_MS,

@@ -1,4 +1,4 @@
-import { countGraphemes } from "unicode-segmenter/grapheme";
+import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 
 /** One character can be any length, with enough accents piled on it. */
 const MAX_CODE_UNITS = 1000;
@@ -21,6 +21,16 @@ export function characterCount(text: string): number {
 
 export function isTooLong(text: string, maxCharacters: number): boolean {
   return text.length > MAX_CODE_UNITS || characterCount(text) > maxCharacters;
+}
+
+/** The longest start of the text that is not too long. */
+export function cutToFit(text: string, maxCharacters: number): string {
+  let start = "";
+  for (const character of splitGraphemes(text)) {
+    if (isTooLong(start + character, maxCharacters)) break;
+    start += character;
+  }
+  return cleanText(start);
 }
 
 /** For a label or a name inside other text, which it must never reorder. */

@@ -76,7 +76,16 @@ export class ExpectedAlarm {
       );
     }
     this.versions.forEach((it) => it.passed(occurrence, { missed, isCertain }));
+    if (missed) this.gapReported();
     return allowing.map(({ record }) => record);
+  }
+
+  /** One gap gives one miss. */
+  gapReported() {
+    const tooLate = this.model.time.now - HOUR;
+    for (const version of this.versions) {
+      if (version.dueAt <= tooLate) version.replan(tooLate);
+    }
   }
 
   /** With the clock right and the phone running, nothing may be left overdue. */

@@ -31,7 +31,10 @@ export class ExpectedRing {
 
   join(member) {
     const { records } = member;
-    this.members.push({ steps: 0, round: 0, ...member });
+    const same = this.members.find(
+      (it) => it.occurrenceId === member.occurrenceId && !it.undone,
+    );
+    if (!same) this.members.push({ steps: 0, round: 0, ...member });
     this.level = Math.max(
       this.level,
       Math.min(...records.map((it) => it.volume)),
@@ -54,6 +57,9 @@ export class ExpectedRing {
   mayBeTouched() {
     this.catchUp();
     this.mayHaveEntered();
+    // A decrease stays for as long as there is input.
+    if (this.time.uptime < this.loweredAt + MINUTE)
+      this.loweredAt = this.time.uptime;
     this.mayBeQuietUntil = this.time.uptime + MINUTE;
   }
 

@@ -32,6 +32,7 @@ export function judgeStep(
     );
     if (isMiss && index >= 0) {
       unreported.splice(index, 1);
+      if (event.type === "missed") model.alarm(alarmId).gapReported();
       model.count(event.type === "missed" ? "rings cut off" : "timeouts");
     } else {
       JUDGES[event.type]?.(model, event);
@@ -91,7 +92,10 @@ const JUDGES = {
     // A force stop can hide a restart.
     const isTrueReason =
       [undefined, cause].includes(event.reason) || cause === "stopped";
-    if (!cause || time.now - atMillis < HOUR || !isTrueReason) {
+    // A save that the phone refused is reported once it gets through.
+    const hasCause =
+      cause || !model.alarm(alarmId).isCertain || model.pauses.length > 1;
+    if (!hasCause || time.now - atMillis < HOUR || !isTrueReason) {
       raiseObjection(
         RINGS,
         `${alarmId} was missed (${event.reason}) without that cause`,

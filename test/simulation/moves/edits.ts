@@ -10,10 +10,10 @@ import { someChain, someChoices, someDate, SOUNDS } from "./choices";
 const MOST_ALARMS = 4;
 
 /** Resolves to whether the app reported the change as saved. */
-async function attempt(life, changeAtom, edit) {
+async function attempt(life, changeAtom, makeNew) {
   let outcome;
   life.phone.store
-    .get(changeAtom)(edit)
+    .get(changeAtom)(makeNew)
     .then(
       () => (outcome = "saved"),
       (error) => (outcome = error),

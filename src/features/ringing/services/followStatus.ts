@@ -81,7 +81,7 @@ function ringing(
     return newSession(
       {
         ...snapshot(first, context),
-        ...earlyProgress(session, first),
+        ...(!isStarting && earlyProgress(session, first)),
         ...fromPhone,
         id: first.key,
         state: "ringing",
