@@ -1,5 +1,6 @@
 import { anAlarm } from "../fakes/records";
 import { expect, test } from "./phone";
+import { scaleText } from "./textScale";
 
 async function turnDown(phone) {
   await phone.call("press", "volumeDown");
@@ -43,7 +44,7 @@ test("a quest says what the lock did, and a hold carries on through it", async (
   await expect(phone.text("Good morning")).toBeVisible();
 });
 
-test("with the lock off, the volume goes down and nothing is said", async ({
+test("with the lock off, the volume goes down and no level is stated", async ({
   phone,
 }) => {
   await phone.start({ alarms: [anAlarm()] });
@@ -52,3 +53,40 @@ test("with the lock off, the volume goes down and nothing is said", async ({
   await expect(phone.button("Start quest")).toBeVisible();
   await expect(phone.text("Volume")).toHaveCount(0);
 });
+
+for (const scale of [1, 2]) {
+  test(`at 320×568 and ${scale * 100}% text, the notices, the clock and the countdown are all readable`, async ({
+    phone,
+    page,
+  }) => {
+    async function expectApart(...parts) {
+      let bottom = 0;
+      for (const part of parts) {
+        await expect(part).toBeInViewport({ ratio: 0.99 });
+        const { y, height } = await part.boundingBox();
+        expect(y).toBeGreaterThanOrEqual(bottom - 0.5);
+        bottom = y + height;
+      }
+    }
+    await page.setViewportSize({ width: 320, height: 568 });
+    await scaleText(page, scale);
+    await phone.start({ alarms: [anAlarm({ volumeLock: true })] });
+    await phone.ring();
+    await expect(phone.text("Volume locked")).toBeVisible();
+    await turnDown(phone);
+    const notice = phone.text("Volume is back at 80%");
+    await expectApart(phone.text("07:00"), notice, phone.button("Start quest"));
+
+    await phone.tap("Start quest");
+    await phone.call("advance", 45_000);
+    await turnDown(phone);
+    await expectApart(
+      phone.text(/^07:0\d$/),
+      phone.text("Still awake?"),
+      phone.text("Full volume in"),
+      notice,
+      page.getByRole("timer"),
+      phone.button("Hold to dismiss"),
+    );
+  });
+}

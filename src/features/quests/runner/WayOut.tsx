@@ -8,11 +8,11 @@ import { SECOND_MS } from "#/core/time/units";
 import { useDevice } from "#/hooks/useDevice";
 import { Appear } from "#/ui/components/Appear";
 import { Button } from "#/ui/components/Button";
+import { Prompt } from "#/ui/components/Prompt";
 import { Text } from "#/ui/components/Text";
 import { Touchable } from "#/ui/components/Touchable";
 import { colors, radius, spacing } from "#/ui/tokens";
 
-import { QuestPrompt } from "../components/QuestPrompt";
 import { WAY_OUT_AFTER_MS, WAY_OUT_PROBLEMS } from "./swap";
 import { useCountdown } from "./useCountdown";
 
@@ -70,7 +70,7 @@ export function WayOutFirst({
   return (
     <>
       <View style={styles.middle}>
-        <QuestPrompt
+        <Prompt
           title={t("quests.keepsDying.title")}
           detail={t("quests.keepsDying.detail")}
         />

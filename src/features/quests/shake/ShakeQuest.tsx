@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import type { StepOf } from "#/models/QuestStep";
 import { ProgressRing } from "#/ui/components/ProgressRing";
+import { Prompt } from "#/ui/components/Prompt";
 import { Text } from "#/ui/components/Text";
 import { spacing } from "#/ui/tokens";
 
-import { QuestPrompt } from "../components/QuestPrompt";
 import { useRingSize } from "../components/useRingSize";
 import type { QuestProps } from "../QuestKind";
 import { useShakes } from "./useShakes";
@@ -22,7 +22,7 @@ export function ShakeQuest(props: QuestProps<StepOf<"shake">>): ReactNode {
 
   return (
     <>
-      <QuestPrompt
+      <Prompt
         title={t(isTooWeak ? "shake.harder" : "shake.title")}
         detail={t("shake.detail")}
       />

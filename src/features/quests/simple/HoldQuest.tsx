@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsCompact } from "#/hooks/useIsCompact";
 import type { StepOf } from "#/models/QuestStep";
+import { Prompt } from "#/ui/components/Prompt";
 import { Quantity } from "#/ui/components/Quantity";
 import { Text } from "#/ui/components/Text";
 
-import { QuestPrompt } from "../components/QuestPrompt";
 import type { QuestProps } from "../QuestKind";
 import { HoldRing } from "./HoldRing";
 import { useHold } from "./useHold";
@@ -21,7 +21,7 @@ export function HoldQuest(props: QuestProps<StepOf<"simple">>): ReactNode {
   return (
     <>
       <View style={styles.words}>
-        <QuestPrompt
+        <Prompt
           title={t(`simple.${phase}.title`)}
           detail={t(`simple.${phase}.detail`)}
         />

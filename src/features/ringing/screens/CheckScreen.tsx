@@ -8,12 +8,12 @@ import { checkEndsAtAtom, sendRingEventAtom } from "#/atoms/ring";
 import { stopwatchText } from "#/core/text/stopwatchText";
 import { SECOND_MS } from "#/core/time/units";
 import { NightPage } from "#/features/quests/components/NightPage";
-import { QuestPrompt } from "#/features/quests/components/QuestPrompt";
 import { useCountdown } from "#/features/quests/runner/useCountdown";
 import { HoldRing } from "#/features/quests/simple/HoldRing";
 import { useHold } from "#/features/quests/simple/useHold";
 import { useDevice } from "#/hooks/useDevice";
 import { useIsCompact } from "#/hooks/useIsCompact";
+import { Prompt } from "#/ui/components/Prompt";
 import { Text } from "#/ui/components/Text";
 
 const CHECK_HOLD_SECONDS = 3;
@@ -51,7 +51,7 @@ function Check({ onComplete }: { onComplete(): void }): ReactNode {
   return (
     <>
       <View style={[styles.words, !useIsCompact() && styles.lowered]}>
-        <QuestPrompt
+        <Prompt
           title={t(isGuided ? `simple.${phase}.title` : "staying.check.title")}
           detail={t(
             phase === "ready"

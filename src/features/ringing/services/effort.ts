@@ -1,8 +1,8 @@
 import { atom } from "jotai";
 
+import { deviceAtom } from "#/atoms/device";
 import { lastInputAtAtom, sendRingEventAtom } from "#/atoms/ring";
 import { MINUTE_MS } from "#/core/time/units";
-import { deviceAtom } from "#/atoms/device";
 import { openStepAtom } from "#/features/quests/runner/openStep";
 
 const EFFORT_PER_STEP_MS = 3 * MINUTE_MS;

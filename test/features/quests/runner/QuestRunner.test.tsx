@@ -107,7 +107,7 @@ test("a shake ticks, and other samples neither render nor hold off the idle retu
   act(() => motion.accelerate(3));
   await act(() => phone.advance(20_000));
   const { onLayout } = counter().props;
-  act(() => motion.accelerate(2.5));
+  act(() => motion.accelerate(1.5));
 
   // Any render would have made a new handler.
   expect(counter().props.onLayout).toBe(onLayout);

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { isShake } from "#/features/quests/shake/isShake";
+import { isShake, weakSwingFinder } from "#/features/quests/shake/swings";
 
 function shakesIn(samples) {
   const counted = [];
@@ -31,6 +31,12 @@ const MOVEMENTS = {
 };
 
 describe.each([50, 200])("ten seconds at %i Hz", (hertz) => {
+  const traceOf = (movement) =>
+    Array.from({ length: 10 * hertz }, (_, tick) => ({
+      g: MOVEMENTS[movement](tick / hertz),
+      atMs: (tick * 1000) / hertz,
+    }));
+
   test.each([
     ["rest", 0],
     ["walking", 0],
@@ -40,11 +46,15 @@ describe.each([50, 200])("ten seconds at %i Hz", (hertz) => {
     ["shaking up and down", 30],
     ["shaking from side to side", 30],
   ])("of %s count %i", (movement, shakes) => {
-    const trace = Array.from({ length: 10 * hertz }, (_, tick) => ({
-      g: MOVEMENTS[movement](tick / hertz),
-      atMs: (tick * 1000) / hertz,
-    }));
-    expect(shakesIn(trace)).toHaveLength(shakes);
+    expect(shakesIn(traceOf(movement))).toHaveLength(shakes);
+  });
+
+  test.each([
+    ["rest", false],
+    ["the phone's own vibration", false],
+    ["half-hearted waving", true],
+  ])("of %s are effort: %s", (movement, isEffort) => {
+    expect(traceOf(movement).some(weakSwingFinder(0))).toBe(isEffort);
   });
 });
 
