@@ -2,7 +2,6 @@ import { atom } from "jotai";
 
 import { refusedAlarmIdsAtom, scheduleContextAtom } from "#/atoms/alarms";
 import { readClockAtom } from "#/atoms/clock";
-import { deviceAtom } from "#/atoms/device";
 import {
   changeSavedAtom,
   savedAlarmsAtom,
@@ -10,9 +9,9 @@ import {
 } from "#/atoms/saved";
 import type { VoiceRequest } from "#/core/device/Assistant";
 import { nextRing } from "#/core/scheduling/upcoming";
+import { toIso } from "#/core/time/units";
 import { saveAlarmAtom } from "#/features/alarms/services/alarmActions";
-import { blankAlarm } from "#/features/alarms/services/alarmDraft";
-import { isOneOff } from "#/models/Alarm";
+import { isOneOff, newAlarm } from "#/models/Alarm";
 
 import { readRequest } from "./readRequest";
 import type { Reply } from "./replies";
@@ -39,8 +38,10 @@ export const applyRequestAtom = atom(
     );
     if (found) return { type: "set", alarmId: found.id };
 
-    const blank = blankAlarm(get(deviceAtom).clock, get(savedSettingsAtom));
-    const alarm = { ...blank, ...asked, id: request.id };
+    const alarm = newAlarm(
+      { ...asked, id: request.id, createdAt: toIso(context.now) },
+      get(savedSettingsAtom),
+    );
     const meant = nextRing(alarm, { ...context, now: request.askedAt });
     if (isOneOff(alarm) && meant && meant.atMillis <= context.now) {
       return { type: "refused", reason: "tooLate" };

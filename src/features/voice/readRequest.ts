@@ -1,8 +1,7 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
 import * as v from "valibot";
 
 import type { VoiceRequest } from "#/core/device/Assistant";
-import { cleanText, isTooLong } from "#/core/text/userText";
+import { cleanText, cutToFit } from "#/core/text/userText";
 import {
   type AlarmDefinition,
   HOUR,
@@ -39,23 +38,13 @@ export function readRequest({
   if (!v.is(v.array(integerIn(ANDROID_DAY)), days)) {
     return { type: "refused", reason: "days" };
   }
+  const oneLine = cleanText(message.replace(/[\s\p{Cc}]+/gu, " "));
   const details = {
-    label: labelOf(message),
+    label: cutToFit(oneLine, MAX_LABEL_LENGTH),
     repeatDays: [...new Set(days)].map((day) => day - 1).sort(),
     vibrate,
   };
   return hour === undefined
     ? { type: "noTime", details }
     : { type: "alarm", asked: { ...details, hour, minute: minutes } };
-}
-
-/** One line, cut between characters at the length that the editor accepts. */
-function labelOf(message: string): string {
-  const line = cleanText(message.replace(/[\s\p{Cc}]+/gu, " "));
-  let label = "";
-  for (const character of splitGraphemes(line)) {
-    if (isTooLong(label + character, MAX_LABEL_LENGTH)) break;
-    label += character;
-  }
-  return cleanText(label);
 }
