@@ -101,6 +101,41 @@ export class Phone {
     return this.button(name).click();
   }
 
+  /** Two taps, a little apart in place and time, however slow the machine is. */
+  async doubleTapAt({ x, y }) {
+    const { page } = this;
+    await page.evaluate(() => {
+      const frozen = performance.now();
+      performance.now = () => frozen;
+    });
+    await page.touchscreen.tap(x, y);
+    await page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      window.phone.advance(250);
+      await new Promise(requestAnimationFrame);
+    });
+    await page.touchscreen.tap(x + 4, y - 3);
+    await page.evaluate(() => {
+      delete performance.now;
+      window.phone.advance(500);
+    });
+  }
+
+  async doubleTap(locator) {
+    await locator.tap({ trial: true });
+    await this.doubleTapAt(await this.centreOf(locator));
+  }
+
+  /** Taps a button that opens the chooser, and picks a file with this content. */
+  async chooseFile(button, content, name = "file") {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.tap(button),
+    ]);
+    const mimeType = "application/octet-stream";
+    await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+  }
+
   field(name) {
     return this.page.getByRole("textbox", { name, exact: true });
   }

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { setTimeout as delay } from "node:timers/promises";
 
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { App } from "#/app/App";
@@ -14,6 +15,9 @@ const metrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 24, right: 0, bottom: 16, left: 0 },
 };
+
+// React Native's views can do this on a phone, but not under Jest.
+View.prototype.getBoundingClientRect = () => metrics.frame;
 
 /** Shows a started FakePhone's screens, on React Native's own components. */
 export function renderApp(phone) {

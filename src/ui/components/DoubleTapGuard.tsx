@@ -1,4 +1,4 @@
-import { atom, useAtom, useAtomValue, useSetAtom } from "jotai";
+import { atom, useAtom, useAtomValue, useSetAtom, useStore } from "jotai";
 import {
   createContext,
   type ReactNode,
@@ -27,14 +27,16 @@ export interface Press {
 }
 
 interface Patch {
-  left: `${number}%`;
-  top: `${number}%`;
+  /** Its centre, from the app's own corner. */
+  left: number;
+  top: number;
   wasTapped: boolean;
 }
 
 const patchAtom = atom<Patch | null>(null);
 const exemptionsAtom = atom(0);
-const CoverContext = createContext<((place: Place) => void) | null>(null);
+/** Lays the patch on a first tap. Gives false for a second. */
+const AdmitContext = createContext<(place: Place) => boolean>(() => true);
 
 /**
  * After each tap, an unseen patch lies where the finger was, and takes the
@@ -48,28 +50,29 @@ export function DoubleTapGuard({
   children: ReactNode;
 }): ReactNode {
   const app = useRef<View>(null);
-  const setPatch = useSetAtom(patchAtom);
+  const store = useStore();
 
-  const cover = useCallback(
+  const admit = useCallback(
     ({ pageX, pageY }: Place) => {
-      if (!app.current) return;
-      const { x, y, width, height } = app.current.getBoundingClientRect();
-      setPatch({
-        left: `${(100 * (pageX - x)) / width}%`,
-        top: `${(100 * (pageY - y)) / height}%`,
-        wasTapped: false,
-      });
+      const { x = 0, y = 0 } = app.current?.getBoundingClientRect() ?? {};
+      const [left, top] = [pageX - x, pageY - y];
+      const patch = store.get(patchAtom);
+      // On a busy phone, the second tap can land before the patch is drawn.
+      if (patch && Math.hypot(left - patch.left, top - patch.top) < REACH)
+        return false;
+      store.set(patchAtom, { left, top, wasTapped: false });
+      return true;
     },
-    [setPatch],
+    [store],
   );
 
   return (
-    <CoverContext value={cover}>
+    <AdmitContext value={admit}>
       <View ref={app} collapsable={false} style={styles.fill}>
         {children}
       </View>
       <PatchLayer />
-    </CoverContext>
+    </AdmitContext>
   );
 }
 
@@ -111,11 +114,10 @@ function TimedPatch({
  * use this, and so must any other `Pressable` or tap gesture.
  */
 export function useGuardedPress(onPress: () => void): (press?: Press) => void {
-  const cover = use(CoverContext);
+  const admit = use(AdmitContext);
   return (press) => {
     const { pageX, pageY } = press?.nativeEvent ?? {};
-    if (pageX && pageY) cover?.({ pageX, pageY });
-    onPress();
+    if (!pageX || !pageY || admit({ pageX, pageY })) onPress();
   };
 }
 
