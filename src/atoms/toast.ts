@@ -8,6 +8,8 @@ import { changeSettingsAtom } from "./saved";
 
 interface ToastMessage {
   text: string;
+  /** Announced at once, as an alert. */
+  isError?: boolean;
   action?: { label: string; onPress(): void };
 }
 
@@ -16,7 +18,7 @@ export const toastAtom = atom<ToastMessage | null>(null);
 /** Takes what a change rejected with. "No backing out" explains itself. */
 export const sayNotSavedAtom = atom(null, (_get, set, error: unknown) => {
   if (error instanceof GuardedRing) return;
-  set(toastAtom, { text: t("common.notSavedToast") });
+  set(toastAtom, { text: t("common.notSavedToast"), isError: true });
 });
 
 /** For a change made in one tap. A toast says so if it cannot be written. */

@@ -14,19 +14,21 @@ test("each permission's row follows the phone, both ways", async ({
 }) => {
   await openSettings(phone);
   for (const [permission, name, consequence] of [
-    ["exactAlarms", "Exact alarms", "Alarms may be late"],
-    ["notifications", "Notifications", "Alarms ring with no screen"],
+    ["exactAlarms", "Exact alarms", "Needed to ring on the minute"],
+    ["notifications", "Notifications", "must be able to pop up"],
     ["fullScreen", "Full-screen alarms", "Only a notification shows"],
     ["camera", "Camera", "Scans become hard math"],
     ["returnAfterHome", "Return after Home", "Optional"],
     ["background", "Background use", "Alarms may not ring"],
+    ["battery", "Running overnight", "1 more setting would help"],
     ["doNotDisturb", "Do Not Disturb", "It is silencing alarms"],
   ]) {
     await phone.call("setPermission", permission, false);
     await expect(phone.text(consequence).last()).toBeVisible();
     await phone.tap(`Fix ${name}`);
     await expect(phone.button(/^Fix/)).toHaveCount(0);
-    await expect(phone.text("Allowed")).toHaveCount(5);
+    await expect(phone.text(/^Allowed$/)).toHaveCount(6);
+    await expect(phone.text("Ready to ring")).toBeVisible();
   }
   await phone.call("setPermission", "battery", false);
   await phone.tap(/Battery optimisation On/);

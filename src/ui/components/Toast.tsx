@@ -25,7 +25,7 @@ export function Toast(): ReactNode {
   useDelay(SHOWN_MS, dismiss, toast);
   if (!toast || !isInFront) return null;
 
-  const { text, action } = toast;
+  const { text, isError, action } = toast;
   return (
     <Appear key={text}>
       <Snackbar
@@ -42,7 +42,9 @@ export function Toast(): ReactNode {
         contentStyle={styles.content}
       >
         <View style={styles.line}>
-          <Text style={styles.text}>{text}</Text>
+          <Text role={isError ? "alert" : undefined} style={styles.text}>
+            {text}
+          </Text>
           {action && (
             <Button
               tone="text"

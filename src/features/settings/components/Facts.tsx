@@ -1,18 +1,17 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "#/ui/components/Card";
-import type { IconName } from "#/ui/components/Icon";
 import { Row } from "#/ui/components/Row";
 import { SectionTitle } from "#/ui/components/SectionTitle";
 import { spacing } from "#/ui/tokens";
 
 interface Props {
   title: string;
-  facts: { icon: IconName; title: string; detail: string }[];
+  facts: ComponentProps<typeof Row>[];
 }
 
-/** A section of rows that are only there to be read. */
+/** A titled card of things to know. */
 export function Facts({ title, facts }: Props): ReactNode {
   return (
     <>

@@ -1,55 +1,76 @@
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
+import { grantsAtom } from "#/atoms/permissions";
+import type { Permission } from "#/core/device/Permissions";
 import { Card } from "#/ui/components/Card";
 import { Row } from "#/ui/components/Row";
-import { PERMISSION_ICONS } from "#/ui/permissions/permissionLook";
+import { Text } from "#/ui/components/Text";
 import { PermissionRow } from "#/ui/permissions/PermissionRow";
 import { spacing } from "#/ui/tokens";
 
 import { TestAlarm } from "./TestAlarm";
 
-const LISTED_IF_MISSING = ["doNotDisturb", "background"] as const;
-const ALWAYS_LISTED = [
+/** Most serious first. */
+const NEEDED = [
+  "doNotDisturb",
+  "background",
   "exactAlarms",
   "notifications",
   "fullScreen",
-  "camera",
-  "returnAfterHome",
+] as const;
+const ADVISED = ["camera", "returnAfterHome", "battery"] as const;
+/** The other two are no news unless they are in the way. */
+const LISTED_IF_ALLOWED = [
+  "exactAlarms",
+  "notifications",
+  "fullScreen",
+  ...ADVISED,
 ] as const;
 
 /** All that the phone could put in an alarm's way, and a test of the lot. */
 export function ReadinessCard(): ReactNode {
   const { t } = useTranslation();
   const grants = useAtomValue(grantsAtom);
-  const fix = useSetAtom(fixPermissionAtom);
-  const listed = [
-    ...LISTED_IF_MISSING.filter((permission) => !grants[permission]),
-    ...ALWAYS_LISTED,
-  ];
+  const needed = NEEDED.filter((permission) => !grants[permission]);
+  const advised = ADVISED.filter((permission) => !grants[permission]);
+  const allowed = LISTED_IF_ALLOWED.filter((permission) => grants[permission]);
 
   return (
     <Card style={styles.card}>
-      {listed.map((permission) => (
+      {needed[0] ? (
+        <Row
+          icon="alert-circle-outline"
+          iconColor="error"
+          title={t(`warnings.${needed[0]}.title`)}
+          detail={t("settings.verdict.toFix", { count: needed.length })}
+        />
+      ) : (
+        <Row
+          icon="check-circle-outline"
+          iconColor="success"
+          title={t("settings.verdict.ready")}
+          detail={
+            advised.length > 0
+              ? t("settings.verdict.advised", { count: advised.length })
+              : t("settings.verdict.allAllowed")
+          }
+        />
+      )}
+      {[...needed, ...advised].map((permission, index) => (
         <PermissionRow
           key={permission}
           permission={permission}
-          detail={
-            grants[permission] ? undefined : t(`settings.without.${permission}`)
-          }
+          detail={t(`settings.without.${permission}`)}
           action={t("common.fix")}
-          tone={permission === "returnAfterHome" ? "tonal" : "filled"}
+          tone={index < needed.length ? "filled" : "tonal"}
         />
       ))}
-      <Row
-        icon={PERMISSION_ICONS.battery}
-        title={t("settings.permissions.battery")}
-        detail={t(`settings.battery.${grants.battery ? "off" : "on"}`)}
-        onPress={() => fix("battery")}
-      />
+      {allowed.map((permission) => (
+        <AllowedLine key={permission} permission={permission} />
+      ))}
       <View style={styles.test}>
         <TestAlarm />
       </View>
@@ -57,7 +78,31 @@ export function ReadinessCard(): ReactNode {
   );
 }
 
+function AllowedLine({ permission }: { permission: Permission }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible style={styles.line}>
+      <Text variant="caption" color="muted" style={styles.name}>
+        {t(`settings.permissions.${permission}`)}
+      </Text>
+      <Text variant="caption" color="success">
+        {t("settings.allowed")}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs },
-  test: { padding: spacing.base, paddingTop: spacing.sm },
+  card: { paddingTop: spacing.sm },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    // Under the words of the rows above, past their icons.
+    paddingLeft: 2 * spacing.base + 24,
+    paddingRight: spacing.base,
+    paddingVertical: 5,
+  },
+  name: { flexGrow: 1, maxWidth: "100%" },
+  test: { padding: spacing.base, paddingTop: spacing.md },
 });

@@ -31,7 +31,7 @@ export function DefaultChainScreen(): ReactNode {
 
   async function save(): Promise<boolean> {
     const error = chainError(chain, codes, things);
-    if (error) showToast({ text: error });
+    if (error) showToast({ text: error, isError: true });
     else await changeSettings((old) => ({ ...old, defaultQuests: chain }));
     return !error;
   }

@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
+import { BackupCard } from "#/features/backup/components/BackupCard";
 import { Card } from "#/ui/components/Card";
 import { Row } from "#/ui/components/Row";
 import { CardColumn, Screen } from "#/ui/components/Screen";
@@ -14,6 +17,8 @@ import { ReadinessCard } from "../components/ReadinessCard";
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { battery } = useAtomValue(grantsAtom);
+  const fix = useSetAtom(fixPermissionAtom);
   const advice = t("settings.advice", { returnObjects: true });
   return (
     <Screen title={t("settings.title")}>
@@ -22,9 +27,17 @@ export function SettingsScreen(): ReactNode {
         <ReadinessCard />
         <SectionTitle title={t("settings.newAlarms")} />
         <DefaultsCard />
+        <SectionTitle title={t("settings.yourData")} />
+        <BackupCard />
         <Facts
           title={advice.title}
           facts={[
+            {
+              icon: "battery-heart-outline",
+              title: advice.battery.title,
+              detail: battery ? advice.battery.off : advice.battery.on,
+              onPress: () => fix("battery"),
+            },
             { icon: "close-octagon-outline", ...advice.forceStop },
             { icon: "cellphone-cog", ...advice.lockScreen },
             { icon: "weather-night", ...advice.modes },

@@ -4,10 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Restore } from "#/features/backup/components/Restore";
 import { Button } from "#/ui/components/Button";
 import { Card } from "#/ui/components/Card";
 import { CardColumn } from "#/ui/components/Screen";
 import { Text } from "#/ui/components/Text";
+import { Toast } from "#/ui/components/Toast";
 import { PermissionRow } from "#/ui/permissions/PermissionRow";
 import { spacing } from "#/ui/tokens";
 
@@ -49,8 +51,20 @@ export function WelcomeScreen(): ReactNode {
         <Text variant="caption" color="muted" style={styles.inset}>
           {t("welcome.camera")}
         </Text>
+        <Restore>
+          {(choose) => (
+            <Button
+              tone="text"
+              icon="tray-arrow-down"
+              label={t("welcome.restore")}
+              onPress={choose}
+              style={styles.restore}
+            />
+          )}
+        </Restore>
       </CardColumn>
       <View style={styles.footer}>
+        <Toast />
         <Button size="large" label={t("welcome.continue")} onPress={leave} />
       </View>
     </View>
@@ -63,5 +77,11 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: spacing.xs },
   heading: { marginTop: spacing.sm },
   rows: { paddingVertical: spacing.xs },
-  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.base },
+  restore: { alignSelf: "center", marginVertical: -spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.base,
+  },
 });

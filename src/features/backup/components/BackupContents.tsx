@@ -1,0 +1,176 @@
+import { useStore } from "jotai";
+import { type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { savedAtom } from "#/atoms/saved";
+import { isolated } from "#/core/text/userText";
+import { fullDateText } from "#/core/time/timeText";
+import { localTime } from "#/core/time/wallClock";
+import { useDevice } from "#/hooks/useDevice";
+import { MAX_ALARMS } from "#/models/Alarm";
+import { MAX_JOURNAL_ENTRIES } from "#/models/Journal";
+import { MAX_CODES } from "#/models/QrCode";
+import { playableSound } from "#/models/Sound";
+import { MAX_THINGS } from "#/models/Thing";
+import { Row } from "#/ui/components/Row";
+import { Text } from "#/ui/components/Text";
+import { spacing } from "#/ui/tokens";
+
+import type { Backup } from "../services/backupFile";
+import { restoration, type Share } from "../services/restoration";
+
+const KINDS = [
+  { kind: "alarms", icon: "alarm", limit: MAX_ALARMS },
+  { kind: "codes", icon: "qrcode", limit: MAX_CODES },
+  { kind: "things", icon: "cube-scan", limit: MAX_THINGS },
+  {
+    kind: "mornings",
+    icon: "chart-timeline-variant",
+    limit: MAX_JOURNAL_ENTRIES,
+  },
+] as const;
+
+const MAX_RENAMES_SHOWN = 3;
+
+/** What restoring this file would bring to this phone, and what it would not. */
+export function BackupContents({ backup }: { backup: Backup }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useDevice();
+  const store = useStore();
+  // Read once, so that the words hold still while the file is being restored.
+  const { sounds, ...outcome } = useMemo(() => {
+    const here = store.get(savedAtom);
+    return {
+      sounds: here.sounds,
+      ...restoration(backup, here, clock.now(), clock),
+    };
+  }, [backup, clock, store]);
+
+  const { renamed, soundsToAdd } = outcome;
+  const { defaultSoundId } = outcome.saved.settings;
+  const standIn =
+    sounds.find(({ id }) => id === defaultSoundId)?.name ??
+    t(`sounds.${playableSound(defaultSoundId)}.name`);
+  const warnings = [
+    ["lost", backup.lost],
+    ["mended", backup.mended],
+    ["orphaned", outcome.orphanedSteps],
+  ] as const;
+
+  return (
+    <>
+      {backup.savedAt && (
+        <Text color="muted" style={styles.inset}>
+          {t("backup.savedOn", {
+            date: fullDateText(localTime(Date.parse(backup.savedAt), clock)),
+          })}
+        </Text>
+      )}
+      {KINDS.map((look) => (
+        <ShareRows key={look.kind} {...look} {...outcome.shares[look.kind]} />
+      ))}
+      {outcome.takesSettings && (
+        <Row
+          icon="cog-outline"
+          title={t("settings.title")}
+          detail={t(
+            backup.settings?.pause
+              ? "backup.settingsAndPause"
+              : "backup.settings",
+          )}
+        />
+      )}
+      {renamed.length > 0 && (
+        <Row
+          icon="pencil-outline"
+          title={t("backup.renamed.title", { count: renamed.length })}
+          detail={renamed
+            .slice(0, MAX_RENAMES_SHOWN)
+            .map(({ from, to }) =>
+              t("backup.renamed.detail", {
+                from: isolated(from),
+                to: isolated(to),
+              }),
+            )
+            .join("\n")}
+        />
+      )}
+      {soundsToAdd.length > 0 && (
+        <Row
+          icon="music-note-outline"
+          title={t("backup.sounds.title", { count: soundsToAdd.length })}
+          detail={t("backup.sounds.detail", {
+            names: soundsToAdd.map(isolated).join(t("backup.sounds.separator")),
+            standIn: isolated(standIn),
+          })}
+        />
+      )}
+      {warnings.map(
+        ([kind, count]) =>
+          count > 0 && (
+            <Row
+              key={kind}
+              icon="alert-circle-outline"
+              iconColor="error"
+              title={t(`backup.${kind}.title`, { count })}
+              detail={t(`backup.${kind}.detail`)}
+            />
+          ),
+      )}
+      <Text
+        variant="caption"
+        color="muted"
+        style={[styles.inset, styles.promise]}
+      >
+        {t("backup.nothingRemoved")}
+      </Text>
+    </>
+  );
+}
+
+function ShareRows({
+  kind,
+  icon,
+  limit,
+  added,
+  alreadyHere,
+  pastLimit,
+}: (typeof KINDS)[number] & Share): ReactNode {
+  const { t } = useTranslation();
+  const count = added.length + alreadyHere + pastLimit;
+  if (count === 0 && kind !== "alarms") return null;
+
+  function detail(): string | undefined {
+    if (alreadyHere > 0) {
+      return t("backup.split", {
+        added: t("backup.added", { count: added.length }),
+        here: t("backup.alreadyHere", { count: alreadyHere }),
+      });
+    }
+    if (kind === "codes" && pastLimit === 0) return t("backup.printouts");
+  }
+
+  return (
+    <>
+      <Row
+        icon={icon}
+        title={t(`backup.${kind}.title`, { count })}
+        detail={detail()}
+      />
+      {pastLimit > 0 && (
+        <Row
+          icon="alert-circle-outline"
+          iconColor="error"
+          title={t(`backup.${kind}.pastLimit`, { count: pastLimit })}
+          detail={t("backup.limit", { limit })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: spacing.base },
+  promise: { marginTop: spacing.sm },
+});
