@@ -3,7 +3,6 @@ import * as v from "valibot";
 import { idSchema, instantSchema } from "./fields";
 
 export const MAX_CODES = 100;
-export const MAX_CODE_NAME_LENGTH = 30;
 export const MAX_PAYLOAD_LENGTH = 2000;
 
 /** A code that Roust made, or any barcode or QR code that the user scanned. */
@@ -22,6 +21,13 @@ export type QrCode = v.InferOutput<typeof qrCodeSchema>;
 export type CodeContent = Pick<QrCode, "payload" | "format">;
 
 const PRODUCT_FORMATS = ["ean-13", "upc-a", "upc-e"];
+
+export function codeOf(
+  step: { qrCodeId: string },
+  codes: QrCode[],
+): QrCode | undefined {
+  return codes.find(({ id }) => id === step.qrCodeId);
+}
 
 /** Only these are ever drawn. Any other payload is just compared. */
 export function isRoustCode({ payload }: CodeContent): boolean {

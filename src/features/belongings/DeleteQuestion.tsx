@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { isolated } from "#/core/text/userText";
 import { Question } from "#/ui/components/Question";
 
-import { usersText } from "./users";
+import { namesText } from "./names";
 
 interface Props {
   name: string;
@@ -31,7 +31,7 @@ export function DeleteQuestion({
         title={words.inUse}
         detail={t("belongings.inUse", {
           count: users.length,
-          users: usersText(users),
+          users: namesText(users),
         })}
         answers={[{ label: t("common.ok"), onPress: onClose }]}
         onClose={onClose}
@@ -39,9 +39,26 @@ export function DeleteQuestion({
     );
   }
   return (
+    <ConfirmDelete
+      name={name}
+      warning={words.warning}
+      onDelete={onDelete}
+      onClose={onClose}
+    />
+  );
+}
+
+export function ConfirmDelete({
+  name,
+  warning,
+  onDelete,
+  onClose,
+}: Omit<Props, "users" | "words"> & { warning: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
     <Question
       title={t("belongings.confirmDelete", { name: isolated(name) })}
-      detail={words.warning}
+      detail={warning}
       answers={[
         { label: t("common.delete"), tone: "danger", onPress: onDelete },
         { label: t("common.cancel"), onPress: onClose },

@@ -1,8 +1,11 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
+import { t } from "#/core/i18n";
 import { cleanText, isTooLong } from "#/core/text/userText";
 
 export const MAX_NAME_LENGTH = 30;
+/** How many names one line of a row has room for. */
+export const NAMED_IN_A_ROW = 3;
 
 export interface Named {
   name: string;
@@ -50,4 +53,15 @@ function fitted(wanted: string, ending: string): string {
     start = longer;
   }
   return tidyName(start + ending);
+}
+
+/** "A, B and C". With more than `limit` names, "A, B and 2 more". */
+export function namesText(names: string[], limit = Infinity): string {
+  if (names.length < 2) return names.join();
+  const first = names.slice(0, Math.min(names.length, limit) - 1);
+  const others = first.join(t("belongings.list.separator"));
+  const count = names.length - first.length;
+  return count > 1
+    ? t("belongings.list.more", { others, count })
+    : t("belongings.list.last", { others, last: names.at(-1) });
 }

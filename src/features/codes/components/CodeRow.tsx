@@ -1,8 +1,8 @@
 import { useAtomValue } from "jotai";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { usageText, usersOfTargetAtom } from "#/features/belongings/users";
 import type { QrCode } from "#/models/QrCode";
 import { Card } from "#/ui/components/Card";
 import { Icon } from "#/ui/components/Icon";
@@ -12,9 +12,7 @@ import { Touchable } from "#/ui/components/Touchable";
 import { spacing } from "#/ui/tokens";
 import { fonts } from "#/ui/typography";
 
-import { usersOfCodeAtom, usersText } from "../services/codeUsers";
-
-const NAMED_USERS = 3;
+import { codeIcon } from "../services/codeLook";
 
 interface Props {
   code: QrCode;
@@ -22,20 +20,17 @@ interface Props {
 }
 
 function CodeRowView({ code, onOpen }: Props): ReactNode {
-  const { t } = useTranslation();
-  const users = useAtomValue(usersOfCodeAtom)(code.id);
+  const users = useAtomValue(usersOfTargetAtom)(code.id);
   return (
     <Card>
       <Touchable onPress={() => onOpen(code.id)} style={styles.row}>
-        <IconTile icon="qrcode" />
+        <IconTile icon={codeIcon(code)} />
         <View style={styles.words}>
           <Text variant="lead" maxFontSizeMultiplier={1.6} style={styles.name}>
             {code.name}
           </Text>
           <Text variant="caption" maxFontSizeMultiplier={1.6} color="muted">
-            {users.length > 0
-              ? t("codes.usedBy", { users: usersText(users, NAMED_USERS) })
-              : t("codes.unused")}
+            {usageText(users)}
           </Text>
         </View>
         <Icon name="chevron-right" />

@@ -8,14 +8,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { savedCodesAtom } from "#/atoms/saved";
-import { NameSheet } from "#/features/quests/qr/naming/NameSheet";
-import { Printout } from "#/features/quests/qr/printout/Printout";
+import { DeleteQuestion } from "#/features/belongings/DeleteQuestion";
+import { usersOfTargetAtom } from "#/features/belongings/users";
 import { IconButton } from "#/ui/components/IconButton";
 import { Screen } from "#/ui/components/Screen";
 import { spacing } from "#/ui/tokens";
 
-import { DeleteQuestion } from "../components/DeleteQuestion";
+import { CodeNameSheet } from "../components/CodeNameSheet";
+import { NothingToPrint } from "../components/NothingToPrint";
+import { Printout } from "../components/Printout";
 import { deleteCodeAtom, renameCodeAtom } from "../services/codeActions";
+import { originOf } from "../services/codeLook";
 
 type Props = StaticScreenProps<{ codeId: string }>;
 
@@ -25,11 +28,13 @@ export function CodeScreen({ route }: Props): ReactNode {
   const code = useAtomValue(savedCodesAtom).find(
     ({ id }) => id === route.params.codeId,
   );
+  const usersOf = useAtomValue(usersOfTargetAtom);
   const renameCode = useSetAtom(renameCodeAtom);
   const deleteCode = useSetAtom(deleteCodeAtom);
   const [open, setOpen] = useState<"rename" | "delete" | null>(null);
   const close = (): void => setOpen(null);
   if (!code) return null;
+  const origin = originOf(code);
 
   return (
     <Screen
@@ -39,7 +44,7 @@ export function CodeScreen({ route }: Props): ReactNode {
         <View style={styles.actions}>
           <IconButton
             icon="pencil-outline"
-            label={t("codes.rename")}
+            label={t("belongings.rename")}
             onPress={() => setOpen("rename")}
           />
           <IconButton
@@ -50,9 +55,14 @@ export function CodeScreen({ route }: Props): ReactNode {
         </View>
       }
     >
-      <Printout code={code} />
+      {origin === "printout" ? (
+        <Printout code={code} />
+      ) : (
+        <NothingToPrint code={code} />
+      )}
       {open === "rename" && (
-        <NameSheet
+        <CodeNameSheet
+          content={code}
           title={t("codes.renameTitle")}
           action={t("common.save")}
           current={code.name}
@@ -62,7 +72,12 @@ export function CodeScreen({ route }: Props): ReactNode {
       )}
       {open === "delete" && (
         <DeleteQuestion
-          code={code}
+          name={code.name}
+          users={usersOf(code.id)}
+          words={{
+            inUse: t("codes.inUse"),
+            warning: t(`codes.${origin}.deleteWarning`),
+          }}
           onDelete={async () => {
             close();
             if (await deleteCode(code)) navigation.goBack();

@@ -5,8 +5,6 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
 import { savedCodesAtom } from "#/atoms/saved";
-import { claimCodeRoomAtom } from "#/features/quests/qr/naming/createCode";
-import { NewCodeSheet } from "#/features/quests/qr/naming/NewCodeSheet";
 import type { ButtonProps } from "#/ui/components/Button";
 import { EmptyState } from "#/ui/components/EmptyState";
 import {
@@ -17,25 +15,27 @@ import {
 import { spacing } from "#/ui/tokens";
 
 import { CodeRow } from "../components/CodeRow";
-import { TapedCode } from "../components/TapedCode";
+import { NewCode } from "../components/NewCode";
+import { TapedCode } from "../components/pictures";
+import { checkCodeRoomAtom } from "../services/codeActions";
 
 export function CodesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const codes = useAtomValue(savedCodesAtom);
-  const claimRoom = useSetAtom(claimCodeRoomAtom);
-  const [naming, setNaming] = useState(false);
+  const checkRoom = useSetAtom(checkCodeRoomAtom);
+  const [adding, setAdding] = useState(false);
   const openCode = useCallback(
     (codeId: string) => {
-      setNaming(false);
+      setAdding(false);
       navigation.navigate("Code", { codeId });
     },
     [navigation],
   );
   const add: ButtonProps = {
     icon: "plus",
-    label: t("qr.new"),
-    onPress: () => setNaming(claimRoom()),
+    label: t("codes.new"),
+    onPress: () => setAdding(checkRoom()),
   };
   const isEmpty = codes.length === 0;
 
@@ -58,8 +58,11 @@ export function CodesScreen(): ReactNode {
           contentContainerStyle={styles.list}
         />
       )}
-      {naming && (
-        <NewCodeSheet onCreated={openCode} onClose={() => setNaming(false)} />
+      {adding && (
+        <NewCode
+          onDone={({ id }) => openCode(id)}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Screen>
   );

@@ -1,11 +1,41 @@
 import { atom } from "jotai";
+import uuid from "react-native-uuid";
 
-import { changeCodesAtom } from "#/atoms/saved";
+import { deviceAtom } from "#/atoms/device";
+import { changeCodesAtom, savedCodesAtom } from "#/atoms/saved";
 import { sayNotSavedAtom, toastAtom } from "#/atoms/toast";
 import { t } from "#/core/i18n";
-import type { QrCode } from "#/models/QrCode";
+import { isolated } from "#/core/text/userText";
+import { toIso } from "#/core/time/units";
+import { usersOfTargetAtom } from "#/features/belongings/users";
+import { type CodeContent, MAX_CODES, type QrCode } from "#/models/QrCode";
 
-import { usersOfCodeAtom } from "./codeUsers";
+const PAYLOAD_BYTES = 16;
+
+/** Whether another code fits. A toast says so when it does not. */
+export const checkCodeRoomAtom = atom(null, (get, set) => {
+  const fits = get(savedCodesAtom).length < MAX_CODES;
+  if (!fits) set(toastAtom, { text: t("codes.tooMany", { count: MAX_CODES }) });
+  return fits;
+});
+
+/** Resolves to the new code. Rejects, with nothing kept, if the write fails. */
+export const registerCodeAtom = atom(
+  null,
+  async (get, _set, name: string, content: CodeContent) => {
+    const createdAt = toIso(get(deviceAtom).clock.now());
+    const code: QrCode = { id: uuid.v4(), name, ...content, createdAt };
+    await get(changeCodesAtom)((codes) => [...codes, code]);
+    return code;
+  },
+);
+
+/** The same, for a random code of Roust's own. */
+export const createCodeAtom = atom(null, async (get, set, name: string) => {
+  const bytes = await get(deviceAtom).randomness.secureBytes(PAYLOAD_BYTES);
+  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0"));
+  return set(registerCodeAtom, name, { payload: `wq:${hex.join("")}` });
+});
 
 /** The payload stays, so the printout still works. Rejects if the write fails. */
 export const renameCodeAtom = atom(
@@ -20,15 +50,16 @@ export const renameCodeAtom = atom(
 export const deleteCodeAtom = atom(
   null,
   async (get, set, { id, name }: QrCode) => {
-    if (get(usersOfCodeAtom)(id).length > 0) {
-      set(toastAtom, { text: t("codes.inUse.title") });
+    if (get(usersOfTargetAtom)(id).length > 0) {
+      set(toastAtom, { text: t("codes.inUse") });
       return false;
     }
     try {
       await get(changeCodesAtom)((codes) =>
         codes.filter((code) => code.id !== id),
       );
-      set(toastAtom, { text: t("codes.deleted", { name }) });
+      const text = t("belongings.deleted", { name: isolated(name) });
+      set(toastAtom, { text });
       return true;
     } catch (error) {
       set(sayNotSavedAtom, error);

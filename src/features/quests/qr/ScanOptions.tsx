@@ -4,17 +4,20 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { savedCodesAtom } from "#/atoms/saved";
+import { CodeSheet } from "#/features/codes/components/CodeSheet";
+import { CodeTrial } from "#/features/codes/components/CodeTrial";
+import { NewCode } from "#/features/codes/components/NewCode";
+import { Printout } from "#/features/codes/components/Printout";
+import { checkCodeRoomAtom } from "#/features/codes/services/codeActions";
+import { codeOf, isRoustCode } from "#/models/QrCode";
 import type { StepOf } from "#/models/QuestStep";
 import { Button } from "#/ui/components/Button";
 import { OverlayPage } from "#/ui/components/OverlayPage";
 import { spacing } from "#/ui/tokens";
 
 import type { OptionsProps } from "../QuestKind";
-import { codeOf } from "./codeOf";
-import { CodeSheet } from "./CodeSheet";
-import { claimCodeRoomAtom } from "./naming/createCode";
-import { NewCodeSheet } from "./naming/NewCodeSheet";
-import { Printout } from "./printout/Printout";
+
+type Page = "list" | "new" | "printout" | "trial";
 
 /** Everything opens over the builder, so its draft stays as it is. */
 export function ScanOptions({
@@ -24,12 +27,12 @@ export function ScanOptions({
   const { t } = useTranslation();
   const codes = useAtomValue(savedCodesAtom);
   const code = codeOf(step, codes);
-  const claimRoom = useSetAtom(claimCodeRoomAtom);
-  const [open, setOpen] = useState<"list" | "new" | "printout" | null>(null);
+  const checkRoom = useSetAtom(checkCodeRoomAtom);
+  const [open, setOpen] = useState<Page | null>(null);
   const close = (): void => setOpen(null);
-  const startNew = (): void => setOpen(claimRoom() ? "new" : null);
+  const startNew = (): void => setOpen(checkRoom() ? "new" : null);
 
-  function choose(qrCodeId: string, next: typeof open): void {
+  function choose(qrCodeId: string, next: Page | null): void {
     onChange({ ...step, qrCodeId });
     setOpen(next);
   }
@@ -39,14 +42,14 @@ export function ScanOptions({
       {codes.length === 0 ? (
         <Button
           icon="plus"
-          label={t("qr.new")}
+          label={t("codes.new")}
           onPress={startNew}
           style={styles.action}
         />
       ) : (
         <Button
           tone="tonal"
-          label={t(code ? "qr.change" : "qr.choose")}
+          label={t(code ? "qr.change" : "codes.choose")}
           onPress={() => setOpen("list")}
           style={styles.action}
         />
@@ -54,8 +57,8 @@ export function ScanOptions({
       {code && (
         <Button
           tone="tonal"
-          label={t("qr.show")}
-          onPress={() => setOpen("printout")}
+          label={t(isRoustCode(code) ? "qr.show" : "qr.test")}
+          onPress={() => setOpen(isRoustCode(code) ? "printout" : "trial")}
           style={styles.action}
         />
       )}
@@ -68,8 +71,10 @@ export function ScanOptions({
         />
       )}
       {open === "new" && (
-        <NewCodeSheet
-          onCreated={(id) => choose(id, "printout")}
+        <NewCode
+          onDone={({ id }, way) =>
+            choose(id, way === "print" ? "printout" : null)
+          }
           onClose={close}
         />
       )}
@@ -78,6 +83,7 @@ export function ScanOptions({
           <Printout code={code} />
         </OverlayPage>
       )}
+      {open === "trial" && code && <CodeTrial code={code} onClose={close} />}
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { t } from "#/core/i18n";
+import { isolated } from "#/core/text/userText";
+import { codeOf } from "#/models/QrCode";
 import type { StepOf } from "#/models/QuestStep";
 
 import type { QuestKind } from "../QuestKind";
-import { codeOf } from "./codeOf";
 import { ScanOptions } from "./ScanOptions";
 import { ScanQuest } from "./ScanQuest";
 
@@ -13,9 +14,11 @@ export const qrKind: QuestKind<StepOf<"qr">> = {
   create: (id, codes) => ({ id, type: "qr", qrCodeId: codes[0]?.id ?? "" }),
   summary(step, codes) {
     const code = codeOf(step, codes);
-    return code ? t("qr.scan", { name: code.name }) : t("qr.noCode");
+    return code
+      ? t("codes.scan", { name: isolated(code.name) })
+      : t("qr.noCode");
   },
-  tag: (step, codes) => codeOf(step, codes)?.name ?? t("qr.name"),
+  tag: (step, codes) => isolated(codeOf(step, codes)?.name ?? t("qr.name")),
   Options: ScanOptions,
   Quest: ScanQuest,
   missingTarget: (step, codes) =>

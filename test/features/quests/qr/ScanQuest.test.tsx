@@ -46,11 +46,33 @@ test("Wrong code stays through missed frames, buzzes once, and then clears", asy
   expect(screen.queryByText("Wrong code")).toBeNull();
 });
 
-test("a wrong code left in view does not hold off the idle return", async () => {
+test("a product passes in another spelling, and its neighbour does not", async () => {
+  const tea = { ...aCode("Tea"), payload: "04252614", format: "upc-e" };
+  const { phone, camera } = await questing([scan(tea)], [tea]);
+  await camera.showCodes({ payload: "0042100005271", format: "ean-13" });
+  expect(screen.getByText("Wrong code")).toBeOnTheScreen();
+  await camera.showCodes({ payload: "0042100005264", format: "ean-13" });
+  expect(phone.sound).toBeNull();
+});
+
+test("trying one wrong code after another keeps the quest open", async () => {
   const { phone, camera, wait } = await scanning(kitchen);
   await camera.open();
-  await wait(59_000);
-  await camera.showCodes(hall.payload);
+  for (const payload of ["cereal", "milk", "cereal"]) {
+    await wait(40_000);
+    await camera.showCodes(payload);
+  }
+  await wait(40_000);
+  expect(phone.session.state).toBe("questing");
+});
+
+test("wrong codes left in view do not hold off the idle return", async () => {
+  const { phone, camera, wait } = await scanning(kitchen);
+  await camera.showCodes("cereal", "milk");
+  await wait(30_000);
+  await camera.showCodes("milk");
+  await wait(29_000);
+  await camera.showCodes("milk", "cereal");
   await wait(1000);
   expect(phone.session.state).toBe("ringing");
 });

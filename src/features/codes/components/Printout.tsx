@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type Svg from "react-native-svg";
 
-import { CameraTrial } from "#/features/quests/camera/CameraTrial";
 import { useIsCompact } from "#/hooks/useIsCompact";
 import type { QrCode } from "#/models/QrCode";
 import { Button } from "#/ui/components/Button";
@@ -11,9 +10,9 @@ import { FieldError } from "#/ui/components/FieldError";
 import { Text } from "#/ui/components/Text";
 import { radius, spacing } from "#/ui/tokens";
 
-import { ScanQuest } from "../ScanQuest";
-import { PAPER } from "./paper";
-import { useSending } from "./useSending";
+import { useSending } from "../hooks/useSending";
+import { PAPER } from "../services/paper";
+import { CodeTrial } from "./CodeTrial";
 
 const CodePicture = lazy(async () => ({
   default: (await import("./CodePicture")).CodePicture,
@@ -22,7 +21,7 @@ const CodePicture = lazy(async () => ({
 /** A code shown large, with the ways to get it onto paper and to test that. */
 export function Printout({ code }: { code: QrCode }): ReactNode {
   const { t } = useTranslation();
-  const { id, name } = code;
+  const { name } = code;
   const [drawing, setDrawing] = useState<Svg | null>(null);
   const { error, send } = useSending(drawing, name);
   const [testing, setTesting] = useState(false);
@@ -34,7 +33,7 @@ export function Printout({ code }: { code: QrCode }): ReactNode {
       <View
         accessible
         role="img"
-        aria-label={t("qr.printout.picture", { name })}
+        aria-label={t("codes.printout.picture", { name })}
         style={[styles.paper, isCompact && styles.smallPaper]}
       >
         <Suspense>
@@ -42,43 +41,37 @@ export function Printout({ code }: { code: QrCode }): ReactNode {
         </Suspense>
       </View>
       <Text color="muted" centered style={styles.advice}>
-        {t("qr.printout.advice")}
+        {t("codes.printout.advice")}
       </Text>
       <View style={styles.actions}>
         <FieldError message={error} />
         <Button
           tone="text"
-          label={t("qr.printout.print")}
-          disabled={!drawing}
-          onPress={() => send("print")}
-        />
-        <Button
-          size={size}
-          icon="printer-outline"
-          label={t("qr.printout.share")}
-          disabled={!drawing}
-          onPress={() => send("share")}
-        />
-        <Button
-          size={size}
-          tone="tonal"
           icon="qrcode-scan"
-          label={t("qr.test.action")}
+          label={t("codes.printout.test")}
           onPress={() => setTesting(true)}
         />
+        <View style={styles.pair}>
+          <Button
+            size={size}
+            tone="tonal"
+            icon="share-variant-outline"
+            label={t("codes.printout.share")}
+            disabled={!drawing}
+            onPress={() => send("share")}
+            style={styles.half}
+          />
+          <Button
+            size={size}
+            icon="printer-outline"
+            label={t("codes.printout.print")}
+            disabled={!drawing}
+            onPress={() => send("print")}
+            style={styles.half}
+          />
+        </View>
       </View>
-      {testing && (
-        <CameraTrial
-          title={t("qr.test.action")}
-          Quest={ScanQuest}
-          step={{ id, type: "qr", qrCodeId: id }}
-          success={{
-            title: t("qr.test.title"),
-            detail: t("qr.test.detail"),
-          }}
-          onClose={() => setTesting(false)}
-        />
-      )}
+      {testing && <CodeTrial code={code} onClose={() => setTesting(false)} />}
     </ScrollView>
   );
 }
@@ -108,4 +101,6 @@ const styles = StyleSheet.create({
   },
   advice: { flexGrow: 1, paddingHorizontal: spacing.base },
   actions: { gap: spacing.sm },
+  pair: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  half: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import Svg, { G, Rect, Text, TSpan } from "react-native-svg";
 import type { QrCode } from "#/models/QrCode";
 import { fonts } from "#/ui/typography";
 
-import { CODE_SIZE, nameSize, PAPER, QUIET_ZONE } from "./paper";
+import { CODE_SIZE, nameSize, PAPER, QUIET_ZONE } from "../services/paper";
 
 interface Props {
   code: QrCode;
@@ -37,7 +37,7 @@ export function CodePicture({ code, ref }: Props): ReactNode {
         y={1304}
         size={48}
         font={fonts.regular}
-        text={t("qr.printout.caption")}
+        text={t("codes.printout.caption")}
       />
     </Svg>
   );

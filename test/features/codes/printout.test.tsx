@@ -3,9 +3,9 @@ import fc from "fast-check";
 import { createStore, Provider } from "jotai";
 
 import { deviceAtom } from "#/atoms/device";
-import { CodePicture } from "#/features/quests/qr/printout/CodePicture";
-import { fileNameOf, PAPER } from "#/features/quests/qr/printout/paper";
-import { useSending } from "#/features/quests/qr/printout/useSending";
+import { CodePicture } from "#/features/codes/components/CodePicture";
+import { fileNameOf, PAPER } from "#/features/codes/services/paper";
+import { useSending } from "#/features/codes/hooks/useSending";
 
 import { aCode } from "../../../fakes/codes";
 
@@ -27,6 +27,7 @@ test("any name makes a file name that Android accepts", () => {
   fits("👨‍👩‍👧‍👦".repeat(30));
   fc.assert(
     fc.property(fc.oneof(fc.string(), fc.string({ unit: "grapheme" })), fits),
+    { seed: 1 },
   );
 });
 
@@ -42,7 +43,7 @@ test("a phone that cannot print says so, and can still share", async () => {
     print: () => Promise.reject(new Error("No print service")),
   };
   const store = createStore();
-  store.set(deviceAtom, { sharing });
+  store.set(deviceAtom, { sharing, log: { error: jest.fn() } });
   const drawing = { toDataURL: (done, size) => done(`${size.width} wide`) };
   const { result } = renderHook(() => useSending(drawing, "Kitchen"), {
     wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,

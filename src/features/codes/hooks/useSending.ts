@@ -5,7 +5,7 @@ import type Svg from "react-native-svg";
 import type { Sharing } from "#/core/device/Sharing";
 import { useDevice } from "#/hooks/useDevice";
 
-import { fileNameOf, PAPER } from "./paper";
+import { fileNameOf, PAPER } from "../services/paper";
 
 interface Sending {
   error: string | undefined;
@@ -15,7 +15,7 @@ interface Sending {
 /** Hands the drawing, as a PNG, to the share sheet or to a printer. */
 export function useSending(drawing: Svg | null, name: string): Sending {
   const { t } = useTranslation();
-  const { sharing } = useDevice();
+  const { sharing, log } = useDevice();
   const isEncoding = useRef(false);
   const [error, setError] = useState<string>();
 
@@ -27,9 +27,12 @@ export function useSending(drawing: Svg | null, name: string): Sending {
       drawing.toDataURL(resolve, PAPER),
     );
     isEncoding.current = false;
-    await sharing[way]({ name: fileNameOf(name), pngBase64 }).catch(() =>
-      setError(t(`qr.printout.${way}Failed`)),
-    );
+    try {
+      await sharing[way]({ name: fileNameOf(name), pngBase64 });
+    } catch (cause) {
+      log.error(`Could not ${way} a code`, cause);
+      setError(t(`codes.printout.${way}Failed`));
+    }
   }
 
   return { error, send };
