@@ -39,17 +39,29 @@ export function playableSound(...candidates: string[]): SoundId {
   return candidates.find(isBuiltIn) ?? STANDARD_SOUND;
 }
 
-/** The sounds that an alarm takes in turn. One that is gone gives way to the default. */
+/** A sound that is gone gives way to the default. */
+export function soundOrDefault(
+  soundId: string,
+  defaultSoundId: string,
+  ownSounds: OwnSound[],
+): string {
+  const found = [soundId, defaultSoundId].find((id) => exists(id, ownSounds));
+  return found ?? STANDARD_SOUND;
+}
+
+/** The ticked sounds that are still here, or else the alarm's one sound. */
 export function soundsInTurn(
   { soundId, soundIds = [] }: SoundChoice,
   defaultSoundId: string,
   ownSounds: OwnSound[],
 ): string[] {
-  const exists = (id: string): boolean =>
-    isBuiltIn(id) || ownSounds.some((own) => own.id === id);
-  const ticked = [...new Set(soundIds)].filter(exists);
+  const ticked = [...new Set(soundIds)].filter((id) => exists(id, ownSounds));
   if (ticked.length > 0) return ticked;
-  return [[soundId, defaultSoundId].find(exists) ?? STANDARD_SOUND];
+  return [soundOrDefault(soundId, defaultSoundId, ownSounds)];
+}
+
+function exists(id: string, ownSounds: OwnSound[]): boolean {
+  return isBuiltIn(id) || ownSounds.some((own) => own.id === id);
 }
 
 export function isBuiltIn(id: string): id is SoundId {

@@ -1,4 +1,5 @@
-import { SOUND_REFUSALS, type Sounds } from "../Sounds";
+import { SOUND_REFUSALS, type Sounds } from "#/core/device/Sounds";
+
 import type { Spec } from "./specs/NativeRoustSounds";
 
 /** Some file providers do not call Ogg or FLAC audio. */
