@@ -1,6 +1,5 @@
 import { useStore } from "jotai";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import uuid from "react-native-uuid";
 
 import { readGrantsAtom } from "#/atoms/permissions";
@@ -13,12 +12,12 @@ import { Sheet } from "#/ui/components/Sheet";
 import { kindOf, QUEST_KINDS } from "../questKinds";
 
 interface Props {
+  title: string;
   onAdd(step: QuestStep): void;
   onClose(): void;
 }
 
-export function AddQuestSheet({ onAdd, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+export function AddQuestSheet({ title, onAdd, onClose }: Props): ReactNode {
   const { permissions } = useDevice();
   const store = useStore();
 
@@ -32,7 +31,7 @@ export function AddQuestSheet({ onAdd, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title={t("builder.add")} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       {Object.values(QUEST_KINDS).map(({ icon, name, pitch, create }) => (
         <Row
           key={name()}

@@ -25,21 +25,23 @@ export const ChainBuilder = memo(({ chain, onChange }: Props): ReactNode => {
   const [openId, setOpenId] = useState(
     chain.length === 1 ? chain[0]?.id : undefined,
   );
-  const [layer, setLayer] = useState<"add" | "preview" | null>(null);
-  const [refusal, setRefusal] = useState<"full" | "last" | null>(null);
+  const [layer, setLayer] = useState<"add" | "replace" | "preview" | null>(
+    null,
+  );
+  const [refusedMore, setRefusedMore] = useState(false);
   const [previewMs, setPreviewMs] = useState<number | null>(null);
   const limit = CHAIN_LENGTH.max;
   const closeLayer = (): void => setLayer(null);
 
   function change(edited: QuestStep[]): void {
-    if (edited.length < CHAIN_LENGTH.min) return setRefusal("last");
-    setRefusal(null);
+    if (edited.length < CHAIN_LENGTH.min) return setLayer("replace");
+    setRefusedMore(false);
     setPreviewMs(null);
     onChange(edited);
   }
 
   function add(step: QuestStep): void {
-    change([...chain, step]);
+    change(layer === "replace" ? [step] : [...chain, step]);
     setOpenId(step.id);
     closeLayer();
   }
@@ -53,7 +55,7 @@ export const ChainBuilder = memo(({ chain, onChange }: Props): ReactNode => {
     <>
       <SectionTitle
         title={t("quests.chain")}
-        aside={t("builder.length", { amount: chain.length, limit })}
+        aside={t("builder.limit", { count: limit })}
       />
       <Card style={styles.card}>
         <StepList
@@ -62,9 +64,9 @@ export const ChainBuilder = memo(({ chain, onChange }: Props): ReactNode => {
           onOpen={setOpenId}
           onChange={change}
         />
-        {refusal && (
+        {refusedMore && (
           <FieldError
-            message={t(`builder.${refusal}`, { limit })}
+            message={t("builder.full", { count: limit })}
             style={styles.note}
           />
         )}
@@ -86,7 +88,7 @@ export const ChainBuilder = memo(({ chain, onChange }: Props): ReactNode => {
             icon="plus"
             label={t("builder.add")}
             onPress={() =>
-              chain.length < limit ? setLayer("add") : setRefusal("full")
+              chain.length < limit ? setLayer("add") : setRefusedMore(true)
             }
             style={styles.action}
           />
@@ -99,7 +101,13 @@ export const ChainBuilder = memo(({ chain, onChange }: Props): ReactNode => {
           />
         </View>
       </Card>
-      {layer === "add" && <AddQuestSheet onAdd={add} onClose={closeLayer} />}
+      {(layer === "add" || layer === "replace") && (
+        <AddQuestSheet
+          title={t(`builder.${layer}`)}
+          onAdd={add}
+          onClose={closeLayer}
+        />
+      )}
       {layer === "preview" && (
         <ChainPreview
           chain={chain}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedCodesAtom } from "#/atoms/saved";
+import { savedCodesAtom, savedThingsAtom } from "#/atoms/saved";
 import type { QuestStep } from "#/models/QuestStep";
 import { IconButton } from "#/ui/components/IconButton";
 import { IconTile } from "#/ui/components/IconTile";
@@ -34,12 +34,14 @@ export function StepCard({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const codes = useAtomValue(savedCodesAtom);
+  const things = useAtomValue(savedThingsAtom);
   const { icon, summary, Options } = kindOf(step);
   const name = kindOf(step).name();
   const isAlone = place.total === 1;
 
   return (
     <View
+      collapsable={false}
       role="group"
       aria-label={name}
       style={[styles.card, isOpen && styles.open]}
@@ -55,7 +57,7 @@ export function StepCard({
           <View style={styles.words}>
             <Text maxFontSizeMultiplier={1.6}>{name}</Text>
             <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6}>
-              {summary(step, codes)}
+              {summary(step, codes, things)}
             </Text>
           </View>
         </Touchable>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
-import { savedCodesAtom } from "#/atoms/saved";
+import { savedCodesAtom, savedThingsAtom } from "#/atoms/saved";
 import { useDevice } from "#/hooks/useDevice";
 import type { QuestStep } from "#/models/QuestStep";
 import { Button } from "#/ui/components/Button";
@@ -18,6 +18,7 @@ export function StepProblems({ step }: { step: QuestStep }): ReactNode {
   const { t } = useTranslation();
   const { motion } = useDevice();
   const codes = useAtomValue(savedCodesAtom);
+  const things = useAtomValue(savedThingsAtom);
   const grants = useAtomValue(grantsAtom);
   const fix = useSetAtom(fixPermissionAtom);
   const { needs, missingTarget } = kindOf(step);
@@ -25,7 +26,7 @@ export function StepProblems({ step }: { step: QuestStep }): ReactNode {
   return (
     <>
       <FieldError
-        message={missingTarget?.(step, codes)}
+        message={missingTarget?.(step, codes, things)}
         style={styles.problem}
       />
       {needs === "accelerometer" && !motion.hasAccelerometer() && (

@@ -31,6 +31,16 @@ test("TalkBack is offered the moves that are possible, and they reorder", async 
   ]);
 });
 
+test("removing the only step opens the picker, and closing that keeps the step", async () => {
+  const phone = await openEditor();
+  await press("Remove Simple");
+  await press("Close");
+  await press("Remove Simple");
+  await press(/^Math/);
+  await press("Save");
+  expect(phone.alarms[0].quests).toMatchObject([{ type: "math" }]);
+});
+
 test("each step says what it lacks, and only Fix leaves for the system settings", async () => {
   const { handset } = await openEditor();
   handset.motion.fitted = false;
