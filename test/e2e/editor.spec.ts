@@ -75,19 +75,63 @@ test("leaving asks first only if something changed", async ({ phone }) => {
   await expect(phone.text("No alarms yet")).toBeVisible();
 });
 
-test("the dial sets the hour, then the minute", async ({ phone, page }) => {
+test("a time is typed or pasted straight through, from Hour", async ({
+  phone,
+  page,
+}) => {
+  await phone.start({ now: "2027-01-11T21:40:00Z", hours: 12 });
+  await phone.tap("Add alarm");
+  for (const [keys, time] of [
+    ["0630", "Tomorrow, 6:30 AM"],
+    ["21:05", "Tomorrow, 9:05 PM"],
+    ["230", "Tomorrow, 2:30 AM"],
+    ["950", "Today, 9:50 PM"],
+    ["8.15", "Tomorrow, 8:15 AM"],
+    ["๐๗๔๕", "Tomorrow, 7:45 AM"],
+  ]) {
+    await phone.field("Hour").clear();
+    await page.keyboard.type(keys);
+    await expect(phone.text(time)).toBeInViewport();
+  }
+  await expect(phone.field("Hour")).toHaveValue("07");
+  await expect(phone.field("Minute")).toHaveValue("45");
+
+  await phone.field("Hour").fill("130");
+  await phone.tap("Save");
+  await expect.poll(() => phone.armed()).toEqual(["2027-01-12T01:30Z"]);
+});
+
+test("the dial changes nothing until OK, and keeps a half-typed time", async ({
+  phone,
+  page,
+}) => {
+  async function pick(...marks) {
+    await phone.tap("Pick on a clock face");
+    await phone.button("OK").hover();
+    for (const mark of marks) {
+      const { x, y } = await phone.centreOf(
+        page.getByRole("dialog").getByText(mark),
+      );
+      await page.touchscreen.tap(x, y);
+    }
+    await expect(phone.button(`Set minutes, now ${marks[1]}`)).toBeVisible();
+  }
+
   await phone.start();
   await phone.tap("Add alarm");
-  await phone.tap("Pick on a clock face");
-  await phone.button("OK").hover();
-  for (const mark of ["21", "45"]) {
-    const { x, y } = await phone.centreOf(
-      page.getByRole("dialog").getByText(mark),
-    );
-    await page.touchscreen.tap(x, y);
-  }
+  await phone.field("Minute").clear();
+  await pick("09", "45");
+  await phone.call("press", "back");
+  await expect(phone.field("Hour")).toHaveValue("07");
+  await expect(phone.field("Minute")).toHaveValue("");
+
+  await pick("21", "45");
   await phone.tap("OK");
   await expect(phone.text("Rings in 15 h 45 min")).toBeVisible();
+  await phone.tap("Save");
+  await expect
+    .poll(() => phone.stored("alarms"))
+    .toMatchObject([{ hour: 21, minute: 45 }]);
 });
 
 test("a sound can be heard before it is chosen", async ({ phone, page }) => {
@@ -103,5 +147,7 @@ test("a sound can be heard before it is chosen", async ({ phone, page }) => {
   await phone.tap("Save");
   await expect
     .poll(() => phone.stored("alarms"))
-    .toMatchObject([{ soundId: "klaxon", quests: [{ holdSeconds: 4 }] }]);
+    .toMatchObject([
+      { soundId: "klaxon", volume: 80, quests: [{ holdSeconds: 4 }] },
+    ]);
 });

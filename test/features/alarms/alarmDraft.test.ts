@@ -1,73 +1,151 @@
 import {
+  alarmOf,
   blankAlarm,
-  checkDraft,
+  differs,
   draftOf,
+  errorsOf,
+  finished,
+  newDraft,
+  withFields,
+  withTime,
 } from "#/features/alarms/services/alarmDraft";
+import {
+  typedInHour,
+  typedInMinute,
+  withPeriod,
+} from "#/features/alarms/services/typedTime";
 import { FIRST_SETTINGS } from "#/models/Settings";
 
 import { aCode, find, scan } from "../../fakes/codes";
-import { FakePhone } from "../../fakes/FakePhone";
-import { anAlarm } from "../../fakes/records";
+import { anAlarm, DAILY } from "../../fakes/records";
+import { aContext } from "./contexts";
 
-const check = (fields) =>
-  checkDraft({ ...draftOf(anAlarm(), true, FIRST_SETTINGS), ...fields }, []);
-const typing = (hour, period = null, minute = "30") =>
-  check({ time: { hour, minute, period } });
+const MORNING = aContext();
+const EVENING = aContext({ now: "2027-01-11T21:40Z" });
 
-test("a new alarm is for the next full hour, with safe defaults", () => {
-  const { clock } = new FakePhone({ now: "2027-01-11T23:20Z" }).handset;
-  expect(blankAlarm(clock, FIRST_SETTINGS)).toMatchObject({
-    hour: 0,
+const blank = () => blankAlarm({ now: () => EVENING.now }, FIRST_SETTINGS);
+const errors = (fields) => errorsOf(anAlarm(fields), [], [], MORNING);
+const typing = (draft, text, context = EVENING) =>
+  withTime(draft, typedInHour(draft.time, text), context);
+const hourOf = (draft) => alarmOf(draft, EVENING).hour;
+
+test("a new alarm is once at 07:00, with every option off", () => {
+  expect(blank()).toEqual({
+    id: expect.any(String),
+    createdAt: "2027-01-11T21:40:00.000Z",
+    hour: 7,
     minute: 0,
+    label: "",
+    enabled: true,
     repeatDays: [],
+    soundId: FIRST_SETTINGS.defaultSoundId,
     volume: 80,
     vibrate: true,
     preAlarmMinutes: 0,
     volumeLock: false,
-    quests: [{ type: "simple", holdSeconds: 3 }],
+    quests: [{ id: expect.any(String), type: "simple", holdSeconds: 3 }],
+  });
+});
+
+describe("on a 12-hour phone at 21:40", () => {
+  const fresh = () => newDraft(blank(), false);
+
+  test.each([
+    ["630", 6],
+    ["940", 9],
+    ["941", 21],
+    ["955", 21],
+    ["956", 9],
+    ["1215", 0],
+    ["2105", 21],
+  ])("a new alarm typed as %s is in hour %d", (text, hour) => {
+    expect(hourOf(typing(fresh(), text))).toBe(hour);
+  });
+
+  test("a guess at PM ends with another time, a weekday or a date", () => {
+    const soon = typing(fresh(), "945");
+    expect(hourOf(typing(soon, "630"))).toBe(6);
+    expect(hourOf(withFields(soon, { repeatDays: [1] }))).toBe(9);
+    expect(hourOf(withFields(soon, { dates: ["2027-02-01"] }))).toBe(9);
+    expect(hourOf(withFields(soon, { label: "Tea" }))).toBe(21);
+  });
+
+  test("the PM of a typed 18 outlasts new minutes", () => {
+    const draft = typing(fresh(), "1805");
+    expect(draft.time).toMatchObject({ hour: "06", period: "pm" });
+    expect(
+      hourOf(withTime(draft, typedInMinute(draft.time, "20"), EVENING)),
+    ).toBe(18);
+  });
+
+  test("a period that was touched, or saved, stays", () => {
+    const touching = (period) =>
+      withTime(fresh(), withPeriod(fresh().time, period), EVENING);
+    expect(hourOf(typing(touching("am"), "945"))).toBe(9);
+    expect(hourOf(typing(touching("pm"), "630"))).toBe(18);
+    expect(
+      hourOf(typing(draftOf(anAlarm({ hour: 19 }), false, EVENING), "630")),
+    ).toBe(18);
+  });
+});
+
+describe("changing the time", () => {
+  const retimed = (fields, text, context = MORNING) =>
+    alarmOf(
+      typing(draftOf(anAlarm(fields), true, context), text, context),
+      context,
+    );
+  const exceptions = {
+    repeatDays: [1, 2],
+    dates: ["2027-01-16"],
+    skips: ["2027-01-11", "2027-01-12"],
+  };
+
+  test("keeps the dates and the skips after today", () => {
+    expect(retimed(exceptions, "800")).toMatchObject({
+      dates: ["2027-01-16"],
+      skips: ["2027-01-12"],
+    });
+  });
+
+  test("to the same time keeps today's skip", () => {
+    expect(retimed(exceptions, "700")).toMatchObject(exceptions);
+  });
+
+  test("ends today's move, unless that would leave today silent", () => {
+    const moves = { "2027-01-11": "09:00", "2027-01-12": "10:00" };
+    const moved = { repeatDays: DAILY, moves };
+    expect(retimed(moved, "800").moves).toEqual({ "2027-01-12": "10:00" });
+    expect(retimed(moved, "500").moves).toEqual(moves);
+  });
+
+  test("ends a one-off's move, which would hide the new time", () => {
+    expect(
+      retimed({ moves: { "2027-01-12": "10:00" } }, "800", EVENING).moves,
+    ).toBeUndefined();
   });
 });
 
 test.each([
-  ["7", null, 7],
-  ["07", null, 7],
-  [" 7 ", null, 7],
-  ["７", null, 7],
-  ["٠٧", null, 7],
-  ["12", "am", 0],
-  ["12", "pm", 12],
-  ["7", "pm", 19],
-  ["18", "am", 18],
-  ["0", "pm", 0],
-])("the hour '%s' %s is %d", (text, period, hour) => {
-  expect(typing(text, period).alarm).toMatchObject({ hour, minute: 30 });
+  [" Gym ", "Gym"],
+  ["Cafe\u0301", "Caf\u00E9"],
+  ["\u200D", ""],
+  ["\u3164 \u202E", ""],
+])("the label %j is stored as %j", (label, stored) => {
+  expect(finished(anAlarm({ label })).label).toBe(stored);
 });
 
-test.each(["25", "24", "6a", "", "-1", "7.5", "1e1", "0x7", "730", "1 2"])(
-  "the hour '%s' is refused",
-  (text) => {
-    expect(typing(text)).toMatchObject({
-      alarm: null,
-      errors: { hour: expect.stringContaining("0 to 23") },
-    });
-  },
-);
-
-test("minute 60 is refused", () => {
-  expect(typing("7", null, "60").errors.minute).toMatch("0 to 59");
-});
-
-test("a label is trimmed, and measured as it is read", () => {
-  const family = "👨‍👩‍👧".repeat(40);
-  expect(check({ label: `  ${family} ` }).alarm.label).toBe(family);
-  expect(check({ label: "x".repeat(41) }).errors.label).toMatch(
+test("a label is measured as it is read, up to 1,000 code units", () => {
+  expect(errors({ label: `  ${"👨‍👩‍👧".repeat(40)} ` }).label).toBeUndefined();
+  expect(errors({ label: "x".repeat(41) }).label).toMatch("40 characters");
+  expect(errors({ label: `e${"\u0301".repeat(1000)}` }).label).toMatch(
     "40 characters",
   );
 });
 
 test("volume 0 needs vibration", () => {
-  expect(check({ volume: 0 }).alarm).not.toBeNull();
-  expect(check({ volume: 0, vibrate: false }).errors.volume).toMatch(
+  expect(errors({ volume: 0 }).volume).toBeUndefined();
+  expect(errors({ volume: 0, vibrate: false }).volume).toMatch(
     "nothing would wake you",
   );
 });
@@ -75,16 +153,28 @@ test("volume 0 needs vibration", () => {
 test.each([scan(aCode("Deleted")), find("unicorn")])(
   "a $type step needs a target that exists",
   (step) => {
-    expect(check({ quests: [find("cup"), step] })).toMatchObject({
-      alarm: null,
-      errors: { quests: expect.any(String) },
-    });
+    expect(errors({ quests: [find("cup"), step] }).quests).toEqual(
+      expect.any(String),
+    );
   },
 );
 
-test("an unknown sound opens as the default one", () => {
-  const settings = { ...FIRST_SETTINGS, defaultSoundId: "siren" };
-  expect(draftOf(anAlarm({ soundId: "gong" }), true, settings).soundId).toBe(
-    "siren",
+test.each([
+  [{ dates: [] }, "No date is chosen"],
+  [{ hour: 5, dates: ["2027-01-11"] }, "That time has passed"],
+  [{ dates: ["2027-01-12"], skips: ["2027-01-12"] }, "is skipped"],
+  [
+    { rotation: { start: "2027-01-11", length: 8, on: [] } },
+    "No day of the rotation",
+  ],
+])("the schedule %j is refused with its reason", (fields, reason) => {
+  expect(errors(fields).schedule).toMatch(reason);
+});
+
+test("an option that is off again is no change", () => {
+  const alarm = anAlarm();
+  expect(differs({ ...alarm, guarded: false, checkMinutes: 0 }, alarm)).toBe(
+    false,
   );
+  expect(differs({ ...alarm, volume: 0 }, alarm)).toBe(true);
 });

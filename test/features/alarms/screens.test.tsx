@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 
 import { t } from "#/core/i18n";
 
@@ -54,21 +54,6 @@ test("a row says that the phone refused its request", async () => {
   await press("Add alarm");
   await press("Save");
   expect(screen.getByText(t("alarms.refused"))).toBeOnTheScreen();
-});
-
-test("leaving a time field tidies a good time, and never clamps a bad one", async () => {
-  await shownApp({ uses24Hours: false });
-  await press("Add alarm");
-  const hour = screen.getByLabelText("Hour");
-  for (const [typed, shown] of [
-    [" 18", "06"],
-    ["25", "25"],
-  ]) {
-    fireEvent.changeText(hour, typed);
-    fireEvent(hour, "blur");
-    expect(hour).toHaveDisplayValue(shown);
-    expect(screen.getByRole("radio", { name: "PM" })).toBeChecked();
-  }
 });
 
 test.each([

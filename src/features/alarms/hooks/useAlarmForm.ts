@@ -1,51 +1,78 @@
-import equal from "fast-deep-equal";
-import { useStore } from "jotai";
-import { useCallback, useState } from "react";
+import { useAtomValue, useStore } from "jotai";
+import { useCallback, useMemo, useState } from "react";
 
+import { scheduleContextAtom } from "#/atoms/alarms";
+import { uses24HoursAtom } from "#/atoms/clock";
 import {
   savedAlarmsAtom,
   savedCodesAtom,
   savedSettingsAtom,
+  savedThingsAtom,
 } from "#/atoms/saved";
 import { useDevice } from "#/hooks/useDevice";
+import type { AlarmDefinition } from "#/models/Alarm";
 
 import {
-  type AlarmDraft,
+  alarmOf,
   blankAlarm,
-  checkDraft,
+  differs,
   type DraftErrors,
   draftOf,
+  errorsOf,
+  identity,
+  newDraft,
+  withFields,
+  withTime,
 } from "../services/alarmDraft";
+import { readTime, type TypedTime } from "../services/typedTime";
+
+export type EditAlarm = (fields: Partial<AlarmDefinition>) => void;
 
 export interface AlarmForm {
-  draft: AlarmDraft;
+  kind: "new" | "saved" | "copy";
+  alarm: AlarmDefinition;
+  time: TypedTime;
   errors: DraftErrors;
-  edit(fields: Partial<AlarmDraft>): void;
+  hasChanges: boolean;
+  edit: EditAlarm;
+  editTime(time: TypedTime): void;
+  /** Goes on with a copy of the draft. The saved alarm stays as it is. */
+  duplicate(): void;
 }
 
-/** The editor's draft, of the alarm with this id or else of a new one. */
+/** The editor's draft: of the alarm with this id, or of a new one with these fields. */
 export function useAlarmForm(
   alarmId: string | undefined,
-): AlarmForm & ReturnType<typeof checkDraft> & { hasChanges: boolean } {
+  preset: Partial<AlarmDefinition> | undefined,
+): AlarmForm {
   const { clock } = useDevice();
   const store = useStore();
+  const context = useAtomValue(scheduleContextAtom);
+  const codes = useAtomValue(savedCodesAtom);
+  const things = useAtomValue(savedThingsAtom);
   const [original] = useState(() => {
-    const settings = store.get(savedSettingsAtom);
-    const alarm =
-      store.get(savedAlarmsAtom).find(({ id }) => id === alarmId) ??
-      blankAlarm(clock, settings);
-    return draftOf(alarm, clock.uses24Hours(), settings);
+    const uses24Hours = store.get(uses24HoursAtom);
+    const saved = store.get(savedAlarmsAtom).find(({ id }) => id === alarmId);
+    if (saved) return draftOf(saved, uses24Hours, context);
+    const blank = blankAlarm(clock, store.get(savedSettingsAtom));
+    return newDraft({ ...blank, ...preset }, uses24Hours);
   });
   const [draft, setDraft] = useState(original);
-  const edit = useCallback<AlarmForm["edit"]>(
-    (fields) => setDraft((current) => ({ ...current, ...fields })),
+  const alarm = useMemo(() => alarmOf(draft, context), [draft, context]);
+  const edit = useCallback<EditAlarm>(
+    (fields) => setDraft((current) => withFields(current, fields)),
     [],
   );
+  const unsavedKind = alarm.id === original.alarm.id ? "new" : "copy";
 
   return {
-    draft,
-    ...checkDraft(draft, store.get(savedCodesAtom)),
-    hasChanges: !equal(draft, original),
+    kind: alarm.id === alarmId ? "saved" : unsavedKind,
+    alarm,
+    time: draft.time,
+    errors: errorsOf(alarm, codes, things, context),
+    hasChanges: !readTime(draft.time) || differs(alarm, original.alarm),
     edit,
+    editTime: (time) => setDraft((current) => withTime(current, time, context)),
+    duplicate: () => edit(identity(clock, alarm.quests)),
   };
 }

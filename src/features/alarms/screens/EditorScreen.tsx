@@ -1,6 +1,12 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import { type ReactNode, useCallback, useRef, useState } from "react";
+import {
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
@@ -9,87 +15,123 @@ import { ChainBuilder } from "#/features/quests/builder/ChainBuilder";
 import { useLeaveGuard } from "#/hooks/useLeaveGuard";
 import { MAX_LABEL_LENGTH } from "#/models/Alarm";
 import type { QuestStep } from "#/models/QuestStep";
-import { Button } from "#/ui/components/Button";
 import { FormScreen } from "#/ui/components/FormScreen";
+import { IconButton } from "#/ui/components/IconButton";
 import { CardColumn } from "#/ui/components/Screen";
 import { TextField } from "#/ui/components/TextField";
 
-import { SoundCard } from "../components/editor/SoundCard";
+import { useRingsIn } from "../hooks/useRingsIn";
+import { StayingUpCard } from "../components/editor/StayingUpCard";
 import { TimeCard } from "../components/editor/TimeCard";
+import { WakingCard } from "../components/editor/WakingCard";
 import { useAlarmForm } from "../hooks/useAlarmForm";
-import { deleteAlarmAtom, saveAlarmAtom } from "../services/alarmActions";
+import {
+  claimRoomAtom,
+  deleteAlarmAtom,
+  saveAlarmAtom,
+} from "../services/alarmActions";
+import { finished } from "../services/alarmDraft";
+import { readTime } from "../services/typedTime";
 
-type Props = StaticScreenProps<{ alarmId?: string }>;
+type Props = StaticScreenProps<ReactNavigation.RootParamList["Editor"]>;
 
 export function EditorScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
-  const { alarmId } = route.params;
-  const { alarm, hasChanges, ...form } = useAlarmForm(alarmId);
-  const { draft, errors, edit } = form;
-  const guard = useLeaveGuard(hasChanges);
+  const { alarmId, date, preset, needsDate = false } = route.params;
+  const form = useAlarmForm(alarmId, date ? { dates: [date] } : preset);
+  const { alarm, errors, edit } = form;
+  const ringsIn = useRingsIn(form);
+  const guard = useLeaveGuard(form.hasChanges);
   const saveAlarm = useSetAtom(saveAlarmAtom);
   const deleteAlarm = useSetAtom(deleteAlarmAtom);
+  const claimRoom = useSetAtom(claimRoomAtom);
   const showToast = useSetAtom(toastAtom);
   const [triedToSave, setTriedToSave] = useState(false);
+  // The options lie below the fold, so the first frame need not wait for them.
+  const showsOptions = useDeferredValue(true, false);
   const column = useRef<ScrollView>(null);
   const editChain = useCallback(
     (quests: QuestStep[]) => edit({ quests }),
     [edit],
   );
 
-  function revealError(): void {
-    setTriedToSave(true);
-    if (errors.hour || errors.minute || errors.label) {
-      column.current?.scrollTo({ y: 0 });
-    } else if (errors.quests) showToast({ text: errors.quests });
-    else column.current?.scrollToEnd();
-  }
-
   async function save(): Promise<boolean> {
-    if (alarm) return saveAlarm(alarm);
-    revealError();
+    const isWrongAtTop =
+      !readTime(form.time) || errors.schedule || errors.label;
+    const errorBelow = errors.quests ?? errors.volume;
+    if (isWrongAtTop) column.current?.scrollTo({ y: 0 });
+    else if (errorBelow) showToast({ text: errorBelow, isError: true });
+    else return saveAlarm(finished(alarm));
+    setTriedToSave(true);
     return false;
   }
 
-  async function remove(): Promise<void> {
-    if (await deleteAlarm(draft.id)) guard.leave();
+  function duplicate(): void {
+    if (!claimRoom()) return;
+    form.duplicate();
+    column.current?.scrollTo({ y: 0 });
+    showToast({ text: t("editor.copied") });
   }
+
+  async function remove(): Promise<void> {
+    if (await deleteAlarm(alarm.id)) guard.leave();
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="content-copy"
+        label={t("editor.duplicate")}
+        onPress={duplicate}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        label={t("editor.delete")}
+        onPress={remove}
+      />
+    </>
+  );
 
   return (
     <FormScreen
-      title={t(alarmId ? "editor.editTitle" : "editor.newTitle")}
+      title={t(`editor.${form.kind}Title`)}
       guard={guard}
+      headerActions={form.kind === "saved" && actions}
+      {...ringsIn}
       onSave={save}
     >
       <CardColumn ref={column}>
-        <TimeCard {...form} triedToSave={triedToSave} />
+        <TimeCard form={form} triedToSave={triedToSave} needsDate={needsDate} />
         <TextField
           icon="label-outline"
           label={t("editor.label")}
           placeholder={t("editor.labelHint")}
-          value={draft.label}
+          value={alarm.label}
           limit={MAX_LABEL_LENGTH}
           error={errors.label}
           onChangeText={(label) => edit({ label })}
         />
-
-        <ChainBuilder chain={draft.quests} onChange={editChain} />
-        <SoundCard
-          soundId={draft.soundId}
-          volume={draft.volume}
-          vibrate={draft.vibrate}
-          volumeLock={draft.volumeLock}
-          preAlarmMinutes={draft.preAlarmMinutes}
-          error={errors.volume}
-          edit={edit}
-        />
-        {alarmId !== undefined && (
-          <Button
-            tone="danger"
-            icon="trash-can-outline"
-            label={t("editor.delete")}
-            onPress={remove}
-          />
+        <ChainBuilder chain={alarm.quests} onChange={editChain} />
+        {showsOptions && (
+          <>
+            <WakingCard
+              soundId={alarm.soundId}
+              soundIds={alarm.soundIds}
+              volume={alarm.volume}
+              vibrate={alarm.vibrate}
+              gentleStart={alarm.gentleStart}
+              quietQuests={alarm.quietQuests}
+              preAlarmMinutes={alarm.preAlarmMinutes}
+              error={errors.volume}
+              edit={edit}
+            />
+            <StayingUpCard
+              volumeLock={alarm.volumeLock}
+              guarded={alarm.guarded}
+              checkMinutes={alarm.checkMinutes}
+              edit={edit}
+            />
+          </>
         )}
       </CardColumn>
     </FormScreen>

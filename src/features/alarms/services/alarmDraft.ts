@@ -1,87 +1,185 @@
+import equal from "fast-deep-equal";
 import uuid from "react-native-uuid";
 
 import type { Clock } from "#/core/device/Clock";
 import { t } from "#/core/i18n";
-import { characterCount } from "#/core/text/userText";
-import { toIso } from "#/core/time/units";
-import { localTime } from "#/core/time/wallClock";
+import type { ScheduleContext, Scheduled } from "#/core/scheduling/upcoming";
+import { cleanText, isTooLong } from "#/core/text/userText";
+import { MINUTE_MS, toIso } from "#/core/time/units";
+import { instantOf, storedTime } from "#/core/time/wallClock";
 import { chainError } from "#/features/quests/chainError";
-import { type Alarm, MAX_LABEL_LENGTH, newAlarm } from "#/models/Alarm";
+import {
+  type AlarmDefinition,
+  definitionOf,
+  isOneOff,
+  MAX_LABEL_LENGTH,
+  newAlarm,
+  repeats,
+  type Schedule,
+} from "#/models/Alarm";
 import type { QrCode } from "#/models/QrCode";
+import type { QuestStep } from "#/models/QuestStep";
 import type { Settings } from "#/models/Settings";
-import { playableSound, type SoundId } from "#/models/Sound";
+import type { Thing } from "#/models/Thing";
 
 import {
-  readHour,
-  readMinute,
-  readTime,
-  toTyped,
-  type TypedTime,
-} from "./typedTime";
+  awaitsDate,
+  firstRing,
+  movesBut,
+  silenceReason,
+  todayIn,
+  unlessEmpty,
+} from "./scheduleEdits";
+import { readTime, toTyped, type TypedTime, USUAL_TIME } from "./typedTime";
 
-/** An alarm as the editor holds it, valid or not. */
-export interface AlarmDraft extends Omit<Alarm, "hour" | "minute"> {
+/** A one-off typed for this soon is someone trying the alarm out. */
+const SOON_MS = 15 * MINUTE_MS;
+
+/**
+ * An alarm as the editor holds it, valid or not. `hour` and `minute` are the
+ * time that its skips and moves were chosen for, and `time` is what is typed.
+ */
+export interface AlarmDraft {
+  alarm: AlarmDefinition;
   time: TypedTime;
-  soundId: SoundId;
 }
 
 export type DraftErrors = Partial<
-  Record<"hour" | "minute" | "label" | "quests" | "volume", string>
+  Record<"schedule" | "label" | "quests" | "volume", string>
 >;
 
-/** Set for the next full hour. */
-export function blankAlarm(clock: Clock, settings: Settings): Alarm {
-  const now = clock.now();
-  return newAlarm(
-    {
-      id: uuid.v4(),
-      hour: (localTime(now, clock).hour + 1) % 24,
-      minute: 0,
-      createdAt: toIso(now),
-      quests: settings.defaultQuests.map((step) => ({
-        ...step,
-        id: uuid.v4(),
-      })),
-    },
-    settings,
-  );
+export function blankAlarm(clock: Clock, settings: Settings): AlarmDefinition {
+  const fields = { ...identity(clock, settings.defaultQuests), ...USUAL_TIME };
+  return definitionOf(newAlarm(fields, settings));
 }
 
-export function draftOf(
-  { hour, minute, ...alarm }: Alarm,
-  uses24Hours: boolean,
-  settings: Settings,
-): AlarmDraft {
+/** What sets a new alarm apart from the one that it was copied from. */
+export function identity(
+  clock: Clock,
+  chain: QuestStep[],
+): Pick<AlarmDefinition, "id" | "createdAt" | "quests"> {
   return {
-    ...alarm,
-    time: toTyped({ hour, minute }, uses24Hours),
-    soundId: playableSound(alarm.soundId, settings.defaultSoundId),
+    id: uuid.v4(),
+    createdAt: toIso(clock.now()),
+    quests: chain.map((step) => ({ ...step, id: uuid.v4() })),
   };
 }
 
-/** The alarm that Save would store, or null with a message for each bad field. */
-export function checkDraft(
-  { time, ...fields }: AlarmDraft,
+export function newDraft(
+  alarm: AlarmDefinition,
+  uses24Hours: boolean,
+): AlarmDraft {
+  const time = toTyped(alarm, uses24Hours);
+  return { alarm, time: uses24Hours ? time : { ...time, periodFrom: "guess" } };
+}
+
+/** Dates that have passed are left out, so they take none of the 400 places. */
+export function draftOf(
+  saved: AlarmDefinition,
+  uses24Hours: boolean,
+  context: ScheduleContext,
+): AlarmDraft {
+  const today = todayIn(context);
+  const ahead = saved.dates?.filter((date) => date >= today);
+  const isDated = !repeats(saved) && !isOneOff(saved);
+  return {
+    alarm: {
+      ...definitionOf(saved),
+      dates: isDated ? ahead : unlessEmpty(ahead),
+    },
+    time: toTyped(saved, uses24Hours),
+  };
+}
+
+/** A guessed period is AM, unless PM makes a one-off ring very soon. */
+export function withTime(
+  { alarm }: AlarmDraft,
+  time: TypedTime,
+  context: ScheduleContext,
+): AlarmDraft {
+  if (time.periodFrom !== "guess") return { alarm, time };
+  const asPm = isOneOff(alarm) && readTime({ ...time, period: "pm" });
+  const ring = asPm && firstRing({ ...alarm, ...asPm }, context);
+  const isSoon = ring && ring.atMillis - context.now <= SOON_MS;
+  return { alarm, time: { ...time, period: isSoon ? "pm" : "am" } };
+}
+
+export function withFields(
+  draft: AlarmDraft,
+  fields: Partial<AlarmDefinition>,
+): AlarmDraft {
+  const alarm = { ...draft.alarm, ...fields };
+  const isOnce = isOneOff(alarm) && !awaitsDate(alarm);
+  return draft.time.periodFrom === "guess" && !isOnce
+    ? { alarm, time: { ...draft.time, period: "am" } }
+    : { ...draft, alarm };
+}
+
+/** The alarm at the typed time, if that can be read. A new time ends today's skip. */
+export function alarmOf(
+  { alarm, time: typed }: AlarmDraft,
+  context: ScheduleContext,
+): AlarmDefinition {
+  const time = readTime(typed);
+  if (!time || storedTime(time) === storedTime(alarm)) return alarm;
+  const today = todayIn(context);
+  const retimed = { ...alarm, ...time };
+  return {
+    ...retimed,
+    skips: unlessEmpty(alarm.skips?.filter((date) => date > today)),
+    moves: lastingMoves(retimed, context),
+  };
+}
+
+/** The new time replaces a one-off's move, and today's unless it comes too late to. */
+function lastingMoves(
+  retimed: Schedule,
+  context: ScheduleContext,
+): Schedule["moves"] {
+  if (!retimed.moves || isOneOff(retimed)) return undefined;
+  const today = todayIn(context);
+  const atMillis = instantOf(`${today}T${storedTime(retimed)}`, context.zone);
+  return atMillis > context.now ? movesBut(retimed, today) : retimed.moves;
+}
+
+export function scheduleError(
+  alarm: Scheduled,
+  context: ScheduleContext,
+): string | undefined {
+  const reason = silenceReason(alarm, context);
+  return reason && t(`schedule.errors.${reason}`);
+}
+
+/** A message for each field that Save would refuse, besides the time. */
+export function errorsOf(
+  alarm: AlarmDefinition,
   codes: QrCode[],
-): { alarm: Alarm | null; errors: DraftErrors } {
-  const errors: DraftErrors = { quests: chainError(fields.quests, codes) };
-  if (readHour(time) === null) {
-    errors.hour = t(`editor.errors.${time.period ? "hour12" : "hour24"}`);
+  things: Thing[],
+  context: ScheduleContext,
+): DraftErrors {
+  const errors: DraftErrors = {
+    schedule: scheduleError(alarm, context),
+    quests: chainError(alarm.quests, codes, things),
+  };
+  if (isTooLong(alarm.label, MAX_LABEL_LENGTH)) {
+    errors.label = t("editor.errors.label", { count: MAX_LABEL_LENGTH });
   }
-  if (readMinute(time) === null) errors.minute = t("editor.errors.minute");
-  if (characterCount(fields.label) > MAX_LABEL_LENGTH) {
-    errors.label = t("editor.errors.label", { limit: MAX_LABEL_LENGTH });
-  }
-  if (fields.volume === 0 && !fields.vibrate) {
+  if (alarm.volume === 0 && !alarm.vibrate) {
     errors.volume = t("editor.errors.silent");
   }
+  return errors;
+}
 
-  const timeOfDay = readTime(time);
-  if (!timeOfDay || Object.values(errors).some(Boolean)) {
-    return { alarm: null, errors };
-  }
-  return {
-    alarm: { ...fields, ...timeOfDay, label: fields.label.trim() },
-    errors,
-  };
+/** As it is stored. */
+export function finished(alarm: AlarmDefinition): AlarmDefinition {
+  return { ...alarm, label: cleanText(alarm.label) };
+}
+
+/** An option that was switched on and off again is no change. */
+export function differs(a: AlarmDefinition, b: AlarmDefinition): boolean {
+  const chosenIn = (alarm: AlarmDefinition): object =>
+    Object.fromEntries(
+      Object.entries(alarm).filter(([, value]) => value && !equal(value, [])),
+    );
+  return a !== b && !equal(chosenIn(a), chosenIn(b));
 }

@@ -88,10 +88,7 @@ export function dayMark(
 }
 
 /** A one-off as a dated alarm with the same ring. Any other stays as it is. */
-export function withOwnDay(
-  alarm: Scheduled,
-  context: ScheduleContext,
-): Scheduled {
+function withOwnDay(alarm: Scheduled, context: ScheduleContext): Scheduled {
   const ring = isOneOff(alarm) && firstRing(alarm, context);
   return ring
     ? { ...alarm, dates: [dateOf(ring.local)], skips: undefined }

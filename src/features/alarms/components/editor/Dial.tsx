@@ -12,6 +12,7 @@ import {
   marksOn,
   valueAt,
 } from "#/features/alarms/services/dialGeometry";
+import { useGuardedPress } from "#/ui/components/DoubleTapGuard";
 import { Text } from "#/ui/components/Text";
 import { colors, radius } from "#/ui/tokens";
 
@@ -21,17 +22,19 @@ interface Props {
   face: DialFace;
   value: number;
   onChange(value: number): void;
-  onRelease(): void;
+  onRelease?(): void;
 }
 
 /** Material's clock face, for fingers. The typed fields serve everyone else. */
 export function Dial({ face, value, onChange, onRelease }: Props): ReactNode {
+  const release = useGuardedPress(() => onRelease?.());
   const finger = usePanGesture({
     runOnJS: true,
     minDistance: 0,
     onBegin: ({ x, y }) => onChange(valueAt(face, x, y)),
     onUpdate: ({ x, y }) => onChange(valueAt(face, x, y)),
-    onFinalize: () => onRelease(),
+    onFinalize: ({ absoluteX: pageX, absoluteY: pageY }) =>
+      release({ nativeEvent: { pageX, pageY } }),
   });
 
   function placeOf(mark: number): ViewStyle {

@@ -2,8 +2,14 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { TimeOfDay } from "#/core/time/wallClock";
-import { inPeriod, toTyped } from "#/features/alarms/services/typedTime";
+import {
+  inPeriod,
+  nearestTime,
+  type TimePart,
+  type TypedTime,
+  withPeriod,
+  withPicked,
+} from "#/features/alarms/services/typedTime";
 import { Button } from "#/ui/components/Button";
 import { Sheet } from "#/ui/components/Sheet";
 import { Text } from "#/ui/components/Text";
@@ -11,27 +17,24 @@ import { Touchable } from "#/ui/components/Touchable";
 import { colors, radius, spacing } from "#/ui/tokens";
 
 import { Dial } from "./Dial";
-import { PeriodChoice } from "./PeriodChoice";
-import type { TimePart } from "./TimeFields";
-import { useDigitVariant } from "./useDigitVariant";
+import { PeriodChoice, useDigitVariant } from "./PeriodChoice";
 
 interface Props {
-  time: TimeOfDay;
-  uses24Hours: boolean;
-  onChange(time: TimeOfDay): void;
+  typed: TypedTime;
+  /** Called on OK, and only then. */
+  onPick(time: TypedTime): void;
   onClose(): void;
 }
 
-export function DialSheet({
-  time,
-  uses24Hours,
-  onChange,
-  onClose,
-}: Props): ReactNode {
+export function DialSheet({ typed, onPick, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [setting, setSetting] = useState<TimePart>("hour");
+  const [shown, setShown] = useState(withPicked(typed, nearestTime(typed)));
   const digits = useDigitVariant();
-  const { period, ...shown } = toTyped(time, uses24Hours);
+  const time = nearestTime(shown);
+  const { period } = shown;
+  const pick = (part: TimePart, value: number): void =>
+    setShown(withPicked(shown, { ...time, [part]: value }));
 
   const readout = (part: TimePart): ReactNode => (
     <Touchable
@@ -60,9 +63,7 @@ export function DialSheet({
           {period && (
             <PeriodChoice
               period={period}
-              onChange={(half) =>
-                onChange({ ...time, hour: inPeriod(time.hour, half) })
-              }
+              onChange={(half) => setShown(withPeriod(shown, half))}
             />
           )}
         </View>
@@ -71,10 +72,7 @@ export function DialSheet({
             face={period ? "hours12" : "hours24"}
             value={period ? time.hour % 12 : time.hour}
             onChange={(hour) =>
-              onChange({
-                ...time,
-                hour: period ? inPeriod(hour, period) : hour,
-              })
+              pick("hour", period ? inPeriod(hour, period) : hour)
             }
             onRelease={() => setSetting("minute")}
           />
@@ -82,11 +80,14 @@ export function DialSheet({
           <Dial
             face="minutes"
             value={time.minute}
-            onChange={(minute) => onChange({ ...time, minute })}
-            onRelease={() => {}}
+            onChange={(minute) => pick("minute", minute)}
           />
         )}
-        <Button label={t("common.ok")} onPress={onClose} style={styles.ok} />
+        <Button
+          label={t("common.ok")}
+          onPress={() => onPick(shown)}
+          style={styles.ok}
+        />
       </View>
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { firstWeekdayAtom } from "#/atoms/clock";
 import { weekdayName, weekFrom } from "#/core/time/timeText";
+import { toggled } from "#/features/alarms/services/scheduleEdits";
 import { Text } from "#/ui/components/Text";
 import { Touchable } from "#/ui/components/Touchable";
 import { colors, radius, spacing, TOUCH_TARGET } from "#/ui/tokens";
@@ -17,13 +18,14 @@ interface Props {
 export function RepeatDays({ days, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const week = weekFrom(useAtomValue(firstWeekdayAtom));
-  const toggle = (weekday: number): void =>
-    onChange(
-      weekFrom(0).filter((day) => days.includes(day) !== (day === weekday)),
-    );
 
   return (
-    <View role="group" aria-label={t("editor.repeat")} style={styles.week}>
+    <View
+      collapsable={false}
+      role="group"
+      aria-label={t("editor.repeat")}
+      style={styles.week}
+    >
       {week.map((weekday) => {
         const isOn = days.includes(weekday);
         return (
@@ -32,7 +34,7 @@ export function RepeatDays({ days, onChange }: Props): ReactNode {
             role="checkbox"
             aria-label={weekdayName(weekday, "long")}
             aria-checked={isOn}
-            onPress={() => toggle(weekday)}
+            onPress={() => onChange(toggled(days, weekday))}
             style={styles.target}
           >
             <View style={[styles.day, isOn && styles.dayOn]}>

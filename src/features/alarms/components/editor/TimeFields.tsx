@@ -1,21 +1,26 @@
-import { type ReactNode, useRef } from "react";
+import equal from "fast-deep-equal";
+import { type ReactNode, useLayoutEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
-import type { DraftErrors } from "#/features/alarms/services/alarmDraft";
-import { tidied, type TypedTime } from "#/features/alarms/services/typedTime";
+import {
+  runsIntoMinutes,
+  tidied,
+  type TimePart,
+  typedInHour,
+  typedInMinute,
+  type TypedTime,
+  withPeriod,
+} from "#/features/alarms/services/typedTime";
 import { Text } from "#/ui/components/Text";
-import { colors, radius, spacing } from "#/ui/tokens";
+import { colors, radius } from "#/ui/tokens";
 import { typography } from "#/ui/typography";
 
-import { PeriodChoice } from "./PeriodChoice";
-import { useDigitVariant } from "./useDigitVariant";
-
-export type TimePart = "hour" | "minute";
+import { PeriodChoice, useDigitVariant } from "./PeriodChoice";
 
 interface Props {
   time: TypedTime;
-  errors: DraftErrors;
+  wrong: TimePart[];
   focused: TimePart | null;
   onFocus(part: TimePart | null): void;
   onChange(time: TypedTime): void;
@@ -23,7 +28,7 @@ interface Props {
 
 export function TimeFields({
   time,
-  errors,
+  wrong,
   focused,
   onFocus,
   onChange,
@@ -31,25 +36,40 @@ export function TimeFields({
   const { t } = useTranslation();
   const minuteField = useRef<TextInput>(null);
   const digits = useDigitVariant();
+  // The typing has run from Hour into Minute, where it goes on at the end.
+  const [ranOn, setRanOn] = useState(false);
+  const { length } = time.minute;
+
+  useLayoutEffect(() => {
+    if (ranOn) minuteField.current?.focus();
+  }, [ranOn]);
+
+  function typeHour(text: string): void {
+    setRanOn(runsIntoMinutes(text));
+    onChange(typedInHour(time, text));
+  }
+
+  function leave(part: TimePart): void {
+    if (part === "hour" && ranOn) return;
+    setRanOn(false);
+    onFocus(null);
+    if (!equal(tidied(time), time)) onChange(tidied(time));
+  }
 
   const field = (part: TimePart): TextInputProps => ({
     "aria-label": t(`editor.${part}`),
     value: time[part],
     inputMode: "numeric",
-    selectTextOnFocus: true,
+    selectTextOnFocus: part === "hour" || !ranOn,
     allowFontScaling: false,
     cursorColor: colors.primary,
-    onChangeText: (text) => onChange({ ...time, [part]: text }),
     onFocus: () => onFocus(part),
-    onBlur: () => {
-      onFocus(null);
-      onChange(tidied(time));
-    },
+    onBlur: () => leave(part),
     style: [
       typography[digits],
       styles.field,
       focused === part && styles.focused,
-      errors[part] !== undefined && styles.wrong,
+      wrong.includes(part) && styles.wrong,
     ],
   });
 
@@ -59,16 +79,24 @@ export function TimeFields({
         {...field("hour")}
         returnKeyType="next"
         submitBehavior="submit"
+        onChangeText={typeHour}
         onSubmitEditing={() => minuteField.current?.focus()}
       />
       <Text aria-hidden variant={digits}>
         :
       </Text>
-      <TextInput ref={minuteField} {...field("minute")} />
+      <TextInput
+        ref={minuteField}
+        {...field("minute")}
+        selection={
+          time.takesFourthDigit ? { start: length, end: length } : undefined
+        }
+        onChangeText={(text) => onChange(typedInMinute(time, text))}
+      />
       {time.period && (
         <PeriodChoice
           period={time.period}
-          onChange={(period) => onChange({ ...tidied(time), period })}
+          onChange={(period) => onChange(withPeriod(time, period))}
         />
       )}
     </View>
@@ -77,11 +105,11 @@ export function TimeFields({
 
 const styles = StyleSheet.create({
   row: {
+    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
-    paddingHorizontal: spacing.base,
   },
   field: {
     flex: 1,

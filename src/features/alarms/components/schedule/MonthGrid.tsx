@@ -63,12 +63,14 @@ export function MonthGrid({
           {monthAndYearText(fieldsOf(month))}
         </Text>
         <IconButton
+          repeatable
           icon="chevron-left"
           label={t("schedule.previousMonth")}
           disabled={month <= first}
           onPress={() => setMonth(monthFrom(month, -1))}
         />
         <IconButton
+          repeatable
           icon="chevron-right"
           label={t("schedule.nextMonth")}
           disabled={monthFrom(month, 1) > last}
