@@ -26,7 +26,9 @@ export function followAssistant(
   async function apply(request: VoiceRequest): Promise<void> {
     const { id } = request;
     const reply = await store.set(applyRequestAtom, request).catch((error) => {
-      if (id !== unsavedId) store.set(toastAtom, { text: t("voice.unsaved") });
+      if (id !== unsavedId) {
+        store.set(toastAtom, { text: t("voice.unsaved"), isError: true });
+      }
       unsavedId = id;
       throw error;
     });

@@ -39,7 +39,7 @@ export function useVoiceReplies(): void {
         navigation.dispatch(StackActions.push("Editor", { preset }));
       } else {
         const text = t(`voice.refused.${reply.reason}`, { limit: MAX_ALARMS });
-        store.set(toastAtom, { text });
+        store.set(toastAtom, { text, isError: true });
       }
     }
   }, [due, assistant, navigation, store, t]);
