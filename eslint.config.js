@@ -42,6 +42,7 @@ function upwardFrom(folder) {
     .map((other) => other.replace("features/", "(features/)?"));
   return {
     regex: `^(#/|(\\.\\./)+)(${names.join("|")})(/|$)`,
+    caseSensitive: true,
     message: `${folder} imports only from the folders below it.`,
   };
 }

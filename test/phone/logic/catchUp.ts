@@ -5,7 +5,7 @@ import type { MissReason } from "#/models/Journal";
 import { runChecks, TOO_LATE_MS } from "./check";
 import { advance, leadMs, moveOn } from "./mirror";
 import { joinRing } from "./ringing";
-import { hasRung, recordsOf, remember, soundInTurn } from "./ringRecord";
+import { hasRung, remember, soundInTurn } from "./ringRecord";
 import {
   type AlarmState,
   askedCheck,
@@ -71,18 +71,16 @@ export function miss(
 ): void {
   tell(state, { type: "missed", occurrence, reason });
   remember(state, { occurrence, missed: true });
+  const entry = entryOf(state, occurrence.alarmId);
+  if (entry) entry.since = state.seen.now - TOO_LATE_MS;
 }
 
 function excusedUpTo(state: AlarmState, { alarm, since }: Entry): number {
   if (alarm.purpose !== "alarm") return -Infinity;
-  const past = [
-    ...recordsOf(state, alarm.id).map(({ seenAt }) => seenAt),
-    since,
-  ];
   const eve = alarm.onceOn
     ? dueIn(state, `${alarm.onceOn}T00:00`).atMillis - 1
     : -Infinity;
-  return Math.max(eve, ...past.filter((at) => at <= state.seen.now));
+  return Math.max(eve, since <= state.seen.now ? since : -Infinity);
 }
 
 function followSunrise(state: AlarmState): void {

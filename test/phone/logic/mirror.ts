@@ -82,6 +82,7 @@ export function advance(state: AlarmState, entry: Entry, after: number): void {
 }
 
 export function moveOn(state: AlarmState, entry: Entry, after: number): void {
+  entry.since = Math.min(after, state.seen.now);
   if (entry.alarm.onceOn === null) advance(state, entry, after);
   else Object.assign(entry, { next: null, sunriseAt: null });
 }

@@ -99,6 +99,10 @@ function undo(
 
   const entry = entryOf(state, occurrence.alarmId);
   if (entry?.alarm.saveId !== occurrence.saveId) return;
-  if (entry.alarm.purpose === "alarm") advance(state, entry, owedAfter);
-  else entry.next = { local, atMillis };
+  if (entry.alarm.purpose === "alarm") {
+    advance(state, entry, owedAfter);
+    entry.since = owedAfter;
+  } else {
+    entry.next = { local, atMillis };
+  }
 }
