@@ -47,7 +47,7 @@ export function EditorScreen({ route }: Props): ReactNode {
   const claimRoom = useSetAtom(claimRoomAtom);
   const showToast = useSetAtom(toastAtom);
   const [triedToSave, setTriedToSave] = useState(false);
-  // The options lie below the fold, so the first frame need not wait for them.
+  // The options begin at the fold, so the first frame does not wait for them.
   const showsOptions = useDeferredValue(true, false);
   const column = useRef<ScrollView>(null);
   const editChain = useCallback(

@@ -3,15 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { EditAlarm } from "#/features/alarms/hooks/useAlarmForm";
+import { SoundRow } from "#/features/sounds/SoundRow";
 import { type AlarmDefinition, SUNRISE_MINUTES, VOLUME } from "#/models/Alarm";
-import { playableSound, STANDARD_SOUND } from "#/models/Sound";
 import { Card } from "#/ui/components/Card";
 import { FieldError } from "#/ui/components/FieldError";
 import { Icon } from "#/ui/components/Icon";
 import { SectionTitle } from "#/ui/components/SectionTitle";
 import { Slider } from "#/ui/components/Slider";
 import { Text } from "#/ui/components/Text";
-import { SoundRow } from "#/ui/sounds/SoundRow";
 import { spacing } from "#/ui/tokens";
 
 import { MinutesRow, SwitchRow } from "./optionRows";
@@ -40,9 +39,11 @@ export const WakingCard = memo(
         <Card>
           <SoundRow
             title={t("editor.sound")}
-            soundId={playableSound(alarm.soundId, STANDARD_SOUND)}
+            soundId={alarm.soundId}
+            soundIds={alarm.soundIds}
+            canTakeTurns
             volume={alarm.volume}
-            onChange={(soundId) => edit({ soundId })}
+            onChange={edit}
           />
           <View style={styles.volume}>
             <Icon name={isMuted ? "volume-off" : "volume-high"} />

@@ -9,7 +9,7 @@ import { dateOn, fieldsOf, type LocalDate } from "#/core/time/wallClock";
 import { monthFrom, weeksOf } from "#/features/alarms/services/months";
 import { IconButton } from "#/ui/components/IconButton";
 import { Text } from "#/ui/components/Text";
-import { spacing } from "#/ui/tokens";
+import { spacing, TOUCH_TARGET } from "#/ui/tokens";
 
 import { DayCell, type DayMark } from "./DayCell";
 
@@ -91,11 +91,13 @@ export function MonthGrid({
           </Text>
         ))}
       </View>
-      {weeksOf(month, firstWeekday).map((week, row) => (
-        <View key={row} style={styles.row}>
-          {week.map(cell)}
-        </View>
-      ))}
+      <View style={styles.weeks}>
+        {weeksOf(month, firstWeekday).map((week, row) => (
+          <View key={row} style={styles.row}>
+            {week.map(cell)}
+          </View>
+        ))}
+      </View>{" "}
     </View>
   );
 }
@@ -105,4 +107,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   month: { flex: 1, marginLeft: spacing.sm },
   column: { flex: 1 },
+  // As tall as the longest month, so that the arrows stay under the finger.
+  weeks: { height: 6 * TOUCH_TARGET },
 });
