@@ -1,8 +1,9 @@
-import type { PickedSound, Sounds } from "#/core/device/Sounds";
+import type { Sounds } from "#/core/device/Sounds";
 import { SECOND_MS } from "#/core/time/units";
 
 import type { Handset } from "../../test/phone/Handset";
 import { pickTone } from "../desk/tonePicker";
+import { chooseFile } from "./files";
 
 /** The Cache Storage that stands in for Android's folder of copies. */
 const FOLDER = "sounds";
@@ -32,24 +33,14 @@ function tryOut(audio: Blob): Promise<number> {
   });
 }
 
-function pickFile(): Promise<PickedSound | null> {
-  const input = document.createElement("input");
-  input.type = "file";
-  input.accept = "audio/*";
-  return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => {
-      const file = input.files?.[0];
-      if (!file) return resolve(null);
-      const { name, size } = file;
-      resolve({ uri: URL.createObjectURL(file), name, bytes: size });
-    };
-    input.click();
-  });
-}
-
 export function browserSounds(handset: Handset): Sounds {
   return {
-    pickFile,
+    async pickFile() {
+      const file = await chooseFile("audio/*");
+      if (!file) return null;
+      const { name, size } = file;
+      return { uri: URL.createObjectURL(file), name, bytes: size };
+    },
     pickTone: () => pickTone(handset),
     async keep(uri, maxBytes) {
       const bytes = await fetch(uri)

@@ -22,6 +22,16 @@ async function downloaded(phone, button) {
   return { name: file.suggestedFilename(), mimeType: "image/png", buffer };
 }
 
+/** Holds a picture file, or one of the panel's subjects, before the camera. */
+async function pointAt(page, subject) {
+  const controls = page.getByRole("button", { name: "Phone controls" });
+  await controls.click();
+  await (typeof subject === "string"
+    ? page.getByLabel("Point at").selectOption({ label: subject })
+    : page.getByLabel("Picture file").setInputFiles(subject));
+  await controls.click();
+}
+
 /** The distinct colours in each [x, y, width, height] of a picture. */
 function coloursIn(page, { buffer }, areas) {
   return page.evaluate(
@@ -53,9 +63,10 @@ test("check 5: a wrong code leaves it ringing, and the shared picture stops it",
   await phone.tap("Add quest");
   await phone.text("Walk to a code you printed").click();
   await phone.tap("New code");
+  await phone.tap(/^Make one to print/);
   await phone.field("Name").fill("Kitchen");
   await phone.tap("Create");
-  const printout = await downloaded(phone, "Print or share");
+  const printout = await downloaded(phone, "Share");
   await phone.call("press", "back");
   await expect(phone.field("Label")).toHaveValue("Early shift");
   await phone.tap("Remove Simple");
@@ -67,8 +78,7 @@ test("check 5: a wrong code leaves it ringing, and the shared picture stops it",
   await expect(phone.text("Wrong code")).toBeVisible();
   expect((await phone.state()).sound).toEqual({ kind: "main", volume: 80 });
 
-  await page.getByRole("button", { name: "Phone controls" }).click();
-  await page.getByLabel("Picture file").setInputFiles(printout);
+  await pointAt(page, printout);
   await expect(phone.text("Good morning")).toBeVisible();
   expect((await phone.state()).sound).toBeNull();
 });
@@ -109,6 +119,7 @@ test("a code is made, renamed and, after a question, deleted", async ({
 }) => {
   await phone.start();
   await openCode(phone, "New code");
+  await phone.tap(/^Make one to print/);
   await phone.field("Name").fill("x".repeat(31));
   await phone.tap("Create");
   await expect(phone.text("Keep the name to 30 characters.")).toBeVisible();
@@ -151,7 +162,7 @@ test("the printout is pure black on white, with a quiet zone and room for the wi
   const widest = aCode("W".repeat(30));
   await phone.start({ qrCodes: [widest] });
   await openCode(phone, widest.name);
-  const printout = await downloaded(phone, "Send straight to a printer");
+  const printout = await downloaded(phone, "Print");
 
   const [BLACK, WHITE] = [0xff000000, 0xffffffff];
   const [code, name, ...margins] = await coloursIn(page, printout, [
@@ -178,4 +189,53 @@ test("Test the printout passes only its own code", async ({ phone }) => {
   await expect(phone.text("Wrong code")).toBeVisible();
   await phone.call("showCode", kitchen.payload);
   await expect(phone.text("The printout works")).toBeVisible();
+});
+
+test("a barcode scanned from a QR step stops the alarm", async ({
+  phone,
+  page,
+}) => {
+  await phone.start();
+  await phone.tap("Add alarm");
+  await phone.tap("Add quest");
+  await phone.text("Walk to a code you printed").click();
+  await phone.tap("New code");
+  await phone.tap(/^Scan something you own/);
+  await pointAt(page, "Shampoo barcode");
+  const naming = page.getByRole("dialog", { name: "Code scanned" });
+  await naming.getByRole("textbox").fill("Shampoo");
+  await naming.getByRole("button", { name: "Save" }).click();
+  await pointAt(page, "Nothing");
+  await phone.tap("Remove Simple");
+  await phone.tap("Save");
+  expect(await phone.stored("qrCodes")).toMatchObject([
+    { payload: "2001234567893", format: "ean-13" },
+  ]);
+
+  await phone.startQuest();
+  await expect(phone.text("Scan Shampoo")).toBeVisible();
+  await pointAt(page, "Shampoo barcode");
+  await expect(phone.text("Good morning")).toBeVisible();
+});
+
+test("an old printout is scanned back in, and prints as it did", async ({
+  phone,
+  page,
+}) => {
+  await phone.start({ qrCodes: [kitchen] });
+  await openCode(phone, "Kitchen");
+  const printout = await downloaded(phone, "Print");
+  await phone.tap("Delete");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Delete" })
+    .click();
+
+  await phone.tap("New code");
+  await phone.tap(/^Scan something you own/);
+  await pointAt(page, printout);
+  await phone.field("Name").fill("Kitchen");
+  await phone.tap("Save");
+  const again = await downloaded(phone, "Print");
+  expect(again.buffer.equals(printout.buffer)).toBe(true);
 });

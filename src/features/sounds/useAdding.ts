@@ -34,7 +34,8 @@ export function useAdding(onOutcome: (outcome: Outcome) => void): {
   useLayoutEffect(() => {
     report.current = onOutcome;
     return () => {
-      report.current = ({ text }) => store.set(toastAtom, { text });
+      report.current = ({ text, soundId }) =>
+        store.set(toastAtom, { text, isError: !soundId });
     };
   });
 

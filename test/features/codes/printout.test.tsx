@@ -7,7 +7,7 @@ import { CodePicture } from "#/features/codes/components/CodePicture";
 import { fileNameOf, PAPER } from "#/features/codes/services/paper";
 import { useSending } from "#/features/codes/hooks/useSending";
 
-import { aCode } from "../../../fakes/codes";
+import { aCode } from "../../fakes/codes";
 
 test.each([
   ["Kitchen", "Roust-Kitchen"],

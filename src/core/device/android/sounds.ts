@@ -1,23 +1,19 @@
 import { SOUND_REFUSALS, type Sounds } from "#/core/device/Sounds";
 
+import { askPicker, type LoadPicker } from "./documentPicker";
 import type { Spec } from "./specs/NativeRoustSounds";
 
 /** Some file providers do not call Ogg or FLAC audio. */
 const AUDIO_TYPES = ["audio/*", "application/ogg", "application/x-flac"];
 
-export function createSounds(native: Spec): Sounds {
+export function createSounds(native: Spec, loadPicker?: LoadPicker): Sounds {
   return {
     async pickFile() {
-      const { pick, errorCodes } =
-        await import("@react-native-documents/picker");
-      return pick({ type: AUDIO_TYPES }).then(
-        ([{ uri, name, size }]) => ({ uri, name: name ?? "", bytes: size }),
-        (error: { code?: string }) => {
-          if (error.code === errorCodes.OPERATION_CANCELED) return null;
-          if (error.code === errorCodes.IN_PROGRESS) return null;
-          throw error;
-        },
+      const file = await askPicker(
+        ({ pick }) => pick({ type: AUDIO_TYPES }),
+        loadPicker,
       );
+      return file && { uri: file.uri, name: file.name ?? "", bytes: file.size };
     },
     async pickTone() {
       const tone = await native.pickTone();

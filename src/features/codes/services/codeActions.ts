@@ -15,7 +15,10 @@ const PAYLOAD_BYTES = 16;
 /** Whether another code fits. A toast says so when it does not. */
 export const checkCodeRoomAtom = atom(null, (get, set) => {
   const fits = get(savedCodesAtom).length < MAX_CODES;
-  if (!fits) set(toastAtom, { text: t("codes.tooMany", { count: MAX_CODES }) });
+  if (!fits) {
+    const text = t("codes.tooMany", { count: MAX_CODES });
+    set(toastAtom, { text, isError: true });
+  }
   return fits;
 });
 
@@ -51,7 +54,7 @@ export const deleteCodeAtom = atom(
   null,
   async (get, set, { id, name }: QrCode) => {
     if (get(usersOfTargetAtom)(id).length > 0) {
-      set(toastAtom, { text: t("codes.inUse") });
+      set(toastAtom, { text: t("codes.inUse"), isError: true });
       return false;
     }
     try {
