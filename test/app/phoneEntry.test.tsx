@@ -30,17 +30,21 @@ jest.mock("react-native-quick-crypto/lib/module/random", () => mockTooEarly());
 jest.mock("react-native-share", () => mockTooEarly());
 jest.mock("react-native-vision-camera", () => mockTooEarly());
 
-function nativeModules({ scheduler, clock, permissions, display }) {
+function nativeModules({ scheduler, clock, permissions, display, assistant }) {
   const silent = () => ({ remove() {} });
   const over = (part, changes) => Object.assign(Object.create(part), changes);
   return {
-    RoustScheduler: over(scheduler, { onEventsWaiting: silent }),
+    RoustScheduler: over(scheduler, { onChange: silent }),
     RoustClock: over(clock, { onChange: silent }),
+    RoustAssistant: over(assistant, { onRequest: silent }),
     RoustPermissions: permissions,
     RoustDisplay: display,
+    RoustLog: { error: jest.fn() },
     RoustFeedback: {},
+    RoustFiles: {},
     RoustMotion: {},
     RoustPrinter: {},
+    RoustSounds: {},
     RoustDetector: {},
   };
 }
@@ -50,18 +54,21 @@ test("a start by alarm takes in the ring with no screen, and then shows it", asy
   mockPhone.kill();
   await mockPhone.advanceTo("2027-01-11T07:00Z");
   Object.assign(NativeModules, nativeModules(mockPhone.handset));
+  // With no screen, Android runs idle callbacks and no timers.
   jest.useFakeTimers({
     now: mockPhone.handset.clock.now(),
     doNotFake: ["setImmediate"],
   });
+  globalThis.requestIdleCallback = setImmediate;
   const register = jest.spyOn(AppRegistry, "registerComponent");
 
   require("../../index");
-  await settled();
+  await settled().then(settled);
   expect(mockPhone.stored("ringSession").state).toBe("ringing");
 
   const [, provide] = register.mock.calls.find(([name]) => name === "Roust");
   const Phone = provide();
   await renderAsync(<Phone />);
   expect(screen.getByRole("button", { name: "Start quest" })).toBeVisible();
+  expect(NativeModules.RoustLog.error).not.toHaveBeenCalled();
 });
