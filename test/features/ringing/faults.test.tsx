@@ -77,7 +77,7 @@ describe("a quest becomes hard math, with a note, when it throws", () => {
       ({ phone }) => phone.handset.motion.accelerate(3, { valueOf: fail }),
     ],
     ["a frame", find("cup"), ({ camera }) => camera.view.onLabels(null)],
-    ["a scan", scan(kitchen), ({ camera }) => camera.view.onCodes(null)],
+    ["a scan", scan(kitchen), ({ camera }) => camera.view.onScan(null)],
   ])("on %s", async (_, step, sendNonsense) => {
     const app = await questing([step], [kitchen]);
     await act(async () => sendNonsense(app));

@@ -84,13 +84,12 @@ function NextCheck({ atMillis }: { atMillis: number }): ReactNode {
   const { t } = useTranslation();
   const time = useTimeText(atMillis);
   return (
-    <View style={styles.check}>
-      <Note
-        tone="calm"
-        icon="eye-check-outline"
-        title={t("staying.check.dueAt", { time })}
-      />
-    </View>
+    <Note
+      tone="calm"
+      icon="eye-check-outline"
+      title={t("staying.check.dueAt", { time })}
+      detail={t("staying.check.cost")}
+    />
   );
 }
 
@@ -104,7 +103,6 @@ function NextAlarm({ atMillis }: { atMillis: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  check: { alignItems: "center" },
   summary: {
     alignItems: "center",
     gap: spacing.md,
