@@ -30,7 +30,6 @@ test("on a new phone, weeks later and in another zone, the old printout stops th
   expect(download.suggestedFilename()).toBe("roust-backup-2027-01-11.json");
   await expect(phone.text("Last saved 11 Jan")).toBeVisible();
 
-  await page.goto("about:blank");
   await page.addInitScript(() => localStorage.clear());
   await page.goto("/?now=2027-02-20T23:10:00Z&zone=Asia/Tokyo&hours=24");
   await phone.chooseFile(/^Restore/, readFileSync(await download.path()));

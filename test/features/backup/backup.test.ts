@@ -212,7 +212,11 @@ describe("Restore", () => {
     });
     const phone = await BackupPhone.started();
     await phone.restore(text);
-    expect(readBackup(text)).toMatchObject({ lost: 2, mended: 1 });
+    expect(readBackup(text)).toMatchObject({
+      lost: 2,
+      lostNames: ["Frühschicht ☀️", "Flight"],
+      mended: 1,
+    });
     expect(phone.alarms).toMatchObject([
       { id: "work", volume: 80 },
       { label: "é".repeat(40) },
@@ -258,7 +262,10 @@ describe("A chosen file", () => {
 
   test.each([
     ["empty", " \n"],
-    ["cutOff", FROZEN.slice(0, 900)],
+    ["damaged", FROZEN.slice(0, 900)],
+    ["damaged", `// Mine\n${FROZEN}`],
+    ["damaged", edited((file) => (file.version = "one"))],
+    ["tooMany", edited((file) => (file.alarms = Array(1e6).fill({})))],
     ["notBackup", '{"version":1,"alarms":[]}'],
     ["notBackup", "\x89PNG\r\n"],
     ["notBackup", "[".repeat(200_000)],

@@ -1,12 +1,13 @@
 import { useStore } from "jotai";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { savedAtom } from "#/atoms/saved";
 import { isolated } from "#/core/text/userText";
 import { fullDateText } from "#/core/time/timeText";
 import { localTime } from "#/core/time/wallClock";
+import { freeName } from "#/features/belongings/names";
 import { useDevice } from "#/hooks/useDevice";
 import { MAX_ALARMS } from "#/models/Alarm";
 import { MAX_JOURNAL_ENTRIES } from "#/models/Journal";
@@ -31,7 +32,7 @@ const KINDS = [
   },
 ] as const;
 
-const MAX_RENAMES_SHOWN = 3;
+const MAX_NAMED = 10;
 
 /** What restoring this file would bring to this phone, and what it would not. */
 export function BackupContents({ backup }: { backup: Backup }): ReactNode {
@@ -47,19 +48,20 @@ export function BackupContents({ backup }: { backup: Backup }): ReactNode {
     };
   }, [backup, clock, store]);
 
-  const { renamed, soundsToAdd } = outcome;
+  const { lost, lostNames, mended } = backup;
+  const { renamed, soundsToAdd, orphanedSteps } = outcome;
   const { defaultSoundId } = outcome.saved.settings;
   const standIn =
     sounds.find(({ id }) => id === defaultSoundId)?.name ??
     t(`sounds.${playableSound(defaultSoundId)}.name`);
-  const warnings = [
-    ["lost", backup.lost],
-    ["mended", backup.mended],
-    ["orphaned", outcome.orphanedSteps],
-  ] as const;
+  const listed = (names: string[]): string =>
+    names
+      .map((name) => isolated(freeName(name, [])))
+      .join(t("backup.nameSeparator"));
 
   return (
-    <>
+    // Focusable, so that a keyboard can scroll it.
+    <View tabIndex={0}>
       {backup.savedAt && (
         <Text color="muted" style={styles.inset}>
           {t("backup.savedOn", {
@@ -86,7 +88,7 @@ export function BackupContents({ backup }: { backup: Backup }): ReactNode {
           icon="pencil-outline"
           title={t("backup.renamed.title", { count: renamed.length })}
           detail={renamed
-            .slice(0, MAX_RENAMES_SHOWN)
+            .slice(0, MAX_NAMED)
             .map(({ from, to }) =>
               t("backup.renamed.detail", {
                 from: isolated(from),
@@ -101,22 +103,34 @@ export function BackupContents({ backup }: { backup: Backup }): ReactNode {
           icon="music-note-outline"
           title={t("backup.sounds.title", { count: soundsToAdd.length })}
           detail={t("backup.sounds.detail", {
-            names: soundsToAdd.map(isolated).join(t("backup.sounds.separator")),
+            names: listed(soundsToAdd),
             standIn: isolated(standIn),
           })}
         />
       )}
-      {warnings.map(
-        ([kind, count]) =>
-          count > 0 && (
-            <Row
-              key={kind}
-              icon="alert-circle-outline"
-              iconColor="error"
-              title={t(`backup.${kind}.title`, { count })}
-              detail={t(`backup.${kind}.detail`)}
-            />
-          ),
+      {lost > 0 && (
+        <Warning
+          title={t("backup.lost.title", { count: lost })}
+          detail={
+            lostNames.length > 0
+              ? t("backup.lost.named", {
+                  names: listed(lostNames.slice(0, MAX_NAMED)),
+                })
+              : t("backup.lost.detail")
+          }
+        />
+      )}
+      {mended > 0 && (
+        <Warning
+          title={t("backup.mended.title", { count: mended })}
+          detail={t("backup.mended.detail")}
+        />
+      )}
+      {orphanedSteps > 0 && (
+        <Warning
+          title={t("backup.orphaned.title", { count: orphanedSteps })}
+          detail={t("backup.orphaned.detail")}
+        />
       )}
       <Text
         variant="caption"
@@ -125,7 +139,7 @@ export function BackupContents({ backup }: { backup: Backup }): ReactNode {
       >
         {t("backup.nothingRemoved")}
       </Text>
-    </>
+    </View>
   );
 }
 
@@ -143,10 +157,11 @@ function ShareRows({
 
   function detail(): string | undefined {
     if (alreadyHere > 0) {
-      return t("backup.split", {
-        added: t("backup.added", { count: added.length }),
-        here: t("backup.alreadyHere", { count: alreadyHere }),
-      });
+      const here = t("backup.alreadyHere", { count: alreadyHere });
+      const fresh = t("backup.added", { count: added.length });
+      return added.length > 0
+        ? t("backup.split", { added: fresh, here })
+        : here;
     }
     if (kind === "codes" && pastLimit === 0) return t("backup.printouts");
   }
@@ -159,15 +174,17 @@ function ShareRows({
         detail={detail()}
       />
       {pastLimit > 0 && (
-        <Row
-          icon="alert-circle-outline"
-          iconColor="error"
+        <Warning
           title={t(`backup.${kind}.pastLimit`, { count: pastLimit })}
           detail={t("backup.limit", { limit })}
         />
       )}
     </>
   );
+}
+
+function Warning(words: { title: string; detail: string }): ReactNode {
+  return <Row icon="alert-circle-outline" iconColor="error" {...words} />;
 }
 
 const styles = StyleSheet.create({

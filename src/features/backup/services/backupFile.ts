@@ -24,6 +24,10 @@ const VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 10;
 /** In characters of JSON. An alarm with all the dates that it may have is shorter. */
 const MAX_RECORD_LENGTH = 32_000;
+/** Ten times what a phone can hold. Far more would take minutes to check. */
+const MAX_LIST_LENGTH = 10_000;
+/** A file that does not parse, but starts as a backup does or has its mark. */
+const ONCE_A_BACKUP = /^\{|"app":\s*"roust"/;
 
 /** What a file holds of each record. Parsing with these drops every other field. */
 const HELD = {
@@ -47,14 +51,16 @@ export type Backup = { [Key in ListKey]: Held[Key][] } & {
   settings?: Held["settings"];
   /** Records that could not be read. */
   lost: number;
+  /** The labels and names of those that have one. */
+  lostNames: string[];
   /** Records of which a field went back to a safe value. */
   mended: number;
 };
 
-export type FormatFault = "empty" | "cutOff" | "notBackup" | "newer";
+export type FormatFault =
+  "empty" | "damaged" | "notBackup" | "newer" | "tooMany";
 
 const headerSchema = v.looseObject({
-  app: v.literal(APP),
   version: v.pipe(v.number(), v.minValue(1)),
   savedAt: v.fallback(v.optional(instantSchema), undefined),
 });
@@ -84,16 +90,21 @@ export function readBackup(fileText: string): Backup | FormatFault {
   if (text === "") return "empty";
 
   const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
-  if (!json.success) return text.startsWith("{") ? "cutOff" : "notBackup";
+  if (!json.success) return ONCE_A_BACKUP.test(text) ? "damaged" : "notBackup";
+  if (!isRecord(json.output) || json.output.app !== APP) return "notBackup";
 
-  const header = v.safeParse(headerSchema, json.output);
-  if (!header.success) return "notBackup";
-  return header.output.version > VERSION ? "newer" : salvage(header.output);
+  const { success, output: file } = v.safeParse(headerSchema, json.output);
+  if (!success) return "damaged";
+  if (file.version > VERSION) return "newer";
+  const hasTooMany = Object.values(file).some(
+    (list) => Array.isArray(list) && list.length > MAX_LIST_LENGTH,
+  );
+  return hasTooMany ? "tooMany" : salvage(file);
 }
 
 /** As in storage, a bad field costs only that field, and a bad record only itself. */
 function salvage(file: v.InferOutput<typeof headerSchema>): Backup {
-  const harm = { lost: 0, mended: 0 };
+  const harm = { lost: 0, lostNames: [] as string[], mended: 0 };
 
   function read<Value>(shape: Shape<Value>, json: unknown): Value {
     const { value, damage } = shape.salvage(json);
@@ -104,13 +115,20 @@ function salvage(file: v.InferOutput<typeof headerSchema>): Backup {
     return value;
   }
 
-  function kept<Key extends ListKey>(
+  function readList<Key extends ListKey, Item>(
     key: Key,
-    records: unknown[],
+    shape: Shape<Item[]>,
+    belongs: (item: Item) => boolean = () => true,
   ): Held[Key][] {
-    const fitting = held(key, records).filter(fits);
-    harm.lost += records.length - fitting.length;
-    return fitting;
+    const json = file[key] ?? [];
+    const readable = held(key, read(shape, json).filter(belongs));
+    const kept = readable.filter(fits);
+    harm.lost += readable.length - kept.length;
+    // A morning's label would pass for the name of an alarm.
+    if (Array.isArray(json) && key !== "mornings") {
+      harm.lostNames = harm.lostNames.concat(namesLeftOut(json, kept));
+    }
+    return kept;
   }
 
   function readSettings(json: unknown): Backup["settings"] {
@@ -125,22 +143,26 @@ function salvage(file: v.InferOutput<typeof headerSchema>): Backup {
     harm.lost += 1;
   }
 
-  const list = <Item>(shape: Shape<Item[]>, key: ListKey): Item[] =>
-    read(shape, file[key] ?? []);
-
   return {
     savedAt: file.savedAt,
     settings: readSettings(file.settings),
-    alarms: kept("alarms", list(SHAPES.alarms, "alarms").filter(isListed)),
-    qrCodes: kept("qrCodes", list(SHAPES.qrCodes, "qrCodes")),
-    things: kept("things", list(SHAPES.things, "things")),
-    sounds: kept("sounds", list(SHAPES.sounds, "sounds")),
-    mornings: kept(
-      "mornings",
-      list(SHAPES.journal, "mornings").filter(isMorning),
-    ),
+    alarms: readList("alarms", SHAPES.alarms, isListed),
+    qrCodes: readList("qrCodes", SHAPES.qrCodes),
+    things: readList("things", SHAPES.things),
+    sounds: readList("sounds", SHAPES.sounds),
+    mornings: readList("mornings", SHAPES.journal, isMorning),
     ...harm,
   };
+}
+
+function namesLeftOut(offered: unknown[], kept: { id: string }[]): string[] {
+  const ids = new Set<unknown>(kept.map(({ id }) => id));
+  return offered
+    .filter(isRecord)
+    .filter(({ id }) => !ids.has(id))
+    .flatMap(
+      ({ label, name = label }) => (typeof name === "string" && name) || [],
+    );
 }
 
 /** Roust makes no larger record, and storing one would slow every alarm. */

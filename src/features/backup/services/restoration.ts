@@ -125,7 +125,7 @@ export function restoration(
     takesSettings: Boolean(settings),
     renamed,
     soundsToAdd: share(backup.sounds, here.sounds, MAX_OWN_SOUNDS).added.map(
-      ({ name }) => freeName(name, []),
+      ({ name }) => name,
     ),
     orphanedSteps: neededIds.filter((id) => !targetIds.has(id)).length,
   };
