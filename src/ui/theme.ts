@@ -1,4 +1,3 @@
-import { DarkTheme, type Theme } from "@react-navigation/native";
 import {
   configureFonts,
   DefaultTheme,
@@ -23,9 +22,4 @@ export const paperTheme: MD3Theme = {
     onSurface: colors.text,
     onSurfaceVariant: colors.muted,
   },
-};
-
-export const navigationTheme: Theme = {
-  ...DarkTheme,
-  colors: { ...DarkTheme.colors, ...colors, border: colors.track },
 };

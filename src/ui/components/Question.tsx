@@ -21,21 +21,27 @@ export function Question({
   onClose,
 }: Props): ReactNode {
   return (
-    <Sheet title={title} onClose={onClose}>
-      <View style={styles.content}>
-        <Text color="muted">{detail}</Text>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
         <View style={styles.answers}>
           {answers.map((answer) => (
             <Button key={answer.label} {...answer} style={styles.answer} />
           ))}
         </View>
+      }
+    >
+      {/* Focusable, so that a keyboard can scroll it. */}
+      <View tabIndex={0} style={styles.content}>
+        <Text color="muted">{detail}</Text>
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.base },
+  content: { paddingHorizontal: spacing.base, paddingBottom: spacing.sm },
   answers: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   answer: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
@@ -24,10 +24,17 @@ interface Props {
   children: ReactNode;
   /** Stays in view while the children scroll. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  scrollRef,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const dialog = useLayer(title, onClose);
@@ -68,8 +75,9 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactNode {
             />
           </View>
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && styles.last]}
           >
             {children}
           </ScrollView>
@@ -98,10 +106,12 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   title: { flex: 1, minWidth: 0 },
-  content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.base },
+  content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  last: { paddingBottom: spacing.base },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.base,
   },
 });

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Range } from "#/models/fields";
@@ -14,8 +13,8 @@ interface Props {
   /** The value in words, as in "8 days". */
   valueText?: string;
   range: Range;
-  fewerLabel?: string;
-  moreLabel?: string;
+  fewerLabel: string;
+  moreLabel: string;
   onChange(value: number): void;
 }
 
@@ -28,8 +27,6 @@ export function Stepper({
   moreLabel,
   onChange,
 }: Props): ReactNode {
-  const { t } = useTranslation();
-  const amount = label.toLowerCase();
   return (
     <View style={styles.row}>
       <Text style={styles.label}>{label}</Text>
@@ -38,7 +35,7 @@ export function Stepper({
           icon="minus-circle-outline"
           color="muted"
           repeatable
-          label={fewerLabel ?? t("common.fewer", { amount })}
+          label={fewerLabel}
           disabled={value <= range.min}
           onPress={() => onChange(value - 1)}
         />
@@ -55,7 +52,7 @@ export function Stepper({
           icon="plus-circle-outline"
           color="muted"
           repeatable
-          label={moreLabel ?? t("common.more", { amount })}
+          label={moreLabel}
           disabled={value >= range.max}
           onPress={() => onChange(value + 1)}
         />
