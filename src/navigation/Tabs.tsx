@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AlarmsScreen } from "#/features/alarms/screens/AlarmsScreen";
 import { CodesScreen } from "#/features/codes/screens/CodesScreen";
 import { SettingsScreen } from "#/features/settings/screens/SettingsScreen";
+import { useVoiceReplies } from "#/features/voice/useVoiceReplies";
 
 import type { TabRoutes } from "./routes";
 import { ScreenBoundary } from "./ScreenBoundary";
@@ -19,6 +20,7 @@ const withBoundary: ComponentProps<typeof Tab.Navigator>["screenLayout"] = ({
 
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
+  useVoiceReplies();
   return (
     <Tab.Navigator
       tabBar={TabBar}
