@@ -1,0 +1,28 @@
+// Reports the time and the modules from start to each first screen.
+import { FIRST_SCREENS, phoneAt, type Start, timeStart } from "./firstScreen";
+import { readBundle } from "./runtime/Engine";
+import { RunningApp } from "./runtime/RunningApp";
+
+const RUNS = 7;
+
+async function report(): Promise<void> {
+  const bundle = readBundle();
+  for (const [screen, { at, words }] of Object.entries(FIRST_SCREENS)) {
+    const starts: Start[] = [];
+    while (starts.length < RUNS) {
+      const app = new RunningApp(await phoneAt(at, bundle), {
+        runsWorklets: false,
+      });
+      global.gc?.();
+      starts.push(await timeStart(app, bundle, words));
+    }
+    const { ms, atRestMs, modules } = starts.sort((a, b) => a.ms - b.ms)[
+      (RUNS - 1) / 2
+    ]!;
+    console.log(
+      `To ${screen}: ${ms.toFixed(0)} ms and ${modules.length} modules, at rest after ${atRestMs.toFixed(0)} ms`,
+    );
+  }
+}
+
+void report();
