@@ -31,28 +31,28 @@ test("a list left open overnight arms from the new day", async ({
   await expect(phone.text("6 h 59 min")).toBeVisible();
 });
 
-test("after two quick deletes, Undo names what it restores", async ({
-  phone,
-  page,
-}) => {
+test("after two quick deletes, Undo restores both", async ({ phone, page }) => {
   await phone.start({
     alarms: ["Gym", "Class", "Nap"].map((label, minute) =>
       anAlarm({ label, minute, enabled: label !== "Nap" }),
     ),
   });
-  await phone.swipeAway("Gym");
+  await phone.swipeAway(/^Gym$/);
   await expect(phone.text("Deleted Gym")).toBeVisible();
-  await phone.swipeAway("Class");
-  await expect(phone.text("Deleted Class")).toBeVisible();
+  await phone.swipeAway(/^Class$/);
+  await expect(phone.text("Deleted 2 alarms")).toBeVisible();
   await phone.tap("Undo");
   await expect(page.getByRole("switch", { name: "Class" })).toBeChecked();
   await expect(page.getByRole("switch", { name: "Nap" })).not.toBeChecked();
-  expect(await phone.armed()).toEqual(["2027-01-11T07:01Z"]);
+  expect(await phone.armed()).toEqual([
+    "2027-01-11T07:00Z",
+    "2027-01-11T07:01Z",
+  ]);
 });
 
 test("a kill while Undo shows leaves no request", async ({ phone }) => {
   await phone.start({ alarms: [anAlarm({ label: "Gym" })] });
-  await phone.swipeAway("Gym");
+  await phone.swipeAway(/^Gym$/);
   await expect(phone.button("Undo")).toBeVisible();
   await phone.kill();
   await expect(phone.text("No alarms yet")).toBeVisible();
@@ -65,7 +65,7 @@ test("a toggle or delete that cannot be written changes nothing, and says so", a
 }) => {
   await phone.start({ alarms: [anAlarm({ label: "Gym" })] });
   await phone.call("failWrites", true);
-  await phone.swipeAway("Gym");
+  await phone.swipeAway(/^Gym$/);
   await expect(phone.text("Couldn’t save that change")).toBeVisible();
   await page.getByRole("switch").click();
   await expect(page.getByRole("switch")).toBeChecked();
@@ -91,7 +91,46 @@ test("the keyboard alone creates, switches and deletes an alarm", async ({
   await expect
     .poll(() => phone.stored("alarms"))
     .toMatchObject([{ repeatDays: [1], volume: 75, enabled: false }]);
-  await page.getByRole("button", { name: /07:00/ }).press("Enter");
+  await page.getByRole("button", { name: /^07:00/ }).press("Enter");
   await phone.button("Delete alarm").press("Enter");
   await expect(phone.text("No alarms yet")).toBeVisible();
+});
+
+test("a swipe or a switch that a guarded ring refuses springs back", async ({
+  phone,
+  page,
+}) => {
+  await phone.start({
+    now: "2027-01-11T06:45Z",
+    alarms: [anAlarm({ label: "Gym", guarded: true })],
+  });
+  const toggle = page.getByRole("switch", { name: "Gym" });
+  const atRest = await toggle.boundingBox();
+  await phone.swipeAway(/^Gym$/);
+  await phone.tap("Close");
+  await expect.poll(() => toggle.boundingBox()).toEqual(atRest);
+  await toggle.click();
+  await phone.tap("Close");
+  await expect(toggle).toBeChecked();
+  expect(await phone.armed()).toEqual(["2027-01-11T07:00Z"]);
+});
+
+test("after Save, a long list scrolls to the alarm and says when it rings", async ({
+  phone,
+  page,
+}) => {
+  await phone.start({
+    alarms: Array.from({ length: 199 }, (_, index) =>
+      anAlarm({ hour: index < 170 ? 5 : 9, volume: index % 3 ? 80 : 0 }),
+    ),
+  });
+  await phone.tap("Add alarm");
+  await phone.tap("Save");
+  await expect(page.getByRole("status")).toHaveText(
+    /Rings in 1 h.*Today, 07:00/,
+  );
+  await page.waitForTimeout(1000);
+  await expect(page.getByRole("switch", { name: "07:00" })).toBeInViewport({
+    ratio: 1,
+  });
 });

@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAtomValue, useSetAtom } from "jotai";
-import { splitAtom } from "jotai/utils";
-import { type ReactNode, useCallback } from "react";
+import { atom, useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { listedAlarmsAtom } from "#/atoms/alarms";
+import { nextCheckAtAtom } from "#/atoms/ring";
+import { storageTroubleAtom } from "#/atoms/saved";
 import type { ButtonProps } from "#/ui/components/Button";
 import { EmptyState } from "#/ui/components/EmptyState";
+import { IconButton } from "#/ui/components/IconButton";
 import {
   CardColumn,
   MAIN_ACTION_CLEARANCE,
@@ -15,87 +17,94 @@ import {
 } from "#/ui/components/Screen";
 import { DAYLIGHT } from "#/ui/sky/daylight";
 import { Sky } from "#/ui/sky/Sky";
-import { spacing } from "#/ui/tokens";
 
-import { AlarmRow } from "../components/list/AlarmRow";
+import { AlarmList } from "../components/list/AlarmList";
 import { CountdownCard } from "../components/list/CountdownCard";
+import { NapRow } from "../components/list/NapRow";
+import { NapSheet } from "../components/list/NapSheet";
 import { Warnings } from "../components/list/Warnings";
 import { claimRoomAtom } from "../services/alarmActions";
+import { waitingNapAtom } from "../services/nap";
 
-/** An atom for each row, so that a change redraws that row alone. */
-const rowAtomsAtom = splitAtom(listedAlarmsAtom, ({ id }) => id);
+/** Alarms that could not be read are not "No alarms yet". */
+const isEmptyAtom = atom(
+  (get) =>
+    get(listedAlarmsAtom).length === 0 &&
+    !get(waitingNapAtom) &&
+    get(nextCheckAtAtom) === null &&
+    !get(storageTroubleAtom).unread.includes("alarms"),
+);
+
+// One element for good, so that opening a sheet redraws none of it.
+const list = (
+  <AlarmList
+    header={
+      <>
+        <Warnings />
+        <CountdownCard />
+        <NapRow />
+      </>
+    }
+  />
+);
 
 export function AlarmsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const rowAtoms = useAtomValue(rowAtomsAtom);
+  const isEmpty = useAtomValue(isEmptyAtom);
   const claimRoom = useSetAtom(claimRoomAtom);
-  const openEditor = useCallback(
-    (alarmId?: string) => navigation.navigate("Editor", { alarmId }),
-    [navigation],
-  );
+  const [isChoosingNap, setChoosingNap] = useState(false);
   const add: ButtonProps = {
     icon: "plus",
     label: t("alarms.add"),
-    onPress: () => claimRoom() && openEditor(),
+    onPress: () => claimRoom() && navigation.navigate("Editor", {}),
   };
 
-  if (rowAtoms.length === 0) {
-    return (
-      <Screen title={t("alarms.title")}>
-        <CardColumn contentContainerStyle={styles.empty}>
-          <Warnings />
-          <EmptyState
-            picture={
-              <Sky
-                progress={DAYLIGHT.early}
-                sunSize={72}
-                ground="card"
-                groundHeight={40}
-              />
-            }
-            title={t("alarms.empty.title")}
-            detail={t("alarms.empty.detail")}
-            action={add}
-          />
-        </CardColumn>
-      </Screen>
-    );
-  }
-
   return (
-    <Screen title={t("alarms.title")} mainAction={add}>
-      <FlatList
-        data={rowAtoms}
-        keyExtractor={String}
-        renderItem={({ item }) => (
-          <AlarmRow alarmAtom={item} onOpen={openEditor} />
-        )}
-        ListHeaderComponent={ListHeader}
-        ListHeaderComponentStyle={styles.header}
-        initialNumToRender={5}
-        maxToRenderPerBatch={3}
-        windowSize={5}
-        contentContainerStyle={styles.list}
-      />
+    <Screen
+      title={t("alarms.title")}
+      headerActions={
+        <IconButton
+          icon="chart-timeline-variant"
+          label={t("mornings.title")}
+          onPress={() => navigation.navigate("Mornings")}
+        />
+      }
+      mainAction={isEmpty ? undefined : add}
+      secondAction={{
+        icon: "power-sleep",
+        label: t("nap.title"),
+        onPress: () => setChoosingNap(true),
+      }}
+    >
+      {isEmpty ? <NoAlarms add={add} /> : list}
+      {isChoosingNap && <NapSheet onClose={() => setChoosingNap(false)} />}
     </Screen>
   );
 }
 
-function ListHeader(): ReactNode {
+function NoAlarms({ add }: { add: ButtonProps }): ReactNode {
+  const { t } = useTranslation();
   return (
-    <>
+    <CardColumn contentContainerStyle={styles.empty}>
       <Warnings />
-      <CountdownCard />
-    </>
+      <EmptyState
+        picture={
+          <Sky
+            progress={DAYLIGHT.early}
+            sunSize={72}
+            ground="card"
+            groundHeight={40}
+          />
+        }
+        title={t("alarms.empty.title")}
+        detail={t("alarms.empty.detail")}
+        action={add}
+      />
+    </CardColumn>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
-  header: { gap: spacing.md },
-  list: {
-    paddingHorizontal: spacing.base,
-    paddingBottom: MAIN_ACTION_CLEARANCE,
-  },
+  empty: { flexGrow: 1, paddingBottom: MAIN_ACTION_CLEARANCE },
 });

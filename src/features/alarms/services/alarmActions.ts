@@ -56,7 +56,8 @@ export const tryChangeAtom = atom(
       await get(changeAlarmsAtom)(edit);
       return true;
     } catch (error) {
-      if (error instanceof Refusal) set(toastAtom, { text: error.message });
+      if (error instanceof Refusal)
+        set(toastAtom, { text: error.message, isError: true });
       else set(sayNotSavedAtom, error);
       return false;
     }
@@ -66,7 +67,7 @@ export const tryChangeAtom = atom(
 /** Whether another alarm fits. A toast says so when it does not. */
 export const claimRoomAtom = atom(null, (get, set) => {
   const fits = hasRoom(get(savedAlarmsAtom));
-  if (!fits) set(toastAtom, { text: tooMany() });
+  if (!fits) set(toastAtom, { text: tooMany(), isError: true });
   return fits;
 });
 
@@ -107,7 +108,7 @@ export const saveAlarmAtom = atom(
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       // An Undo can take the last place while the editor is open.
-      set(toastAtom, { text: error.message });
+      set(toastAtom, { text: error.message, isError: true });
       return false;
     }
     set(announceAlarmAtom, alarm.id);
@@ -136,13 +137,16 @@ const lastOfferAtom = atom<{
   alarms: Alarm[];
 } | null>(null);
 
+const undoableAtom = atom((get) => {
+  const last = get(lastOfferAtom);
+  return last?.toast === get(toastAtom) ? last.alarms : [];
+});
+
 /** While an earlier offer is still on screen, this one includes its alarms. */
 const offerUndoAtom = atom(
   null,
   (get, set, deleted: Alarm[], failure?: string): void => {
-    const last = get(lastOfferAtom);
-    const earlier = last?.toast === get(toastAtom) ? last.alarms : [];
-    const alarms = [...new Set([...earlier, ...deleted])];
+    const alarms = [...new Set([...get(undoableAtom), ...deleted])];
     const [name] = alarms.map((one) => alarmName(one, get(uses24HoursAtom)));
     const news =
       alarms.length > 1
@@ -150,6 +154,7 @@ const offerUndoAtom = atom(
         : t("alarms.deleted", { name });
     const toast = {
       text: failure ?? news,
+      isError: failure !== undefined,
       action: {
         label: t("common.undo"),
         onPress: () => set(undeleteAtom, alarms),
@@ -177,9 +182,15 @@ const undeleteAtom = atom(null, async (get, set, deleted: Alarm[]) => {
 export const deleteAlarmAtom = atom(null, async (get, set, id: string) => {
   const alarm = alarmWithId(get, id);
   if (!alarm) return true;
+  const [earlier, shown] = [get(undoableAtom), get(toastAtom)];
   const isDeleted = await set(tryChangeAtom, (alarms) =>
     alarms.filter((other) => other.id !== id),
   );
+  const toast = get(toastAtom);
   if (isDeleted) set(offerUndoAtom, [alarm]);
+  // The news of a failure must not take an earlier delete's Undo away.
+  else if (earlier.length > 0 && toast && toast !== shown) {
+    set(offerUndoAtom, earlier, toast.text);
+  }
   return isDeleted;
 });

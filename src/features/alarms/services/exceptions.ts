@@ -4,11 +4,12 @@ import {
   addDays,
   dateOf,
   instantOf,
-  localAt,
   type LocalDate,
 } from "#/core/time/wallClock";
 import { type Alarm, isOneOff, repeats } from "#/models/Alarm";
 import type { Pause } from "#/models/Settings";
+
+import { ringOn, todayIn } from "./scheduleEdits";
 
 /** How an alarm's coming rings differ from what its time and days suggest. */
 export interface Exceptions {
@@ -31,7 +32,7 @@ export function exceptionsOf(
   return {
     skipped: isOneOff(alarm)
       ? []
-      : ringsOn(skips, { ...alarm, skips: [] }, context),
+      : ringsOn(skips, { ...alarm, skips: [] }, { ...context, pause: null }),
     moved: ringsOn(Object.keys(moves), alarm, context),
     ...(repeats(alarm) && {
       pause: pauseFelt(alarm, context),
@@ -42,20 +43,20 @@ export function exceptionsOf(
 }
 
 function pauseFelt(alarm: Alarm, context: ScheduleContext): Pause | undefined {
-  const { pause } = context;
+  const { pause, zone } = context;
   if (!pause) return undefined;
-  const unpaused = { ...context, pause: null };
-  const usual = firstRingFrom(pause.from, { ...alarm, dates: [] }, unpaused);
+  const eve = instantOf(`${pause.from}T00:00`, zone) - 1;
+  const unpaused = { ...context, pause: null, now: Math.max(context.now, eve) };
+  const usual = nextRing({ ...alarm, dates: [] }, unpaused);
   return usual && dateOf(usual.local) <= pause.through ? pause : undefined;
 }
 
 function laterStart(
   { rotation }: Alarm,
-  { now, zone }: ScheduleContext,
+  context: ScheduleContext,
 ): LocalDate | undefined {
-  if (!rotation) return undefined;
-  const tomorrow = addDays(dateOf(localAt(now, zone)), 1);
-  return rotation.start > tomorrow ? rotation.start : undefined;
+  const isLater = rotation && rotation.start > addDays(todayIn(context), 1);
+  return isLater ? rotation.start : undefined;
 }
 
 function extraDay(
@@ -63,8 +64,8 @@ function extraDay(
   context: ScheduleContext,
 ): LocalDate | undefined {
   const date = alarm.dates?.find((added) => alarm.nextLocal?.startsWith(added));
-  const usual = date && ringsOn([date], { ...alarm, dates: [] }, context);
-  return usual?.length === 0 ? date : undefined;
+  const isUsual = date && ringOn({ ...alarm, dates: [] }, date, context);
+  return isUsual ? undefined : date;
 }
 
 /** The rings still to come on these days, in order. */
@@ -73,18 +74,5 @@ function ringsOn(
   alarm: Alarm,
   context: ScheduleContext,
 ): Due[] {
-  return [...dates].sort().flatMap((date) => {
-    const due = firstRingFrom(date, alarm, context);
-    return due && dateOf(due.local) === date ? due : [];
-  });
-}
-
-function firstRingFrom(
-  date: LocalDate,
-  alarm: Alarm,
-  context: ScheduleContext,
-): Due | null {
-  const midnight = instantOf(`${date}T00:00`, context.zone);
-  const now = Math.max(context.now, midnight - 1);
-  return nextRing(alarm, { ...context, now });
+  return [...dates].sort().flatMap((day) => ringOn(alarm, day, context) ?? []);
 }

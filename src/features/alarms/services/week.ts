@@ -55,12 +55,15 @@ export const weekAtom = atom((get): Day[] => {
   }
   return [...days].map(([date, rings]) => ({
     date,
-    rings: rings.sort(byTime),
+    rings: inOrder(rings),
   }));
 });
 
-export function byTime(a: Due, b: Due): number {
-  return a.atMillis - b.atMillis;
+/** Rings at the same time keep one order, so that none moves under a finger. */
+export function inOrder(rings: DayRing[]): DayRing[] {
+  return rings.sort(
+    (a, b) => a.atMillis - b.atMillis || (a.alarm.id < b.alarm.id ? -1 : 1),
+  );
 }
 
 /** Whether the pause takes this day from the alarm. It spares added dates. */

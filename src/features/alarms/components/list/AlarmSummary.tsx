@@ -4,15 +4,21 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { firstWeekdayAtom } from "#/atoms/clock";
-import { repeatText } from "#/core/text/alarmText";
-import { QuestIcons } from "#/features/quests/components/QuestIcons";
+import { scheduleText } from "#/core/text/alarmText";
+import { isolated } from "#/core/text/userText";
+import { dateOf } from "#/core/time/wallClock";
+import { todayAtom } from "#/features/alarms/services/week";
+import { kindOf } from "#/features/quests/questKinds";
 import type { Alarm } from "#/models/Alarm";
 import { ClockText } from "#/ui/components/ClockText";
-import { Icon } from "#/ui/components/Icon";
+import { Icon, type IconName } from "#/ui/components/Icon";
 import { Text } from "#/ui/components/Text";
-import { spacing } from "#/ui/tokens";
+import { type ColorName, spacing } from "#/ui/tokens";
 
+import { RowNotes } from "./RowNotes";
 import { RowProblems } from "./RowProblems";
+
+const SWITCH_CLEARANCE = 62;
 
 export function AlarmSummary({
   alarmAtom,
@@ -21,56 +27,96 @@ export function AlarmSummary({
 }): ReactNode {
   const { t } = useTranslation();
   const alarm = useAtomValue(alarmAtom);
-  const { label, preAlarmMinutes: minutes } = alarm;
+  const today = useAtomValue(todayAtom);
+  const from = dateOf(alarm.nextLocal ?? today);
+  const days = scheduleText(alarm, useAtomValue(firstWeekdayAtom), from);
   const ink = alarm.enabled ? "text" : "muted";
-  const days = repeatText(alarm.repeatDays, useAtomValue(firstWeekdayAtom));
   return (
     <>
-      <ClockText time={alarm} variant="figure" color={ink} />
+      <View style={styles.top}>
+        <ClockText time={alarm} variant="figure" color={ink} />
+        <Traits alarm={alarm} />
+      </View>
       <Text color="muted">
-        {label !== "" && (
+        {alarm.label !== "" && (
           <>
-            <Text color={ink}>{label}</Text>
+            <Text color={ink}>{isolated(alarm.label)}</Text>
             {t("common.separator")}
           </>
         )}
         <Text color="muted">{days}</Text>
       </Text>
-      <View style={styles.traits}>
-        <View style={styles.chain}>
-          <QuestIcons chain={alarm.quests} />
-        </View>
-        {minutes > 0 && (
-          <View
-            role="img"
-            aria-label={t("alarms.sunrise", { minutes })}
-            style={styles.sunrise}
-          >
-            <Icon name="weather-sunset-up" size={22} />
-            <Text variant="caption" color="muted">
-              {t("time.units.minutes", { amount: minutes })}
-            </Text>
-          </View>
-        )}
-        {alarm.volumeLock && (
-          <View role="img" aria-label={t("alarms.volumeLocked")}>
-            <Icon name="lock-outline" size={22} />
-          </View>
-        )}
-      </View>
+      <RowNotes alarm={alarm} />
       <RowProblems alarm={alarm} />
     </>
   );
 }
 
+/** The chain, then the options that change the morning. */
+function Traits({ alarm }: { alarm: Alarm }): ReactNode {
+  const { t } = useTranslation();
+  const { preAlarmMinutes, checkMinutes = 0 } = alarm;
+  const kinds = alarm.quests.map(kindOf);
+  return (
+    <View style={styles.icons}>
+      <Trait
+        icons={kinds.map(({ icon }) => icon)}
+        label={kinds.map((kind) => kind.name()).join(", ")}
+        color={alarm.enabled ? "secondary" : "muted"}
+      />
+      {preAlarmMinutes > 0 && (
+        <Trait
+          icons={["weather-sunset-up"]}
+          label={t("alarms.sunrise", { minutes: preAlarmMinutes })}
+        />
+      )}
+      {alarm.volumeLock && (
+        <Trait icons={["lock-outline"]} label={t("alarms.volumeLocked")} />
+      )}
+      {alarm.guarded && (
+        <Trait icons={["shield-lock-outline"]} label={t("alarms.guarded")} />
+      )}
+      {checkMinutes > 0 && (
+        <Trait
+          icons={["eye-check-outline"]}
+          label={t("alarms.checked", { minutes: checkMinutes })}
+        />
+      )}
+    </View>
+  );
+}
+
+function Trait({
+  icons,
+  label,
+  color,
+}: {
+  icons: IconName[];
+  label: string;
+  color?: ColorName;
+}): ReactNode {
+  return (
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={label}
+      style={styles.icons}
+    >
+      {icons.map((icon, index) => (
+        <Icon key={index} name={icon} size={20} color={color} />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  traits: {
+  top: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
-    marginTop: 10,
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    marginRight: SWITCH_CLEARANCE,
   },
-  chain: { flexGrow: 1 },
-  sunrise: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  icons: { flexDirection: "row", gap: spacing.xs },
 });

@@ -1,67 +1,191 @@
-import { useAtomValue } from "jotai";
+import { atom, useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { nextRingAtom } from "#/atoms/alarms";
-import { clockReadingAtom } from "#/atoms/clock";
-import { countdownText } from "#/core/time/timeText";
-import { useDayAndTime } from "#/hooks/useDayAndTime";
+import { clockReadingAtom, uses24HoursAtom } from "#/atoms/clock";
+import { nextCheckAtAtom, sendRingEventAtom } from "#/atoms/ring";
+import { isLockedIn } from "#/core/scheduling/guard";
+import { whenText } from "#/core/text/alarmText";
+import { isolated } from "#/core/text/userText";
+import { countdownText, timeText } from "#/core/time/timeText";
+import { localTime } from "#/core/time/wallClock";
+import { skipWithUndoAtom } from "#/features/alarms/services/dayActions";
+import {
+  pauseAtom,
+  pauseText,
+  setPauseAtom,
+} from "#/features/alarms/services/pause";
+import {
+  type DayRing,
+  soonestRingAtom,
+  todayAtom,
+} from "#/features/alarms/services/week";
+import { useDevice } from "#/hooks/useDevice";
+import { Button, type ButtonProps } from "#/ui/components/Button";
 import { Card } from "#/ui/components/Card";
+import { Icon, type IconName } from "#/ui/components/Icon";
 import { Text } from "#/ui/components/Text";
 import { DAYLIGHT } from "#/ui/sky/daylight";
 import { Sky } from "#/ui/sky/Sky";
-import { colors, spacing } from "#/ui/tokens";
+import { colors, spacing, TOUCH_TARGET } from "#/ui/tokens";
+
+import { WeekStrip } from "./WeekStrip";
 
 export function CountdownCard(): ReactNode {
-  const { t } = useTranslation();
-  const nextRing = useAtomValue(nextRingAtom);
-  const daylight = nextRing === null ? DAYLIGHT.night : DAYLIGHT.early;
   return (
     <Card style={styles.card}>
-      <Sky
-        progress={daylight}
-        sunSize={68}
-        sunAt="82%"
-        ground="card"
-        groundHeight={spacing.base}
-      />
-      {nextRing === null ? (
-        <View>
-          <Text variant="title">{t("alarms.allOff.title")}</Text>
-          <Text variant="caption" color="muted">
-            {t("alarms.allOff.detail")}
-          </Text>
-        </View>
-      ) : (
-        <Countdown atMillis={nextRing} />
-      )}
+      <View style={styles.sky}>
+        <CardSky />
+        <NextRing />
+      </View>
+      <WeekStrip />
+      <CheckLine />
+      <PauseLine />
     </Card>
   );
 }
 
-function Countdown({ atMillis }: { atMillis: number }): ReactNode {
+const willRingAtom = atom((get) => get(soonestRingAtom) !== null);
+
+function CardSky(): ReactNode {
+  const daylight = useAtomValue(willRingAtom) ? DAYLIGHT.early : DAYLIGHT.night;
+  return <Sky progress={daylight} sunSize={64} sunAt="81%" ground="card" />;
+}
+
+function NextRing(): ReactNode {
   const { t } = useTranslation();
-  const { now } = useAtomValue(clockReadingAtom);
+  const { clock } = useDevice();
+  const reading = useAtomValue(clockReadingAtom);
+  const ring = useAtomValue(soonestRingAtom);
+  if (!ring) {
+    return (
+      <View>
+        <Text variant="title">{t("alarms.allOff.title")}</Text>
+        <Text variant="caption" color="muted">
+          {t("alarms.allOff.detail")}
+        </Text>
+      </View>
+    );
+  }
+
+  const when = whenText(localTime(ring.atMillis, clock), reading);
+  const { label } = ring.alarm;
   return (
-    <View accessible>
-      <Text variant="caption">{t("alarms.next")}</Text>
-      <Text variant="headline">{countdownText(atMillis - now)}</Text>
+    <>
+      <View style={styles.top}>
+        <View accessible style={styles.countdown}>
+          <Text variant="caption">{t("alarms.next")}</Text>
+          <Text variant="headline">
+            {countdownText(ring.atMillis - reading.now)}
+          </Text>
+        </View>
+        <RingButton
+          ring={ring}
+          isLocked={isLockedIn(ring.alarm, clock.now())}
+        />
+      </View>
       <Text variant="caption" style={styles.clearOfSun}>
-        {useDayAndTime(atMillis)}
+        {label ? when + t("common.separator") + isolated(label) : when}
       </Text>
+    </>
+  );
+}
+
+/** Skip, unless "No backing out" leaves only getting up. */
+function RingButton({
+  ring,
+  isLocked,
+}: {
+  ring: DayRing;
+  isLocked: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const skip = useSetAtom(skipWithUndoAtom);
+  const send = useAtomValue(sendRingEventAtom);
+  const action: ButtonProps = isLocked
+    ? {
+        icon: "run-fast",
+        label: t("alarms.upEarly"),
+        onPress: () => send({ type: "upEarly", alarmId: ring.alarm.id }),
+      }
+    : {
+        icon: "debug-step-over",
+        label: t("week.skip"),
+        onPress: () => skip(ring),
+      };
+  return <Button tone="plain" {...action} style={styles.onSky} />;
+}
+
+function CheckLine(): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useDevice();
+  const uses24Hours = useAtomValue(uses24HoursAtom);
+  const checkAt = useAtomValue(nextCheckAtAtom);
+  if (checkAt === null) return null;
+  const time = timeText(localTime(checkAt, clock), uses24Hours);
+  return <Line icon="eye-check-outline" text={t("alarms.checkAt", { time })} />;
+}
+
+function PauseLine(): ReactNode {
+  const { t } = useTranslation();
+  const today = useAtomValue(todayAtom);
+  const pause = useAtomValue(pauseAtom);
+  const setPause = useSetAtom(setPauseAtom);
+  if (!pause) return null;
+  return (
+    <Line icon="beach" text={pauseText(pause, today)}>
+      <Button
+        tone="text"
+        label={t("week.pause.resume")}
+        onPress={() => setPause(null)}
+      />
+    </Line>
+  );
+}
+
+function Line({
+  icon,
+  text,
+  children,
+}: {
+  icon: IconName;
+  text: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={20} color="secondary" />
+      <Text variant="caption" style={styles.lineText}>
+        {text}
+      </Text>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    minHeight: 140,
-    padding: spacing.base,
-    paddingBottom: 44,
-    // The night sky starts in the screen's own colour.
-    borderWidth: 1,
-    borderColor: colors.card,
+  // The night sky starts in the screen's own colour.
+  card: { borderWidth: 1, borderColor: colors.card },
+  sky: { minHeight: 132, padding: spacing.base, paddingBottom: 38 },
+  top: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    columnGap: spacing.sm,
   },
-  clearOfSun: { maxWidth: "70%" },
+  countdown: { flexGrow: 1, flexBasis: 130 },
+  onSky: { margin: -spacing.xs, backgroundColor: colors.scrim },
+  clearOfSun: { maxWidth: "72%" },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    minHeight: TOUCH_TARGET,
+    paddingLeft: spacing.base,
+    borderTopWidth: 1,
+    borderTopColor: colors.raised,
+  },
+  lineText: { flexGrow: 1, flexBasis: 140, padding: spacing.sm },
 });

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { refusedAlarmIdsAtom } from "#/atoms/alarms";
+import { clockReadingAtom } from "#/atoms/clock";
 import { grantsAtom } from "#/atoms/permissions";
 import { journalAtom } from "#/atoms/saved";
 import { lastEntry } from "#/core/scheduling/journal";
-import { instantOf, type LocalDateTime } from "#/core/time/wallClock";
-import { useDayAndTime } from "#/hooks/useDayAndTime";
-import { useDevice } from "#/hooks/useDevice";
+import { whenText } from "#/core/text/alarmText";
+import { fieldsOf, type LocalDateTime } from "#/core/time/wallClock";
 import type { Alarm } from "#/models/Alarm";
 import { isMiss } from "#/models/Journal";
 import { Icon, type IconName } from "#/ui/components/Icon";
@@ -46,9 +46,10 @@ export function RowProblems({ alarm }: { alarm: Alarm }): ReactNode {
   );
 }
 
+/** At the time that the alarm was set for, in whatever zone the phone is now. */
 function Missed({ local }: { local: LocalDateTime }): ReactNode {
   const { t } = useTranslation();
-  const when = useDayAndTime(instantOf(local, useDevice().clock));
+  const when = whenText(fieldsOf(local), useAtomValue(clockReadingAtom));
   return <Problem icon="alarm-off" text={t("alarms.missed", { when })} />;
 }
 
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    marginTop: spacing.md,
+    marginTop: spacing.xs,
   },
   text: { flex: 1 },
 });

@@ -1,0 +1,91 @@
+import { useAtomValue } from "jotai";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { uses24HoursAtom } from "#/atoms/clock";
+import {
+  clockFace,
+  dateText,
+  timeText,
+  weekdayName,
+} from "#/core/time/timeText";
+import {
+  fieldsOf,
+  type LocalDate,
+  type TimeOfDay,
+} from "#/core/time/wallClock";
+import type { DayRing } from "#/features/alarms/services/week";
+import { Text } from "#/ui/components/Text";
+import { Touchable } from "#/ui/components/Touchable";
+import { colors, radius, TOUCH_TARGET } from "#/ui/tokens";
+
+export interface DayGlance extends Pick<DayRing, "leftOut"> {
+  date: LocalDate;
+  /** The day's first ring, or else the first that it leaves out. */
+  time?: TimeOfDay;
+  more: number;
+}
+
+interface Props extends DayGlance {
+  isToday: boolean;
+  isNext: boolean;
+  onPress(date: LocalDate): void;
+}
+
+export const StripDay = memo((props: Props): ReactNode => {
+  const { date, time, leftOut, more, isToday, isNext, onPress } = props;
+  const { t } = useTranslation();
+  const uses24Hours = useAtomValue(uses24HoursAtom);
+  const fields = fieldsOf(date);
+  const face = time && clockFace(time, uses24Hours);
+  const marks = [
+    time && time.hour >= 12 && face?.period,
+    more > 0 && t("week.more", { amount: more }),
+  ].filter(Boolean);
+  const rings = more > 0 ? "ringsMore" : "rings";
+  const quiet = isNext ? "onSecondaryContainer" : "muted";
+
+  return (
+    <Touchable
+      aria-label={t(`week.day.${leftOut ?? (time ? rings : "none")}`, {
+        day: isToday ? t("time.today") : dateText(fields),
+        time: time && timeText(time, uses24Hours),
+        count: more,
+      })}
+      onPress={() => onPress(date)}
+      style={[styles.day, isNext && styles.next]}
+    >
+      <Text variant="caption" color={quiet} style={styles.small}>
+        {isToday ? t("time.today") : weekdayName(fields.weekday, "short")}
+      </Text>
+      <Text
+        variant="label"
+        color={face && !leftOut ? "text" : "muted"}
+        style={leftOut && styles.leftOut}
+      >
+        {face?.digits ?? "–"}
+      </Text>
+      {marks.length > 0 && (
+        <Text variant="caption" color={quiet} style={styles.small}>
+          {marks.join(" ")}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  day: {
+    flexGrow: 1,
+    alignItems: "center",
+    minWidth: 44,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 6,
+    paddingHorizontal: 3,
+    borderRadius: radius.small,
+  },
+  next: { backgroundColor: colors.secondaryContainer },
+  small: { fontSize: 12, lineHeight: 16 },
+  leftOut: { textDecorationLine: "line-through" },
+});
