@@ -84,6 +84,8 @@ const schedulingSchema = v.object({
   disposable: v.optional(v.boolean()),
   /** Until then, a guarded alarm that was just saved can still be mended. */
   graceUntil: v.optional(instantSchema),
+  /** Its guarded ring counts as near, though the clock has been moved away. */
+  staysLocked: v.optional(v.boolean()),
 });
 
 export const alarmSchema = v.object({

@@ -45,6 +45,8 @@ export interface MirrorEntry extends Pick<
 > {
   next: Due | null;
   hasSunrise: boolean;
+  /** Its guarded ring was near when the clock or the zone was changed. */
+  staysLocked: boolean;
 }
 
 /** One due ring. */

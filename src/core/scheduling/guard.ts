@@ -38,11 +38,14 @@ export function guard(before: Alarm[], after: Alarm[], now: number): Alarm[] {
   });
 }
 
-function isNear({ guarded, nextTriggerAt }: Alarm, now: number): boolean {
+function isNear(
+  { guarded, nextTriggerAt, staysLocked = false }: Alarm,
+  now: number,
+): boolean {
   return (
     guarded === true &&
     nextTriggerAt !== null &&
-    Date.parse(nextTriggerAt) - now <= GUARDED_MS
+    (staysLocked || Date.parse(nextTriggerAt) - now <= GUARDED_MS)
   );
 }
 

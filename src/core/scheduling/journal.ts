@@ -64,7 +64,7 @@ function opened(
 
 function outcomeOf(
   event: OccurrenceEvent & { at: number },
-  { checks = [] }: JournalEntry,
+  { checks = [], takenMs = 0, dozes = 0, swaps = 0 }: JournalEntry,
 ): Partial<JournalEntry> {
   switch (event.type) {
     case "missed":
@@ -72,12 +72,13 @@ function outcomeOf(
       return { outcome: event.type, reason: event.reason };
     case "answered":
     case "early":
+      // A ring that came back after a check is told by its worst round.
       return {
         outcome: event.type,
         upAt: toIso(event.at),
-        takenMs: event.takenMs,
-        dozes: event.dozes,
-        swaps: event.swaps,
+        takenMs: Math.max(takenMs, event.takenMs),
+        dozes: Math.max(dozes, event.dozes),
+        swaps: Math.max(swaps, event.swaps),
         lastResort: event.lastResort || undefined,
       };
     case "checked":

@@ -25,6 +25,7 @@ const RESULTS_OF_A_PASS = {
   nativeRequestIds: undefined,
   spent: undefined,
   graceUntil: undefined,
+  staysLocked: undefined,
 };
 
 const definitions = new WeakMap<Alarm, string>();

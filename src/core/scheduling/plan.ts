@@ -76,6 +76,7 @@ function scheduling(alarm: Alarm, context: PlanContext): Partial<Alarm> {
     enabled:
       next !== null || (alarm.enabled && context.ringingIds.has(alarm.id)),
     spent: next ? undefined : true,
+    staysLocked: context.mirror.get(alarm.id)?.staysLocked || undefined,
     onceOn: alarm.onceOn ?? (needsDate ? dateOf(next.local) : undefined),
   };
 }

@@ -40,6 +40,7 @@ test.each([10, 20, 30])(
       expect(light(phone).brightness).toBeGreaterThan(before.brightness);
       expect(phone.sound.volume).toBeGreaterThanOrEqual(before.volume);
     }
+    expect(phone.sound.volume).toBeGreaterThan(30);
   },
 );
 

@@ -38,6 +38,7 @@ export function observe(state: AlarmState, reading: ClockReading): void {
   } else if (zoneChanged) {
     forcedIds = guardedIds(state, now, now + GUARDED_MS);
   }
+  if (wasSet || zoneChanged) keepLocks(state, expected);
   if (rebooted) afterBoot(state, expected);
   if (wasSet) afterClockSet(state, expected);
   if (zoneChanged) undoMissesOfZone(state);
@@ -67,6 +68,13 @@ function guardedIds(
       ({ next }) => next && next.atMillis > after && next.atMillis <= through,
     )
     .flatMap(({ alarm }) => (alarm.guarded ? alarm.id : []));
+}
+
+function keepLocks({ mirror, uptime }: AlarmState, expected: number): void {
+  for (const entry of mirror.filter(({ alarm }) => alarm.guarded)) {
+    const leftMs = (entry.next?.atMillis ?? expected) - expected;
+    if (leftMs > 0 && leftMs <= GUARDED_MS) entry.lockedUntil = uptime + leftMs;
+  }
 }
 
 function afterBoot(state: AlarmState, lastSeen: number): void {

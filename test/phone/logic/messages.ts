@@ -9,14 +9,15 @@ import type { Due } from "#/core/scheduling/calendar";
 import { softenings } from "./sound";
 import { type AlarmState, askedCheck, nextCheckAt, sunriseOf } from "./state";
 
-export function toMirrorMessage({ mirror }: AlarmState): MirrorEntry[] {
+export function toMirrorMessage({ mirror, uptime }: AlarmState): MirrorEntry[] {
   return mirror.map(
-    ({ alarm: { id, definition, context }, next, sunriseAt }) => ({
+    ({ alarm: { id, definition, context }, next, sunriseAt, lockedUntil }) => ({
       id,
       definition,
       context,
       next,
       hasSunrise: sunriseAt !== null,
+      staysLocked: uptime < lockedUntil,
     }),
   );
 }

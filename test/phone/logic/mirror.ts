@@ -28,7 +28,15 @@ export function putRequest(
   const known = entryOf(state, alarm.id);
   if (kind === "main") {
     const since = Math.min(state.seen.now, due.atMillis - 1);
-    const entry = { alarm, next: due, sunriseAt: null, since, latestAt: null };
+    const lockedUntil = known?.lockedUntil ?? 0;
+    const entry = {
+      alarm,
+      next: due,
+      lockedUntil,
+      sunriseAt: null,
+      since,
+      latestAt: null,
+    };
     replan(state, entry);
     if (known) Object.assign(known, entry);
     else state.mirror.push(entry);
@@ -82,6 +90,7 @@ export function advance(state: AlarmState, entry: Entry, after: number): void {
 }
 
 export function moveOn(state: AlarmState, entry: Entry, after: number): void {
+  entry.lockedUntil = 0;
   entry.since = Math.min(after, state.seen.now);
   if (entry.alarm.onceOn === null) advance(state, entry, after);
   else Object.assign(entry, { next: null, sunriseAt: null });

@@ -160,6 +160,12 @@ export function leaveRing(
   }
   if (first) ring.queue = [first, ...others];
   else state.ring = null;
+  for (const { undone, occurrence } of leaving) {
+    const isRemembered = state.records.some(
+      (kept) => kept.occurrence.id === occurrence.id,
+    );
+    if (undone && !isRemembered) tell(state, { type: "undone", occurrence });
+  }
   return leaving.filter(({ undone }) => !undone);
 }
 

@@ -36,6 +36,7 @@ export interface Entry {
   next: Due | null;
   sunriseAt: number | null;
   since: number;
+  lockedUntil: number;
   latestAt: number | null;
 }
 

@@ -41,6 +41,8 @@ export class Version {
       this.timerAt = Date.parse(record.nextTriggerAt) - now + trueNow;
     }
     this.replan();
+    if (record?.dates && !repeats(record) && this.awaited === null)
+      this.spent = "maybe";
     this.meant = this.time.isRight ? this.awaited : null;
   }
 
@@ -106,8 +108,12 @@ export class Version {
     this.last = wasOwed ? { wall, missed, byWrongClock: !time.isRight } : null;
   }
 
-  /** A one-off is never missed before its date. It waits for the next. */
+  /** It has rung in a zone nearby, or is a one-off too late for an earlier date. */
   isExcused() {
+    if (
+      this.hasRung({ wall: this.awaited, at: this.dueAt }, (it) => !it.undone)
+    )
+      return true;
     return (
       isOnce(this.record) &&
       !this.timerAt &&

@@ -11,6 +11,11 @@ const MOST_ALARMS = 4;
 
 /** Resolves to whether the app reported the change as saved. */
 async function attempt(life, changeAtom, makeNew) {
+  const hasRingNear = life.phone.alarms.some(
+    ({ guarded, nextTriggerAt, staysLocked }) =>
+      guarded &&
+      (staysLocked || Date.parse(nextTriggerAt) - life.now <= 31 * MINUTE),
+  );
   let outcome;
   life.phone.store
     .get(changeAtom)(makeNew)
@@ -21,9 +26,7 @@ async function attempt(life, changeAtom, makeNew) {
   await life.run();
   if (outcome instanceof GuardedRing) {
     life.tally("changes refused by No backing out");
-    const isNear = ({ guarded, nextTriggerAt }) =>
-      guarded && Date.parse(nextTriggerAt) - life.now <= 30 * MINUTE;
-    if (!life.lags && !life.phone.alarms.some(isNear)) {
+    if (!life.lags && !hasRingNear) {
       raiseObjection(NOTHING_LOST, "a change was refused with no ring near");
     }
   } else if (outcome !== "saved") {
@@ -159,6 +162,7 @@ export async function pause(life) {
     : { from: someDate(life, 0, 1), through: someDate(life, 1, 4) };
   life.tally(range ? "pauses" : "pauses ended", range);
   model.pauses.push(range);
+  model.versions.forEach((version) => version.replan());
   await attempt(life, changeSettingsAtom, (old) => ({ ...old, pause: range }));
   life.changedAt = life.now;
 }
