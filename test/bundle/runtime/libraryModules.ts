@@ -44,6 +44,7 @@ export function libraryModules(engine: Engine, phone: BundlePhone): object {
     },
     RNShare: {
       getConstants: () => ({}),
+      isBase64File: async (url: string) => url.startsWith("data:"),
       async open(options: object) {
         phone.record("share", [options]);
         return { success: true };

@@ -55,6 +55,8 @@ export function reactNativeModules(engine: Engine, handset: Handset): object {
       sendRequest: (_method: string, url: string) => goOnline(url),
     }),
     PermissionsAndroid: {
+      // Only the share library asks, and for storage, which Roust never has.
+      checkPermission: async () => false,
       requestPermission: (name: keyof typeof RUNTIME_PERMISSIONS) =>
         handset.permissions.prompt(RUNTIME_PERMISSIONS[name]),
     },
