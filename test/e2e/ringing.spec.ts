@@ -13,7 +13,7 @@ test("check 1: a first alarm, two minutes ahead, rings aloud on time", async ({
   await expect(phone.text("Hold for 3 seconds")).toBeVisible();
   await phone.tap("Save");
   await expect(page.getByRole("switch")).toHaveCount(1);
-  await expect(phone.text("2 min")).toBeVisible();
+  await expect(phone.text(/^2 min$/)).toBeVisible();
 
   await phone.advanceTo("2027-01-11T06:01:58Z");
   expect((await phone.state()).sound).toBeNull();

@@ -9,7 +9,10 @@ test("check 9: a 10-minute sunrise starts at T−10, and the alarm rings at T", 
 }) => {
   await phone.start();
   await phone.tap("Add alarm");
-  await page.getByRole("radio", { name: "10 min" }).click();
+  await page
+    .getByRole("radiogroup", { name: "Sunrise" })
+    .getByRole("radio", { name: "10 min" })
+    .click();
   await phone.tap("Save");
   await expect.poll(() => phone.armed("pre")).toEqual(["2027-01-11T06:50Z"]);
   await phone.call("lock");
