@@ -44,9 +44,7 @@ test("three taps pause a week, four any length, and one resumes", async ({
   await phone.tap(/^Tuesday 12/);
   await phone.tap(/^Pause from this day/);
   await phone.tap("Pause");
-  await expect(phone.text("Paused Tue 12 Jan through Mon 18 Jan")).toHaveCount(
-    2,
-  );
+  await expect(phone.text("Paused Tue 12 Jan – Mon 18 Jan")).toHaveCount(2);
   await expectArmed(phone, "2027-01-19T07:00Z");
 
   await phone.tap("Friday 15 January, paused");

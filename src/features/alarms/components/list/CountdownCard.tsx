@@ -9,6 +9,7 @@ import { isLockedIn } from "#/core/scheduling/guard";
 import { whenText } from "#/core/text/alarmText";
 import { isolated } from "#/core/text/userText";
 import { countdownText, timeText } from "#/core/time/timeText";
+import { DAY_MS } from "#/core/time/units";
 import { localTime } from "#/core/time/wallClock";
 import { skipWithUndoAtom } from "#/features/alarms/services/dayActions";
 import {
@@ -22,6 +23,7 @@ import {
   todayAtom,
 } from "#/features/alarms/services/week";
 import { useDevice } from "#/hooks/useDevice";
+import { useIsCompact } from "#/hooks/useIsCompact";
 import { Button, type ButtonProps } from "#/ui/components/Button";
 import { Card } from "#/ui/components/Card";
 import { Icon, type IconName } from "#/ui/components/Icon";
@@ -58,6 +60,7 @@ function NextRing(): ReactNode {
   const { clock } = useDevice();
   const reading = useAtomValue(clockReadingAtom);
   const ring = useAtomValue(soonestRingAtom);
+  const isCompact = useIsCompact();
   if (!ring) {
     return (
       <View>
@@ -70,14 +73,20 @@ function NextRing(): ReactNode {
   }
 
   const when = whenText(localTime(ring.atMillis, clock), reading);
+  const leftMs = ring.atMillis - reading.now;
   const { label } = ring.alarm;
   return (
     <>
       <View style={styles.top}>
         <View accessible style={styles.countdown}>
-          <Text variant="caption">{t("alarms.next")}</Text>
-          <Text variant="headline">
-            {countdownText(ring.atMillis - reading.now)}
+          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            {t("alarms.next")}
+          </Text>
+          <Text
+            variant={isCompact || leftMs > DAY_MS ? "title" : "headline"}
+            maxFontSizeMultiplier={1.2}
+          >
+            {countdownText(leftMs)}
           </Text>
         </View>
         <RingButton
@@ -85,7 +94,11 @@ function NextRing(): ReactNode {
           isLocked={isLockedIn(ring.alarm, clock.now())}
         />
       </View>
-      <Text variant="caption" style={styles.clearOfSun}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.4}
+        style={styles.clearOfSun}
+      >
         {label ? when + t("common.separator") + isolated(label) : when}
       </Text>
     </>

@@ -38,38 +38,36 @@ export function DayRingRow({
       t("week.move.from", { time: timeText(alarm, uses24Hours) });
 
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
+    <View>
+      <View style={styles.row}>
         <ClockText
           time={time}
           variant="figure"
           color={leftOut ? "muted" : "text"}
         />
-        {alarm.label !== "" && (
-          <Text color="muted">{isolated(alarm.label)}</Text>
-        )}
-        {note !== undefined && (
-          <Text variant="caption" color="primary">
-            {note}
-          </Text>
-        )}
-      </View>
-      <View style={styles.buttons}>
-        {!leftOut && isListed(alarm) && (
+        <View style={styles.buttons}>
+          {!leftOut && isListed(alarm) && (
+            <Button
+              tone="tonal"
+              label={t("week.move.action")}
+              aria-label={t("week.move.named", { name })}
+              onPress={onMove}
+            />
+          )}
           <Button
             tone="tonal"
-            label={t("week.move.action")}
-            aria-label={t("week.move.named", { name })}
-            onPress={onMove}
+            label={t(`week.${action}`)}
+            aria-label={t(`week.${action}Named`, { name })}
+            onPress={onSkipOrRestore}
           />
-        )}
-        <Button
-          tone="tonal"
-          label={t(`week.${action}`)}
-          aria-label={t(`week.${action}Named`, { name })}
-          onPress={onSkipOrRestore}
-        />
+        </View>
       </View>
+      {alarm.label !== "" && <Text color="muted">{isolated(alarm.label)}</Text>}
+      {note !== undefined && (
+        <Text variant="caption" color="primary">
+          {note}
+        </Text>
+      )}
     </View>
   );
 }
@@ -79,9 +77,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.xs,
+    justifyContent: "space-between",
+    columnGap: spacing.xs,
   },
-  words: { flexGrow: 1, flexBasis: 136 },
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",

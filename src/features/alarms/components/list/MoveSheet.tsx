@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { uses24HoursAtom } from "#/atoms/clock";
-import { alarmName, dayName } from "#/core/text/alarmText";
+import { dayName } from "#/core/text/alarmText";
 import { timeText } from "#/core/time/timeText";
 import { dateOf, fieldsOf, type TimeOfDay } from "#/core/time/wallClock";
 import { moveRingAtom } from "#/features/alarms/services/dayActions";
 import { readTime, toTyped } from "#/features/alarms/services/typedTime";
 import type { DayRing } from "#/features/alarms/services/week";
 import { Button } from "#/ui/components/Button";
+import { Card } from "#/ui/components/Card";
 import { FieldError } from "#/ui/components/FieldError";
 import { Sheet } from "#/ui/components/Sheet";
 import { Text } from "#/ui/components/Text";
@@ -46,7 +47,7 @@ export function MoveSheet({ ring, onClose, onNotSaved }: Props): ReactNode {
 
   return (
     <Sheet
-      title={t("week.move.named", { name: alarmName(alarm, uses24Hours) })}
+      title={t("week.move.title")}
       onClose={onClose}
       footer={
         <Button
@@ -57,14 +58,16 @@ export function MoveSheet({ ring, onClose, onNotSaved }: Props): ReactNode {
       }
     >
       <View style={styles.form}>
-        <TimeEntry
-          time={typed}
-          submitted={submitted}
-          onChange={(time) => {
-            setTyped(time);
-            setHasPassed(false);
-          }}
-        />
+        <Card style={styles.time}>
+          <TimeEntry
+            time={typed}
+            submitted={submitted}
+            onChange={(time) => {
+              setTyped(time);
+              setHasPassed(false);
+            }}
+          />
+        </Card>
         <FieldError
           message={hasPassed ? t("week.move.passed") : undefined}
           style={styles.inset}
@@ -86,5 +89,6 @@ export function MoveSheet({ ring, onClose, onNotSaved }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md, paddingTop: spacing.sm },
+  time: { paddingVertical: spacing.base },
   inset: { paddingHorizontal: spacing.base },
 });

@@ -52,8 +52,10 @@ export function PauseSheet({ from, onClose, onDone }: Props): ReactNode {
       footer={
         <View style={styles.footer}>
           <View accessible aria-live="polite" style={styles.summary}>
-            <Text>{t("week.pause.lastDay", { date: dayName(through) })}</Text>
-            <Text variant="caption" color="muted">
+            <Text maxFontSizeMultiplier={1.25}>
+              {t("week.pause.lastDay", { date: dayName(through) })}
+            </Text>
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.25}>
               {t("week.pause.days", {
                 count: dayOf(through) - dayOf(from) + 1,
               })}
@@ -67,7 +69,12 @@ export function PauseSheet({ from, onClose, onDone }: Props): ReactNode {
         </View>
       }
     >
-      <Text variant="caption" color="muted" style={styles.inset}>
+      <Text
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={1.4}
+        style={styles.inset}
+      >
         {t("week.pause.hint")}
       </Text>
       <MonthGrid
@@ -97,5 +104,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
   },
-  summary: { flexGrow: 1, maxWidth: "100%" },
+  summary: { flexGrow: 1, flexBasis: 110 },
 });

@@ -20,6 +20,9 @@ import { Text } from "#/ui/components/Text";
 import { Touchable } from "#/ui/components/Touchable";
 import { colors, radius, TOUCH_TARGET } from "#/ui/tokens";
 
+/** Larger text would leave too few days in view. The sheet has it in full. */
+const MAX_SCALE = 1.4;
+
 export interface DayGlance extends Pick<DayRing, "leftOut"> {
   date: LocalDate;
   /** The day's first ring, or else the first that it leaves out. */
@@ -56,18 +59,29 @@ export const StripDay = memo((props: Props): ReactNode => {
       onPress={() => onPress(date)}
       style={[styles.day, isNext && styles.next]}
     >
-      <Text variant="caption" color={quiet} style={styles.small}>
+      <Text
+        maxFontSizeMultiplier={MAX_SCALE}
+        variant="caption"
+        color={quiet}
+        style={styles.small}
+      >
         {isToday ? t("time.today") : weekdayName(fields.weekday, "short")}
       </Text>
       <Text
         variant="label"
+        maxFontSizeMultiplier={MAX_SCALE}
         color={face && !leftOut ? "text" : "muted"}
         style={leftOut && styles.leftOut}
       >
         {face?.digits ?? "–"}
       </Text>
       {marks.length > 0 && (
-        <Text variant="caption" color={quiet} style={styles.small}>
+        <Text
+          maxFontSizeMultiplier={MAX_SCALE}
+          variant="caption"
+          color={quiet}
+          style={styles.small}
+        >
           {marks.join(" ")}
         </Text>
       )}
@@ -79,10 +93,10 @@ const styles = StyleSheet.create({
   day: {
     flexGrow: 1,
     alignItems: "center",
-    minWidth: 44,
+    minWidth: 38,
     minHeight: TOUCH_TARGET,
     paddingVertical: 6,
-    paddingHorizontal: 3,
+    paddingHorizontal: 2,
     borderRadius: radius.small,
   },
   next: { backgroundColor: colors.secondaryContainer },

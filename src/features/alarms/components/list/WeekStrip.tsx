@@ -75,7 +75,8 @@ export function WeekStrip(): ReactNode {
 const styles = StyleSheet.create({
   strip: {
     flexGrow: 1,
-    paddingHorizontal: spacing.sm,
+    alignItems: "flex-start",
+    paddingHorizontal: "2%",
     paddingBottom: spacing.sm,
   },
 });
