@@ -36,5 +36,6 @@ export function cutToFit(text: string, maxCharacters: number): string {
 /** For a label or a name inside other text, which it must never reorder. */
 export function isolated(text: string): string {
   const plain = text.replace(DIRECTION_MARKS, "");
-  return RIGHT_TO_LEFT.test(plain) ? `\u2068${plain}\u2069` : plain;
+  // The first mark keeps a line that starts with the label from running right to left.
+  return RIGHT_TO_LEFT.test(plain) ? `\u200E\u2068${plain}\u2069` : plain;
 }

@@ -5,7 +5,7 @@ import type { MissReason } from "#/models/Journal";
 import { runChecks, TOO_LATE_MS } from "./check";
 import { advance, leadMs, moveOn } from "./mirror";
 import { joinRing } from "./ringing";
-import { hasRung, remember, soundInTurn } from "./ringRecord";
+import { hasRung, recordsOf, remember, soundInTurn } from "./ringRecord";
 import {
   type AlarmState,
   askedCheck,
@@ -49,7 +49,10 @@ function fire(state: AlarmState, entry: Entry, due: Due, gap?: Gap): void {
   const tooLateUpTo = state.seen.now - TOO_LATE_MS;
   const excused = excusedUpTo(state, entry);
   if (alarm.purpose === "alarm" && hasRung(state, alarm, due)) {
-    return moveOn(state, entry, due.atMillis);
+    const isSinceSave = recordsOf(state, alarm.id).some(
+      (kept) => kept.occurrence.saveId === alarm.saveId,
+    );
+    return (isSinceSave ? moveOn : advance)(state, entry, due.atMillis);
   }
   if (due.atMillis > tooLateUpTo || gap?.forcedIds.includes(alarm.id)) {
     const sound = soundInTurn(state, alarm);
