@@ -32,7 +32,7 @@ test("steps are added, set within their ranges and removed, from one to four", a
   page,
 }) => {
   await edit(phone, hold());
-  await expect(phone.text("Up to 4 quests")).toBeVisible();
+  await expect(phone.text("Up to 4")).toBeVisible();
   await add(phone, "Math");
   await expect(phone.text("Like 7 × 8 + 23")).toBeVisible();
   await page.getByRole("radio", { name: "Brutal" }).click();

@@ -47,8 +47,8 @@ export function EditorScreen({ route }: Props): ReactNode {
   const claimRoom = useSetAtom(claimRoomAtom);
   const showToast = useSetAtom(toastAtom);
   const [triedToSave, setTriedToSave] = useState(false);
-  // The options begin at the fold, so the first frame does not wait for them.
-  const showsOptions = useDeferredValue(true, false);
+  // The time and Save answer the tap at once. The rest follows as the screen slides in.
+  const showsAll = useDeferredValue(true, false);
   const column = useRef<ScrollView>(null);
   const editChain = useCallback(
     (quests: QuestStep[]) => edit({ quests }),
@@ -111,9 +111,13 @@ export function EditorScreen({ route }: Props): ReactNode {
           error={errors.label}
           onChangeText={(label) => edit({ label })}
         />
-        <ChainBuilder chain={alarm.quests} onChange={editChain} />
-        {showsOptions && (
+        {showsAll && (
           <>
+            <ChainBuilder
+              key={alarm.id}
+              chain={alarm.quests}
+              onChange={editChain}
+            />
             <WakingCard
               soundId={alarm.soundId}
               soundIds={alarm.soundIds}

@@ -55,7 +55,7 @@ export const ChainBuilder = memo(({ chain, onChange }: Props): ReactNode => {
     <>
       <SectionTitle
         title={t("quests.chain")}
-        aside={t("builder.limit", { count: limit })}
+        aside={t("builder.limit", { limit })}
       />
       <Card style={styles.card}>
         <StepList

@@ -78,6 +78,10 @@ export function TimeCard({ form, triedToSave, needsDate }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  timeAndDays: { gap: spacing.md, paddingTop: spacing.base },
+  timeAndDays: {
+    gap: spacing.md,
+    paddingTop: spacing.base,
+    paddingBottom: spacing.xs,
+  },
   error: { paddingHorizontal: spacing.base, paddingBottom: spacing.md },
 });
