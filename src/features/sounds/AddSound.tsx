@@ -1,9 +1,7 @@
-import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { savedSoundsAtom } from "#/atoms/saved";
 import { Button } from "#/ui/components/Button";
 import { FieldError } from "#/ui/components/FieldError";
 import { Text } from "#/ui/components/Text";
@@ -17,35 +15,31 @@ const SOURCES = [
 ] as const;
 
 interface Props {
-  onAdded(soundId: string): void;
+  outcome: Outcome | undefined;
+  onOutcome(outcome: Outcome | undefined): void;
+  onOutcomeShown(): void;
 }
 
-/** The two ways to add a sound, under what became of the last try. */
-export function AddSound({ onAdded }: Props): ReactNode {
+/** The two ways to add a sound, under what became of the last change. */
+export function AddSound({
+  outcome,
+  onOutcome,
+  onOutcomeShown,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const ownSounds = useAtomValue(savedSoundsAtom);
-  const [outcome, setOutcome] = useState<Outcome>();
-  const { isCopying, add } = useAdding((latest) => {
-    setOutcome(latest);
-    if (latest.soundId) onAdded(latest.soundId);
-  });
-  const isRefused = outcome && !outcome.soundId;
-  const isListed = ownSounds.some(({ id }) => id === outcome?.soundId);
-  const status = isCopying ? t("sounds.adding") : isListed && outcome?.text;
+  const { isCopying, add } = useAdding(onOutcome);
 
   return (
     <>
-      {isRefused && <FieldError message={outcome.text} style={styles.note} />}
-      {status && (
-        <Text
-          role="status"
-          aria-live="polite"
-          variant="caption"
-          color="muted"
-          style={styles.note}
-        >
-          {status}
-        </Text>
+      {isCopying && <Status text={t("sounds.adding")} />}
+      {outcome && (
+        <View key={outcome.text} onLayout={onOutcomeShown}>
+          {outcome.soundId ? (
+            <Status text={outcome.text} />
+          ) : (
+            <FieldError message={outcome.text} />
+          )}
+        </View>
       )}
       <View style={styles.sources}>
         {SOURCES.map(({ chooser, icon, label }) => (
@@ -56,7 +50,7 @@ export function AddSound({ onAdded }: Props): ReactNode {
             label={t(label)}
             disabled={isCopying}
             onPress={() => {
-              setOutcome(undefined);
+              onOutcome(undefined);
               void add(chooser);
             }}
             style={styles.source}
@@ -67,8 +61,15 @@ export function AddSound({ onAdded }: Props): ReactNode {
   );
 }
 
+function Status({ text }: { text: string }): ReactNode {
+  return (
+    <Text role="status" aria-live="polite" variant="caption" color="muted">
+      {text}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  note: { marginTop: spacing.xs },
   sources: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   source: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { savedSettingsAtom, savedSoundsAtom } from "#/atoms/saved";
-import { sayNotSavedAtom } from "#/atoms/toast";
+import { GuardedRing } from "#/core/scheduling/guard";
 import { ConfirmDelete } from "#/features/belongings/DeleteQuestion";
 import { namesText } from "#/features/belongings/names";
 import { alarmNamesAtom } from "#/features/belongings/users";
@@ -16,17 +16,23 @@ import { type ListedSound, soundNames } from "./soundList";
 interface Props {
   sound: ListedSound;
   onDeleted(replacementId: string): void;
+  /** In place of a toast, which the sound sheet would cover. */
+  onNotSaved(): void;
   onClose(): void;
 }
 
 /** Names the alarms that would lose a sound, and what they would get. */
-export function DeleteSound({ sound, onDeleted, onClose }: Props): ReactNode {
+export function DeleteSound({
+  sound,
+  onDeleted,
+  onNotSaved,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { defaultSoundId } = useAtomValue(savedSettingsAtom);
   const ownSounds = useAtomValue(savedSoundsAtom);
   const alarmNames = useAtomValue(alarmNamesAtom);
   const deleteSound = useSetAtom(deleteSoundAtom);
-  const sayNotSaved = useSetAtom(sayNotSavedAtom);
 
   const users = alarmNames((alarm) => isChosen(sound.id, alarm));
   if (sound.id === defaultSoundId) users.push(t("sounds.delete.newAlarms"));
@@ -46,7 +52,10 @@ export function DeleteSound({ sound, onDeleted, onClose }: Props): ReactNode {
       }
       onDelete={() => {
         onClose();
-        deleteSound(sound.id).then(() => onDeleted(replacementId), sayNotSaved);
+        deleteSound(sound.id).then(
+          () => onDeleted(replacementId),
+          (error: unknown) => error instanceof GuardedRing || onNotSaved(),
+        );
       }}
       onClose={onClose}
     />

@@ -1,13 +1,12 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type ScrollView, StyleSheet, View } from "react-native";
 
 import { savedSettingsAtom, savedSoundsAtom } from "#/atoms/saved";
-import { isolated } from "#/core/text/userText";
-import { isBuiltIn, type SoundChoice, soundOrDefault } from "#/models/Sound";
-import { IconButton } from "#/ui/components/IconButton";
-import { ChoiceRow, Row } from "#/ui/components/Row";
+import { useIsCompact } from "#/hooks/useIsCompact";
+import { type SoundChoice, soundOrDefault } from "#/models/Sound";
+import { Row } from "#/ui/components/Row";
 import { Sheet } from "#/ui/components/Sheet";
 import { Switch } from "#/ui/components/Switch";
 import { colors, spacing } from "#/ui/tokens";
@@ -24,6 +23,8 @@ import {
   withSound,
 } from "./soundChoice";
 import { type ListedSound, soundList } from "./soundList";
+import { SoundOption } from "./SoundOption";
+import type { Outcome } from "./useAdding";
 import { useAudition } from "./useAudition";
 
 export interface SoundProps extends SoundChoice {
@@ -49,6 +50,10 @@ export function SoundSheet({
   const ownSounds = useAtomValue(savedSoundsAtom);
   const [playing, play] = useAudition(volume);
   const [deleting, setDeleting] = useState<ListedSound>();
+  const [outcome, setOutcome] = useState<Outcome>();
+  const list = useRef<ScrollView>(null);
+  // Pinned on a short phone, a long message would leave the list no room.
+  const isCompact = useIsCompact();
   const choice = { soundId, soundIds };
   const heardId = soundOrDefault(soundId, defaultSoundId, ownSounds);
   const sounds = soundList(ownSounds);
@@ -67,11 +72,27 @@ export function SoundSheet({
     onClose();
   }
 
+  function follow(latest: Outcome | undefined): void {
+    setOutcome(latest);
+    if (latest?.soundId) onChange(withSound(latest.soundId, choice));
+  }
+
+  const adding = (
+    <AddSound
+      outcome={outcome}
+      onOutcome={follow}
+      onOutcomeShown={() => {
+        if (isCompact || outcome?.soundId) list.current?.scrollToEnd();
+      }}
+    />
+  );
+
   return (
     <>
       <Sheet
         title={title}
-        footer={<AddSound onAdded={(id) => onChange(withSound(id, choice))} />}
+        scrollRef={list}
+        footer={!isCompact && adding}
         onClose={close}
       >
         {canTakeTurns && (
@@ -105,26 +126,23 @@ export function SoundSheet({
           aria-label={title}
         >
           {sounds.map((sound) => (
-            <ChoiceRow
+            <SoundOption
               key={sound.id}
+              sound={sound}
               role={soundIds ? "checkbox" : "radio"}
-              title={sound.name}
-              detail={sound.detail}
               checked={chosen.includes(sound)}
+              isPlaying={sound.id === playing}
               onPress={() => choose(sound.id)}
-            >
-              <SoundButtons
-                sound={sound}
-                isPlaying={sound.id === playing}
-                onPlay={play}
-                onDelete={() => {
-                  play(null);
-                  setDeleting(sound);
-                }}
-              />
-            </ChoiceRow>
+              onPlay={play}
+              onDelete={() => {
+                play(null);
+                setOutcome(undefined);
+                setDeleting(sound);
+              }}
+            />
           ))}
         </View>
+        {isCompact && <View style={styles.adding}>{adding}</View>}
       </Sheet>
       {deleting && (
         <DeleteSound
@@ -133,6 +151,7 @@ export function SoundSheet({
             const left = afterDeleting(deleting.id, choice, replacementId);
             if (left) onChange(left);
           }}
+          onNotSaved={() => setOutcome({ text: t("common.notSavedToast") })}
           onClose={() => setDeleting(undefined)}
         />
       )}
@@ -140,49 +159,16 @@ export function SoundSheet({
   );
 }
 
-interface ButtonsProps {
-  sound: ListedSound;
-  isPlaying: boolean;
-  onPlay(soundId: string | null): void;
-  onDelete(): void;
-}
-
-function SoundButtons({
-  sound,
-  isPlaying,
-  onPlay,
-  onDelete,
-}: ButtonsProps): ReactNode {
-  const { t } = useTranslation();
-  const name = isolated(sound.name);
-  return (
-    <>
-      {!isBuiltIn(sound.id) && (
-        <IconButton
-          icon="trash-can-outline"
-          color="muted"
-          label={t("sounds.delete.action", { name })}
-          onPress={onDelete}
-        />
-      )}
-      <IconButton
-        icon={isPlaying ? "stop" : "play"}
-        color={isPlaying ? "onPrimary" : "onSecondaryContainer"}
-        label={t(isPlaying ? "sounds.stop" : "sounds.listen", { name })}
-        onPress={() => onPlay(isPlaying ? null : sound.id)}
-        style={isPlaying ? styles.playing : styles.listen}
-      />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
+  adding: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.base,
+    paddingTop: spacing.sm,
+  },
   divider: {
     height: 1,
     marginHorizontal: spacing.base,
     marginVertical: spacing.xs,
     backgroundColor: colors.track,
   },
-  listen: { backgroundColor: colors.secondaryContainer },
-  playing: { backgroundColor: colors.primary },
 });

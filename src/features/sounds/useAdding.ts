@@ -13,7 +13,7 @@ import { addSoundAtom } from "./soundActions";
 
 export interface Outcome {
   text: string;
-  /** None if the sound was refused. */
+  /** The sound that was added. Without one, the text is an error. */
   soundId?: string;
 }
 

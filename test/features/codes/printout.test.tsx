@@ -4,8 +4,8 @@ import { createStore, Provider } from "jotai";
 
 import { deviceAtom } from "#/atoms/device";
 import { CodePicture } from "#/features/codes/components/CodePicture";
-import { fileNameOf, PAPER } from "#/features/codes/services/paper";
 import { useSending } from "#/features/codes/hooks/useSending";
+import { fileNameOf, PAPER } from "#/features/codes/services/paper";
 
 import { aCode } from "../../fakes/codes";
 

@@ -1,5 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { toastAtom } from "#/atoms/toast";
+
 import { FakePhone, settled } from "../../fakes/FakePhone";
 import { aFile, anOwnSound, FakeSounds } from "../../fakes/FakeSounds";
 import { button, press, renderApp, tabsAtRest } from "../../fakes/shownApp";
@@ -58,4 +60,15 @@ test("a slow copy says that it is under way, and is heard from after the sheet h
   expect(screen.getByRole("alert")).toHaveTextContent(
     /couldn’t read that sound/,
   );
+});
+
+test("a deletion that cannot be written says so in the sheet, which would cover a toast", async () => {
+  const sounds = [anOwnSound("Band")];
+  const phone = await choosingTheDefault({}, { sounds });
+  phone.handset.failWrites(true);
+  await press("Delete Band");
+  await press("Delete");
+  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
+  expect(phone.store.get(toastAtom)).toBeNull();
+  expect(phone.stored("sounds")).toEqual(sounds);
 });

@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { isolated } from "#/core/text/userText";
 import { usageText, usersOfTargetAtom } from "#/features/belongings/users";
 import type { QrCode } from "#/models/QrCode";
 import { Card } from "#/ui/components/Card";
@@ -27,7 +28,7 @@ function CodeRowView({ code, onOpen }: Props): ReactNode {
         <IconTile icon={codeIcon(code)} />
         <View style={styles.words}>
           <Text variant="lead" maxFontSizeMultiplier={1.6} style={styles.name}>
-            {code.name}
+            {isolated(code.name)}
           </Text>
           <Text variant="caption" maxFontSizeMultiplier={1.6} color="muted">
             {usageText(users)}

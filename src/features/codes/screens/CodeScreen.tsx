@@ -5,14 +5,12 @@ import {
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { savedCodesAtom } from "#/atoms/saved";
 import { DeleteQuestion } from "#/features/belongings/DeleteQuestion";
 import { usersOfTargetAtom } from "#/features/belongings/users";
 import { IconButton } from "#/ui/components/IconButton";
 import { Screen } from "#/ui/components/Screen";
-import { spacing } from "#/ui/tokens";
 
 import { CodeNameSheet } from "../components/CodeNameSheet";
 import { NothingToPrint } from "../components/NothingToPrint";
@@ -41,7 +39,7 @@ export function CodeScreen({ route }: Props): ReactNode {
       title={code.name}
       exit={{ kind: "back", onPress: navigation.goBack }}
       headerActions={
-        <View style={styles.actions}>
+        <>
           <IconButton
             icon="pencil-outline"
             label={t("belongings.rename")}
@@ -52,7 +50,7 @@ export function CodeScreen({ route }: Props): ReactNode {
             label={t("common.delete")}
             onPress={() => setOpen("delete")}
           />
-        </View>
+        </>
       }
     >
       {origin === "printout" ? (
@@ -88,7 +86,3 @@ export function CodeScreen({ route }: Props): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", marginRight: -spacing.md },
-});
