@@ -1,4 +1,7 @@
-import { NavigationContainer } from "@react-navigation/native";
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAtomValue } from "jotai";
 import type { ComponentProps, ReactNode } from "react";
@@ -15,7 +18,6 @@ import { WelcomeScreen } from "#/features/welcome/screens/WelcomeScreen";
 import { useBackButton } from "#/hooks/useBackButton";
 import { LayerHost } from "#/ui/components/layers";
 
-import { navigationRef } from "./navigationRef";
 import { navigationTheme } from "./navigationTheme";
 import type { StackRoutes } from "./routes";
 import { ScreenBoundary } from "./ScreenBoundary";
@@ -41,6 +43,7 @@ const withBoundary: ComponentProps<typeof Stack.Navigator>["screenLayout"] = ({
 
 /** With `getComponent`, a screen's modules run only when it is first opened. */
 export function MainStack(): ReactNode {
+  const navigationRef = useNavigationContainerRef();
   const welcomeShows = useAtomValue(welcomeShowsAtom);
   useBackButton(() => {
     if (!navigationRef.canGoBack()) return false;

@@ -9,7 +9,7 @@ import { MainStack } from "./MainStack";
 import { ScreenBoundary } from "./ScreenBoundary";
 
 // Memoised, so that an alarm redraws none of the screens under it. The navigator
-// is named only in here, so that it loads on first use, inside the boundary.
+// is named only in here, so that a start by alarm does not load it.
 const MainScreens = memo(() => <MainStack />);
 
 /**

@@ -5,7 +5,7 @@ import { anAlarm, DAILY, hold } from "../fakes/records";
 import { math, shake } from "../fakes/steps";
 import { BundlePhone } from "./BundlePhone";
 import type { Bundle } from "./runtime/Engine";
-import { holdFor, shakeIt, showCode, showCup, solve } from "./sleeper";
+import { pressFor, shakeIt, showCode, showCup, solve } from "./sleeper";
 
 /** An alarm starts the app with no screen, and it and the next take all five quests. */
 export async function wholeMorning(bundle: Bundle): Promise<void> {
@@ -29,7 +29,9 @@ export async function wholeMorning(bundle: Bundle): Promise<void> {
   await phone.open();
   assert.equal(display.foreground(), "app", "The lock screen hides the alarm");
   await phone.tap("Start quest");
-  await holdFor(phone, 2);
+  await pressFor(phone, 1.9);
+  await phone.see(/^Step 1 of 3/);
+  await pressFor(phone, 2.1);
   await solve(phone);
   await shakeIt(phone, 9);
   assert.ok(phone.sound, "The alarm stopped early");

@@ -4,8 +4,11 @@ import { SECOND_MS } from "#/core/time/units";
 import { answerTo } from "../fakes/steps";
 import { aBox } from "../fakes/vision";
 import type { BundlePhone } from "./BundlePhone";
+import { isControl, reachable } from "./views";
 
 const BETWEEN_SHAKES_MS = 300;
+const TOUCHES_DOWN = 1;
+const TOUCHES_UP = 3;
 
 /** As with TalkBack: one tap to start, and one to confirm. */
 export async function holdFor(
@@ -15,6 +18,27 @@ export async function holdFor(
   await phone.tap(/^Hold to/);
   await phone.wait(seconds * SECOND_MS);
   await phone.tap(/^Hold to/);
+}
+
+/** With a finger, as gesture handler reports one. */
+export async function pressFor(
+  phone: BundlePhone,
+  seconds: number,
+): Promise<void> {
+  const ring = await phone.find(/^Hold to/, isControl);
+  const detector = reachable([ring]).find(({ props }) => props.handlerTags);
+  const touches = [{ id: 0, x: 140, y: 140 }];
+  const touch = (eventType: number): void =>
+    phone.app.fabric.fire(detector, "topGestureHandlerTouchEvent", {
+      handlerTag: detector.props.handlerTags[0],
+      eventType,
+      allTouches: touches,
+      changedTouches: touches,
+    });
+  touch(TOUCHES_DOWN);
+  await phone.wait(seconds * SECOND_MS);
+  touch(TOUCHES_UP);
+  await phone.wait(SECOND_MS);
 }
 
 export async function solve(phone: BundlePhone): Promise<void> {

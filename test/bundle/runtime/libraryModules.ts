@@ -24,7 +24,9 @@ export function libraryModules(engine: Engine, phone: BundlePhone): object {
       async pick() {
         const [uri, content] = [...files].at(-1);
         const name = uri.split("/").at(-1);
-        return [{ uri, name, size: Buffer.byteLength(content) }];
+        return [
+          { uri, name, size: Buffer.byteLength(content), nativeType: null },
+        ];
       },
       saveDocument: async ({ fileName, sourceUris: [source] }) => ({
         source,
