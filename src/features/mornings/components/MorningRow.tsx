@@ -43,17 +43,15 @@ export function MorningRow({ morning, isFirst, isLast }: Props): ReactNode {
       style={[styles.row, isFirst && styles.first, isLast && styles.last]}
     >
       <Icon name={iconOf(morning)} color={ink} />
-      <View style={styles.words}>
-        <Text>{due}</Text>
-        <Text variant="caption" color={ink}>
-          {outcome}
-        </Text>
+      <View style={styles.facts}>
+        <View style={styles.words}>
+          <Text>{due}</Text>
+          <Text variant="caption" color={ink}>
+            {outcome}
+          </Text>
+        </View>
+        {takenMs !== undefined && <Text tabular>{stopwatchText(takenMs)}</Text>}
       </View>
-      {takenMs !== undefined && (
-        <Text tabular maxFontSizeMultiplier={1.3}>
-          {stopwatchText(takenMs)}
-        </Text>
-      )}
     </View>
   );
 }
@@ -83,5 +81,13 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  words: { flex: 1 },
+  facts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  // Narrower than this, the words send the time taken to a line of its own.
+  words: { flexGrow: 1, flexBasis: 160 },
 });
