@@ -91,7 +91,7 @@ mount(
     <Readout handset={handset} />
     <DataControls handset={handset} store={store} />
     <TimeControls handset={handset} />
-    <ButtonControls />
+    <ButtonControls handset={handset} />
     <MotionControls handset={handset} />
     <CameraControls lens={lens} store={store} />
     <VoiceControls />

@@ -1,10 +1,21 @@
+import type { Zone } from "#/core/device/Clock";
+import { calendarOf, localRings } from "#/core/scheduling/calendar";
+import type { Saved } from "#/core/storage/storage";
+import { MINUTE_MS, SECOND_MS, toIso } from "#/core/time/units";
+import {
+  addDays,
+  dayOf,
+  instantOf,
+  type LocalDate,
+} from "#/core/time/wallClock";
 import { type Alarm, newAlarm } from "#/models/Alarm";
+import type { JournalEntry } from "#/models/Journal";
 import type { QrCode } from "#/models/QrCode";
 import { FIRST_SETTINGS } from "#/models/Settings";
 
 const createdAt = "2027-01-01T12:00:00.000Z";
 
-export const SAMPLE_CODES: QrCode[] = [
+const CODES: QrCode[] = [
   {
     id: "sample-kitchen",
     name: "Kitchen",
@@ -17,18 +28,31 @@ export const SAMPLE_CODES: QrCode[] = [
     payload: "wq:e48a06d3b7f1259c80d4a6137fb9c52e",
     createdAt,
   },
+  {
+    id: "sample-shampoo",
+    name: "Shampoo",
+    // From the range that shops keep for themselves, so it is nobody's product.
+    payload: "2001234567893",
+    format: "ean-13",
+    createdAt,
+  },
 ];
 
-const samples: (Pick<Alarm, "id" | "hour" | "minute"> & Partial<Alarm>)[] = [
+type Sample = Pick<Alarm, "id" | "hour" | "minute"> & Partial<Alarm>;
+
+const samples = (today: LocalDate): Sample[] => [
   {
     id: "sample-shift",
     hour: 6,
     minute: 30,
     label: "Early shift",
-    repeatDays: [1, 2, 3, 4, 5],
+    rotation: { start: addDays(today, -31), length: 8, on: [0, 1, 2, 3] },
+    skips: [addDays(today, 3)],
     soundId: "klaxon",
     preAlarmMinutes: 20,
     volumeLock: true,
+    guarded: true,
+    checkMinutes: 10,
     quests: [
       { id: "shift-hold", type: "simple", holdSeconds: 5 },
       { id: "shift-math", type: "math", difficulty: "medium", problemCount: 3 },
@@ -46,9 +70,77 @@ const samples: (Pick<Alarm, "id" | "hour" | "minute"> & Partial<Alarm>)[] = [
       { id: "run-cup", type: "object", objectClass: "cup" },
     ],
   },
-  { id: "sample-nap", hour: 14, minute: 15, label: "Nap", enabled: false },
+  {
+    id: "sample-exam",
+    hour: 7,
+    minute: 15,
+    label: "Exam",
+    dates: [addDays(today, 21)],
+    soundIds: ["marimba", "siren"],
+    quests: [{ id: "exam-code", type: "qr", qrCodeId: "sample-shampoo" }],
+  },
+  {
+    id: "sample-late",
+    hour: 14,
+    minute: 15,
+    label: "Late shift",
+    enabled: false,
+  },
 ];
 
-export const SAMPLE_ALARMS: Alarm[] = samples.map((fields) =>
-  newAlarm({ createdAt, ...fields }, FIRST_SETTINGS),
-);
+const SECONDS_TAKEN = [
+  190, 142, 205, 108, 126, 82, 98, 0, 120, 74, 62, 70, 52, 66, 185, 108,
+];
+
+/** What was unusual, by the morning's place in the list above. */
+const UNUSUAL: Record<number, Partial<JournalEntry>> = {
+  7: {
+    outcome: "missed",
+    reason: "phoneOff",
+    takenMs: undefined,
+    upAt: undefined,
+    checks: undefined,
+  },
+  13: { outcome: "early" },
+  14: { dozes: 1 },
+};
+
+function morningsOf(alarm: Alarm, zone: Zone): JournalEntry[] {
+  if (!alarm.rotation) return [];
+  const rings = localRings(
+    calendarOf(alarm, null),
+    dayOf(alarm.rotation.start),
+  );
+  return SECONDS_TAKEN.map((seconds, index) => {
+    const local = rings.next().value ?? "";
+    const dueAt = instantOf(local, zone);
+    const isEarly = UNUSUAL[index]?.outcome === "early";
+    const seenAt = isEarly ? dueAt - 14 * MINUTE_MS : dueAt;
+    return {
+      id: `${alarm.id}@${dueAt}`,
+      alarmId: alarm.id,
+      purpose: "alarm",
+      label: alarm.label,
+      local,
+      dueAt: toIso(dueAt),
+      seenAt: toIso(seenAt),
+      outcome: "answered",
+      takenMs: seconds * SECOND_MS,
+      upAt: toIso(seenAt + seconds * SECOND_MS),
+      checks: ["passed"],
+      ...UNUSUAL[index],
+    };
+  });
+}
+
+/** A shift worker's phone, a month into a rotation that starts again tomorrow. */
+export function sampleData(
+  today: LocalDate,
+  zone: Zone,
+): Pick<Saved, "qrCodes" | "alarms" | "journal"> {
+  const alarms = samples(today).map((fields) =>
+    newAlarm({ createdAt, ...fields }, FIRST_SETTINGS),
+  );
+  const journal = alarms.flatMap((alarm) => morningsOf(alarm, zone));
+  return { qrCodes: CODES, alarms, journal };
+}

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { colors } from "#/ui/tokens";
 
-import { SAMPLE_ALARMS, SAMPLE_CODES } from "../dev/sampleData";
+import { sampleData } from "../dev/sampleData";
 import {
   button,
   type ProductionApp,
@@ -54,7 +54,7 @@ async function photograph(
 ): Promise<void> {
   const page = await app.newPage();
   const screens: string[] = [];
-  await start(page, { alarms: SAMPLE_ALARMS, qrCodes: SAMPLE_CODES });
+  await start(page, sampleData("2027-01-11", { offsetAt: () => 0 }));
   await tour(page, async () => {
     await page.waitForTimeout(500);
     const png = await page.screenshot({ style: "#panel { display: none }" });

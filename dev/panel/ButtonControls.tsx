@@ -1,8 +1,13 @@
 import type { ReactNode } from "react";
 
-import { Control, Group } from "./controls";
+import { DAY_MS } from "#/core/time/units";
 
-export function ButtonControls(): ReactNode {
+import type { Handset } from "../../test/phone/Handset";
+import { useHandset } from "../desk/useHandset";
+import { Control, Group, Toggle } from "./controls";
+
+export function ButtonControls({ handset }: { handset: Handset }): ReactNode {
+  useHandset(handset);
   const { phone } = window;
   return (
     <Group title="Buttons">
@@ -28,6 +33,16 @@ export function ButtonControls(): ReactNode {
         onClick={() => location.reload()}
       />
       <Control icon="restart" label="Reboot" onClick={phone.reboot} />
+      <Control
+        icon="power"
+        label="Off for a day"
+        onClick={() => phone.reboot(DAY_MS)}
+      />
+      <Toggle
+        label="Internet call"
+        on={handset.memory.call === "internet"}
+        onChange={(on) => phone.setCall(on ? "internet" : "none")}
+      />
     </Group>
   );
 }

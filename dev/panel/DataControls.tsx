@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 
 import type { Store } from "#/atoms/device";
-import { changeAlarmsAtom, changeCodesAtom } from "#/atoms/saved";
+import { changeSavedAtom } from "#/atoms/saved";
+import { dateOf, localAt } from "#/core/time/wallClock";
 
 import type { Handset } from "../../test/phone/Handset";
 import { removeOwnSounds } from "../browser/sounds";
 import { useHandset } from "../desk/useHandset";
-import { SAMPLE_ALARMS, SAMPLE_CODES } from "../sampleData";
+import { sampleData } from "../sampleData";
 import { Control, Group, Toggle } from "./controls";
 
 interface Props {
@@ -14,11 +15,13 @@ interface Props {
   store: Store;
 }
 
-function adding<Item extends { id: string }>(samples: Item[]) {
-  return (items: Item[]): Item[] => [
-    ...items,
-    ...samples.filter((sample) => !items.some(({ id }) => id === sample.id)),
-  ];
+function withNew<Item extends { id: string }>(
+  items: Item[],
+  more: Item[],
+): Item[] {
+  const isNew = (item: Item): boolean =>
+    !items.some(({ id }) => id === item.id);
+  return [...items, ...more.filter(isNew)];
 }
 
 export function DataControls({ handset, store }: Props): ReactNode {
@@ -26,8 +29,16 @@ export function DataControls({ handset, store }: Props): ReactNode {
   const { writesFail } = handset.memory;
 
   async function addSamples(): Promise<void> {
-    await store.get(changeCodesAtom)(adding(SAMPLE_CODES));
-    await store.get(changeAlarmsAtom)(adding(SAMPLE_ALARMS));
+    const { clock } = handset;
+    const samples = sampleData(dateOf(localAt(clock.now(), clock)), clock);
+    await store.get(changeSavedAtom)(
+      ["qrCodes", "journal", "alarms"],
+      (saved) => ({
+        qrCodes: withNew(saved.qrCodes, samples.qrCodes),
+        journal: withNew(samples.journal, saved.journal),
+        alarms: withNew(saved.alarms, samples.alarms),
+      }),
+    );
   }
 
   async function wipe(): Promise<void> {
