@@ -30,12 +30,7 @@ export function BrowserScanner(
       periodMs={SCAN_PERIOD_MS}
       fit="contain"
       read={readCodes}
-      onRead={(codes) => {
-        if (codes.length === 0) return;
-        props.onScan?.(codes);
-        props.onCodes?.(codes.map(({ payload }) => payload));
-      }}
-      onError={reportError}
+      onRead={(codes) => codes.length > 0 && props.onScan(codes)}
     />
   );
 }

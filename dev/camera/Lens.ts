@@ -4,6 +4,7 @@ import { Signal } from "../../test/phone/Signal";
 
 export type Subject =
   | { kind: "room" }
+  | { kind: "darkness" }
   | { kind: "code"; payload: string; format?: CodeFormat }
   | { kind: "object"; labels: FrameLabel[] }
   | { kind: "picture"; image: ImageBitmap }

@@ -14,7 +14,7 @@ import { repeatPaced } from "#/core/vision/repeatPaced";
 import { useFrames } from "../../test/phone/useFrames";
 import type { Lens, Subject } from "./Lens";
 import { LivePicture } from "./LivePicture";
-import type { Fit } from "./scene/drawPicture";
+import type { Fit, Picture } from "./scene/drawPicture";
 import { drawSubject } from "./scene/drawSubject";
 import { SCENE_SIDE } from "./scene/pen";
 
@@ -23,9 +23,8 @@ interface Props<Reading> extends CameraViewProps {
   periodMs: number;
   fit: Fit;
   /** Says what is in one frame of the subject. */
-  read(subject: Subject): Promise<Reading>;
+  read(subject: Subject, drawing: Promise<Picture>): Promise<Reading>;
   onRead(reading: Reading): void;
-  onError(error: unknown): void;
 }
 
 export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
@@ -37,7 +36,6 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
   const canvas = useRef<HTMLCanvasElement>(null);
   const read = useEffectEvent(props.read);
   const onRead = useEffectEvent(props.onRead);
-  const onError = useEffectEvent(props.onError);
   const onFailure = useEffectEvent(props.onFailure);
 
   // Asks the lens, which can stall in the very task in which time is skipped.
@@ -53,10 +51,10 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
     if (!pen || condition !== "working") return;
     let watching = true;
     const take = (seen: Subject): Promise<void> => {
-      drawSubject(pen, seen, fit).catch(reportError);
-      return read(seen).then(
+      const drawing = drawSubject(pen, seen, fit).then(() => pen.canvas);
+      return read(seen, drawing).then(
         (reading) => void (watching && onRead(reading)),
-        (error) => void (watching && onError(error)),
+        (cause) => void (watching && onFailure("modelFailed", cause)),
       );
     };
     // The view before this one looks away after this one has rendered.

@@ -8,7 +8,7 @@ import { ringSessionAtom } from "#/atoms/ring";
 import { savedCodesAtom } from "#/atoms/saved";
 
 import type { Lens, Subject } from "../camera/Lens";
-import { pictureIn, webcam } from "../camera/subjects";
+import { pictureIn, printed, webcam } from "../camera/subjects";
 import { Control, Group, Toggle } from "./controls";
 import { PictureInput } from "./PictureInput";
 import { SubjectMenu } from "./SubjectMenu";
@@ -46,9 +46,7 @@ export function CameraControls({ lens, store }: Props): ReactNode {
         icon="qrcode"
         label="Right QR"
         disabled={!rightCode}
-        onClick={() =>
-          rightCode && lens.pointAt({ ...rightCode, kind: "code" })
-        }
+        onClick={() => rightCode && lens.pointAt(printed(rightCode))}
       />
       <Control
         icon="qrcode-remove"
@@ -91,11 +89,11 @@ export function CameraControls({ lens, store }: Props): ReactNode {
           {problem}
         </p>
       )}
-      {!import.meta.env.HAS_MODEL && (
+      {!(import.meta.env.HAS_DETECTOR && import.meta.env.HAS_EMBEDDER) && (
         <p className="camera-note">
-          “Point at” shows the camera a code or an object. A picture or the
-          webcam is read for codes only, unless you set ROUST_MODEL
-          (docs/objects.md).
+          “Point at” shows the camera a drawn code or object. A picture or the
+          webcam is read for codes, for objects with ROUST_MODEL, and for your
+          own things with ROUST_EMBEDDER (docs/objects.md).
         </p>
       )}
     </Group>

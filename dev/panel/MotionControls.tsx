@@ -32,6 +32,14 @@ export function MotionControls({ handset }: { handset: Handset }): ReactNode {
         />
       ))}
       <Toggle
+        label="Held sideways"
+        on={motion.quarterTurns === 1}
+        onChange={(on) => {
+          motion.turn(on ? 1 : 0);
+          changed.emit();
+        }}
+      />
+      <Toggle
         label="No accelerometer"
         on={!motion.fitted}
         onChange={(missing) => {

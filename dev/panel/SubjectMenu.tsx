@@ -4,6 +4,7 @@ import { OBJECT_CLASSES } from "#/models/ObjectClass";
 import type { QrCode } from "#/models/QrCode";
 
 import type { Subject } from "../camera/Lens";
+import { drawn, printed } from "../camera/subjects";
 
 interface Props {
   codes: QrCode[];
@@ -17,16 +18,16 @@ export function SubjectMenu({ codes, onChoose }: Props): ReactNode {
     ["Nothing", { kind: "room" }],
     ...OBJECT_CLASSES.map(({ name }): Choice => [
       `${name} (scripted)`,
-      { kind: "object", labels: [{ label: name, confidence: 0.9 }] },
+      drawn(name),
     ]),
+    ["Kettle (to teach)", drawn("Kettle")],
+    ["Bed", drawn("Bed")],
+    ["A dark room", { kind: "darkness" }],
     [
       "Shampoo barcode",
       { kind: "code", payload: "2001234567893", format: "ean-13" },
     ],
-    ...codes.map((code): Choice => [
-      `Code: ${code.name}`,
-      { ...code, kind: "code" },
-    ]),
+    ...codes.map((code): Choice => [`Code: ${code.name}`, printed(code)]),
   ];
   return (
     <select

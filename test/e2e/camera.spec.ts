@@ -62,6 +62,23 @@ test("a camera that gives no frames becomes hard math, with a note", async ({
   await expect(phone.text("0 of 5 correct")).toBeVisible();
 });
 
+test("a camera that stalls after opening becomes hard math, but not before", async ({
+  phone,
+}) => {
+  await phone.start(findingACup);
+  await phone.startQuest();
+  await expect(phone.text("Find a cup")).toBeVisible();
+  await expect(phone.text("Opening the camera")).toBeHidden();
+  await phone.call("advance", 30_000);
+  await phone.call("showLabels", [{ label: "Cup", confidence: 0.42 }]);
+  await expect(phone.text("42%")).toBeVisible();
+
+  await phone.call("stallCamera");
+  await phone.call("advance", 5000);
+  await expect(phone.text("The camera stopped")).toBeVisible();
+  await expect(phone.text("0 of 5 correct")).toBeVisible();
+});
+
 test("a camera that breaks part-way becomes hard math too", async ({
   phone,
 }) => {

@@ -46,10 +46,7 @@ export class FakeCamera {
       typeof code === "string" ? { payload: code, format: "qr-code" } : code,
     );
     await this.open();
-    await this.report((view) => {
-      view.onScan?.(codes);
-      view.onCodes?.(codes.map(({ payload }) => payload));
-    });
+    await this.report((view) => view.onScan(codes));
   }
 
   /** Frames such as `{ mug: 0.8 }`, with no render between them. */

@@ -1,17 +1,14 @@
-import { FRAME_SIDE } from "#/core/vision/Frame";
+import { FRAME_SIDE } from "#/core/vision/frames";
 
 const CUP_ID = 46;
 
 /** `paint` gives the red, green and blue at x and y, which run from 0 to 1. */
-export function aFrame(paint = null) {
-  const frame = new Uint8Array(FRAME_SIDE * FRAME_SIDE * 4).fill(255);
+export function aFrame(paint = null, quarterTurns = 0) {
+  const rgba = new Uint8Array(FRAME_SIDE * FRAME_SIDE * 4).fill(255);
   for (let y = 0; paint && y < FRAME_SIDE; y++)
     for (let x = 0; x < FRAME_SIDE; x++)
-      frame.set(
-        paint(x / FRAME_SIDE, y / FRAME_SIDE),
-        (y * FRAME_SIDE + x) * 4,
-      );
-  return frame;
+      rgba.set(paint(x / FRAME_SIDE, y / FRAME_SIDE), (y * FRAME_SIDE + x) * 4);
+  return { rgba, quarterTurns };
 }
 
 export const aBox = (fields = {}) => ({
@@ -38,3 +35,7 @@ export function aDetector(boxesIn = (_run) => [aBox()]) {
     release: jest.fn(),
   };
 }
+
+/** Paint with edges all over it. */
+export const chequered = (x, y) =>
+  Array(3).fill((Math.floor(x * 15) + Math.floor(y * 15)) % 2 ? 240 : 20);

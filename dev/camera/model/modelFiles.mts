@@ -22,30 +22,43 @@ export function typedPath(path: string): string {
   return resolve(process.env.INIT_CWD ?? "", path);
 }
 
-function filesFor(model: string): Map<string, string> {
-  if (!statSync(model, { throwIfNoEntry: false })?.isFile())
-    throw new Error(`ROUST_MODEL names ${model}, but there is no such file.`);
-  if (readFileSync(model).toString("latin1", 4, 8) !== "TFL3")
-    throw new Error(`ROUST_MODEL names ${model}, which is not a TFLite model.`);
-  const require = createRequire(import.meta.url);
-  return new Map([
-    ["model/detector.tflite", model],
-    // The runtime looks for its wasm beside the worker.
-    ["model/detectorWorker.js", require.resolve("./detectorWorker.js")],
-    ...RUNTIME.map((file): [string, string] => [
-      `model/${basename(file)}`,
-      require.resolve(`@tensorflow/${file}`),
-    ]),
-  ]);
+/** The file that an environment variable names, if it is set. */
+function modelIn(variable: string): string | undefined {
+  const typed = process.env[variable];
+  if (!typed) return;
+  const path = typedPath(typed);
+  if (!statSync(path, { throwIfNoEntry: false })?.isFile())
+    throw new Error(`${variable} names ${path}, but there is no such file.`);
+  if (readFileSync(path).toString("latin1", 4, 8) !== "TFL3")
+    throw new Error(`${variable} names ${path}, which is not a TFLite model.`);
+  return path;
 }
 
-/** Serves the detector that ROUST_MODEL names, and its runtime, under /model. */
+function runtimeFiles(): string[] {
+  const require = createRequire(import.meta.url);
+  return [
+    require.resolve("./modelWorker.js"),
+    ...RUNTIME.map((file) => require.resolve(`@tensorflow/${file}`)),
+  ];
+}
+
+/** Serves the models that ROUST_MODEL and ROUST_EMBEDDER name, and their runtime, under /model. */
 export function modelFiles(): Plugin {
-  const model = process.env.ROUST_MODEL;
-  const files = model ? filesFor(typedPath(model)) : new Map<string, string>();
+  const [detector, embedder] = ["ROUST_MODEL", "ROUST_EMBEDDER"].map(modelIn);
+  const files = new Map<string, string>();
+  if (detector) files.set("model/detector.tflite", detector);
+  if (embedder) files.set("model/embedder.tflite", embedder);
+  // The runtime looks for its wasm beside the worker.
+  if (files.size > 0)
+    for (const path of runtimeFiles()) files.set(`model/${basename(path)}`, path);
+
+  const define = {
+    "import.meta.env.HAS_DETECTOR": Boolean(detector),
+    "import.meta.env.HAS_EMBEDDER": Boolean(embedder),
+  };
   return {
     name: "model-files",
-    config: () => ({ define: { "import.meta.env.HAS_MODEL": Boolean(model) } }),
+    config: () => ({ define }),
     configureServer({ middlewares }) {
       for (const [name, path] of files) {
         const type = CONTENT_TYPES[extname(name)] ?? "application/octet-stream";

@@ -51,16 +51,31 @@ const DRAWINGS: Record<string, [path: string, colors: string[]][]> = {
     ],
     ["M28 64h44v9h-3l-5 25q-14 4-28 0l-5-25h-3z", CLAY],
   ],
+  kettle: [
+    ["M24 52C18 2 82 2 76 52h-7C73 12 27 12 31 52z", STEEL],
+    ["M78 66q12-2 13-20l9-3q0 36-18 42z", CLAY],
+    ["M14 94q0-54 36-54t36 54q0 6-36 6t-36-6z", CLAY],
+    [
+      "M35 44q15-13 30 0q-15 5-30 0zM45 34a5 5 0 0 1 10 0a5 5 0 0 1-10 0zM14 88q36 9 72 0v6q0 6-36 6t-36-6z",
+      STEEL,
+    ],
+  ],
+  bed: [
+    ["M-6 100V34q4-6 8 0v50h96V60q4-6 8 0v40h-8v-8H2v8z", CLAY],
+    ["M2 68h96v16H2zM4 68q-2-18 14-16t16 16z", CHINA],
+    ["M32 60q30-8 66 4v24H32z", BLUE],
+  ],
 };
 
 /** Stands the likeliest of the labelled objects on the worktop. */
 export function drawObject(pen: Pen, labels: FrameLabel[]): void {
-  const [likeliest] = labels
+  const drawing = labels
     .toSorted((a, b) => b.confidence - a.confidence)
-    .flatMap(({ label }) =>
-      OBJECT_CLASSES.filter((entry) => isAliasOf(entry, label)),
-    );
-  const drawing = likeliest && DRAWINGS[likeliest.key];
+    .map(({ label }) => {
+      const entry = OBJECT_CLASSES.find((each) => isAliasOf(each, label));
+      return DRAWINGS[entry?.key ?? label.toLowerCase()];
+    })
+    .find(Boolean);
   if (!drawing) return;
 
   apart(pen, () => {

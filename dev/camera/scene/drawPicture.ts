@@ -1,4 +1,6 @@
-export type Picture = ImageBitmap | HTMLVideoElement;
+import { type Frame, FRAME_SIDE } from "#/core/vision/frames";
+
+export type Picture = ImageBitmap | HTMLVideoElement | HTMLCanvasElement;
 export type Fit = "contain" | "cover";
 
 /** Centres the image on a square canvas. */
@@ -28,4 +30,10 @@ export function squarePixels(
   pen.fillRect(0, 0, side, side);
   drawPicture(pen, image, fit);
   return pen.getImageData(0, 0, side, side);
+}
+
+/** The middle square of a picture, as the phone takes it from its preview. */
+export function frameOf(image: Picture, quarterTurns = 0): Frame {
+  const { data } = squarePixels(image, FRAME_SIDE, "cover");
+  return { rgba: new Uint8Array(data.buffer), quarterTurns };
 }

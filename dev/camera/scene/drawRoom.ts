@@ -34,3 +34,9 @@ export function drawRoom(pen: Pen): void {
   pen.fillStyle = "#0d0f1c50";
   pen.fillRect(0, WORKTOP_Y - 2, SCENE_SIDE, 6);
 }
+
+export function drawDarkness(pen: Pen): void {
+  drawRoom(pen);
+  pen.fillStyle = "#000000c0";
+  pen.fillRect(0, 0, SCENE_SIDE, SCENE_SIDE);
+}

@@ -2,7 +2,7 @@ import type { Subject } from "../Lens";
 import { drawObject } from "./drawObject";
 import { drawPicture, type Fit } from "./drawPicture";
 import { drawPrintout } from "./drawPrintout";
-import { drawRoom, drawWall } from "./drawRoom";
+import { drawDarkness, drawRoom, drawWall } from "./drawRoom";
 import type { Pen } from "./pen";
 
 export async function drawSubject(
@@ -13,6 +13,8 @@ export async function drawSubject(
   switch (subject.kind) {
     case "room":
       return drawRoom(pen);
+    case "darkness":
+      return drawDarkness(pen);
     case "object":
       drawRoom(pen);
       return drawObject(pen, subject.labels);

@@ -6,6 +6,13 @@ export interface FrameLabel {
   confidence: number;
 }
 
+/** One frame, as the embedder sees it. */
+export interface Look {
+  /** One for each view of it that has features. A wall or a covered lens gives none. */
+  embeddings: Float32Array[];
+  isDark: boolean;
+}
+
 /** As react-native-vision-camera-barcode-scanner names them. */
 export type CodeFormat =
   | "aztec"
@@ -35,18 +42,27 @@ export interface CameraViewProps {
   torch: boolean;
   /** A new picture has arrived. A working camera calls it at least once a second. */
   onFrame(): void;
-  onFailure(failure: CameraFailure): void;
+  onFailure(failure: CameraFailure, cause?: unknown): void;
 }
 
 export interface CodeScannerProps extends CameraViewProps {
   /** Every code in one frame. Called again and again while any is in view. */
-  onScan?(codes: ScannedCode[]): void;
-  onCodes?(payloads: string[]): void;
+  onScan(codes: ScannedCode[]): void;
 }
 
-export interface ObjectLabellerProps extends CameraViewProps {
-  /** What one frame shows, once a second. */
+/** A view that shows a model one frame in each period. */
+export interface ModelViewProps extends CameraViewProps {
+  periodMs: number;
+  /** How many quarter turns clockwise put the picture upright. */
+  quarterTurns: number;
+}
+
+export interface ObjectLabellerProps extends ModelViewProps {
   onLabels(labels: FrameLabel[]): void;
+}
+
+export interface ThingReaderProps extends ModelViewProps {
+  onLook(look: Look): void;
 }
 
 /**
@@ -56,4 +72,5 @@ export interface ObjectLabellerProps extends CameraViewProps {
 export interface Camera {
   CodeScanner: ComponentType<CodeScannerProps>;
   ObjectLabeller: ComponentType<ObjectLabellerProps>;
+  ThingReader: ComponentType<ThingReaderProps>;
 }

@@ -1,11 +1,11 @@
-import type { ObjectClass } from "#/models/ObjectClass";
+import type { FrameLabel } from "#/core/device/Camera";
+import { isAliasOf, type ObjectClass } from "#/models/ObjectClass";
 
-import type { Detection } from "./detections";
-
-/** What each class's `matchScore` is calibrated to. */
+/** The spec's rule: this confidence, on two frames in a row. */
 export const MATCH_CONFIDENCE = 0.7;
+export const FRAMES_TO_MATCH = 2;
 
-/** Two straight lines, which meet at the class's match score. */
+/** A model's score as a confidence: two straight lines, which meet at the score that matches. */
 export function calibrated(score: number, matchScore: number): number {
   return score < matchScore
     ? MATCH_CONFIDENCE * (score / matchScore)
@@ -13,14 +13,15 @@ export function calibrated(score: number, matchScore: number): number {
         (1 - MATCH_CONFIDENCE) * ((score - matchScore) / (1 - matchScore));
 }
 
-/** Averages the two best views, so that a fluke in one counts for half. */
-export function confidenceIn(
-  { classId, matchScore }: ObjectClass,
-  detectionsByView: Detection[][],
+export function confidenceOf(
+  target: ObjectClass,
+  labels: FrameLabel[],
 ): number {
-  const [best = 0, second = 0] = detectionsByView
-    .map((detections) => detections.filter((seen) => seen.classId === classId))
-    .map((detections) => Math.max(0, ...detections.map(({ score }) => score)))
-    .sort((a, b) => b - a);
-  return calibrated((best + second) / 2, matchScore);
+  const own = labels.filter(({ label }) => isAliasOf(target, label));
+  return Math.max(0, ...own.map(({ confidence }) => confidence));
+}
+
+/** How many frames in a row have matched, with this one. */
+export function streakAfter(streak: number, confidence: number): number {
+  return confidence >= MATCH_CONFIDENCE ? streak + 1 : 0;
 }

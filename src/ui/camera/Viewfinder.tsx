@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { CameraFailure, CameraViewProps } from "#/core/device/Camera";
+import { useDevice } from "#/hooks/useDevice";
 import { Text } from "#/ui/components/Text";
 import {
   type ColorName,
@@ -19,7 +20,9 @@ import { useFrameWatch } from "./useFrameWatch";
 export interface ViewfinderProps {
   /** Draws one of the device's camera views. */
   children(view: CameraViewProps): ReactNode;
-  cornerColor: ColorName;
+  cornerColor?: ColorName;
+  /** Shows where to aim, in place of the corners. */
+  guide?: ReactNode;
   /** Shown between the corners. */
   message?: ReactNode;
   /** The torch's state, for a caller that keeps it. */
@@ -30,23 +33,30 @@ export interface ViewfinderProps {
 /** The camera's picture with its torch, in whatever height is left over. */
 export function Viewfinder({
   children,
-  cornerColor,
+  cornerColor = "primary",
+  guide,
   message,
   torch: keptTorch,
   onFailure,
 }: ViewfinderProps): ReactNode {
   const { t } = useTranslation();
+  const { log } = useDevice();
   const ownTorch = useState(false);
   const [torch, setTorch] = keptTorch ?? ownTorch;
-  const { isOpen, onFrame } = useFrameWatch(onFailure);
+  const { isOpen, onFrame } = useFrameWatch(fail);
+
+  function fail(failure: CameraFailure, cause?: unknown): void {
+    log.error(`The camera view ended with ${failure}`, cause);
+    onFailure(failure);
+  }
 
   return (
     <View style={styles.viewfinder}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        {children({ torch, onFrame, onFailure })}
+        {children({ torch, onFrame, onFailure: fail })}
       </View>
       <View style={styles.aim}>
-        <Corners color={isOpen ? cornerColor : "track"} />
+        {guide ?? <Corners color={isOpen ? cornerColor : "track"} />}
       </View>
       <View style={styles.balance} />
       <View style={styles.message}>

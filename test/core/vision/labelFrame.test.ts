@@ -43,6 +43,35 @@ test("a weak detection matches only when a second view agrees", async () => {
   expect(agreed.confidence).toBeGreaterThan(0.7);
 });
 
+const [BOTTLE, CUP, BOWL, VASE] = [43, 46, 50, 85];
+
+test.each([
+  [
+    "a bottle that is a little like a cup",
+    { [BOTTLE]: 0.7, [CUP]: 0.35 },
+    ["Bottle"],
+  ],
+  ["a cup beside a bottle", { [BOTTLE]: 0.7, [CUP]: 0.6 }, ["Cup", "Bottle"]],
+  [
+    "a mug that is mostly taken for a bowl",
+    { [BOWL]: 0.5, [CUP]: 0.4 },
+    ["Cup"],
+  ],
+  ["a bowl", { [BOWL]: 0.7 }, []],
+  ["a vase", { [VASE]: 0.7, [CUP]: 0.26 }, ["Bottle", "Plant"]],
+])("the classes compete over %s", async (_, scores, matches) => {
+  const labels = await labelsFor(() =>
+    Object.entries(scores).map(([id, score]) =>
+      aBox({ classId: Number(id), score }),
+    ),
+  );
+  expect(
+    labels
+      .filter(({ confidence }) => confidence >= 0.7)
+      .map(({ label }) => label),
+  ).toEqual(matches);
+});
+
 test("what the catalogue lacks is not labelled", async () => {
   expect(await labelsFor(() => [aBox({ classId: 0, score: 1 })])).toEqual([]);
 });
@@ -75,9 +104,9 @@ test("outputs are read before the next run overwrites them", async () => {
 });
 
 test("refuses a frame of another size, and another model's outputs", async () => {
-  await expect(labelFrame(aDetector(), new Uint8Array(16))).rejects.toThrow(
-    "600 by 600",
-  );
+  await expect(
+    labelFrame(aDetector(), { rgba: new Uint8Array(16), quarterTurns: 0 }),
+  ).rejects.toThrow("600 by 600");
   const run = async () => [new Float32Array(1000)];
   await expect(labelFrame({ run }, aFrame())).rejects.toThrow("4 outputs");
 });

@@ -1,5 +1,5 @@
-import { toneCurve } from "#/core/vision/exposure";
-import { renderView } from "#/core/vision/views";
+import { toneCurve } from "#/core/vision/frames";
+import { renderSmoothView, renderView } from "#/core/vision/views";
 
 import { aFrame } from "../../fakes/vision";
 
@@ -10,11 +10,11 @@ const GREY = [128, 128, 128];
 const UNCHANGED = new Uint8ClampedArray(256).map((_, tone) => tone);
 
 /** Red beside blue, over a white strip. */
-const flag = aFrame((x, y) => (y > 0.9 ? WHITE : x < 0.5 ? RED : BLUE));
+const flagAt = (x, y) => (y > 0.9 ? WHITE : x < 0.5 ? RED : BLUE);
+const flag = aFrame(flagAt);
 
-function seenWith(fields, tones = UNCHANGED) {
-  const view = { zoom: 1, tiltDegrees: 0, mirrored: false, ...fields };
-  const rgb = renderView(flag, view, tones);
+function seenWith(fields, tones = UNCHANGED, frame = flag) {
+  const rgb = renderView(frame, { side: 300, ...fields }, tones);
   expect(rgb.buffer.byteLength).toBe(300 * 300 * 3);
   return (x, y) => [...rgb.subarray((y * 300 + x) * 3).subarray(0, 3)];
 }
@@ -51,6 +51,34 @@ describe("a view", () => {
     expect(seenWith({ tiltDegrees: -15 })(150, 30)).toEqual(RED);
   });
 
+  test.each([
+    ["on its right side", 1, (x, y) => flagAt(1 - y, x)],
+    ["upside down", 2, (x, y) => flagAt(1 - x, 1 - y)],
+    ["on its left side", 3, (x, y) => flagAt(y, 1 - x)],
+  ])("is upright with the phone %s", (_, quarterTurns, paint) => {
+    const frame = aFrame(paint, quarterTurns);
+    const at = seenWith({}, UNCHANGED, frame);
+    expect([at(0, 0), at(299, 0), at(0, 299)]).toEqual([RED, BLUE, WHITE]);
+    expect(seenWith({ mirrored: true }, UNCHANGED, frame)(0, 0)).toEqual(BLUE);
+
+    const smooth = renderSmoothView(frame, { side: 8, zoom: 2 }, UNCHANGED);
+    expect([...smooth.subarray(0, 3)]).toEqual(
+      RED.map((level) => expect.closeTo(level / 255)),
+    );
+  });
+
+  test("that is smooth averages a fine grain away", () => {
+    const grain = aFrame((x, y) =>
+      Math.round(600 * (x + y)) % 2 ? WHITE : [0, 0, 0],
+    );
+    const smooth = renderSmoothView(
+      grain,
+      { side: 224, zoom: 1.35 },
+      UNCHANGED,
+    );
+    expect(new Set(smooth)).toEqual(new Set([0.5]));
+  });
+
   test("passes each channel through the tone curve", () => {
     const halved = UNCHANGED.map((tone) => tone / 2);
     expect(seenWith({}, halved)(0, 0)).toEqual([125, 5, 10]);
@@ -75,7 +103,7 @@ describe("the tone curve", () => {
   test.each([0, 10])(
     "amplifies a frame at level %i only four times",
     (level) => {
-      expect(toneCurve(aFrame().fill(level))[10]).toBe(40);
+      expect(toneCurve({ rgba: aFrame().rgba.fill(level) })[10]).toBe(40);
     },
   );
 });

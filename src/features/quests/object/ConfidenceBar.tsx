@@ -11,7 +11,11 @@ import { MATCH_CONFIDENCE } from "#/core/vision/confidence";
 import { Text } from "#/ui/components/Text";
 import { colors, motion, radius, spacing } from "#/ui/tokens";
 
-import { percentOf } from "./sighting";
+/** Never rounds a frame that falls short up to the mark. */
+function percentOf(confidence: number): number {
+  const ceiling = confidence < MATCH_CONFIDENCE ? MATCH_CONFIDENCE - 0.01 : 1;
+  return Math.round(Math.min(confidence, ceiling) * 100);
+}
 
 const NEEDED = percentOf(MATCH_CONFIDENCE);
 
@@ -43,7 +47,9 @@ export function ConfidenceBar({ name, confidence }: Props): ReactNode {
       style={styles.meter}
     >
       <View style={styles.words}>
-        <Text maxFontSizeMultiplier={1.5}>{name}</Text>
+        <Text maxFontSizeMultiplier={1.5} style={styles.name}>
+          {name}
+        </Text>
         <Text color={color} tabular maxFontSizeMultiplier={1.5}>
           {t("object.percent", { percent })}
         </Text>
@@ -66,7 +72,8 @@ const styles = StyleSheet.create({
     marginTop: spacing.base,
     marginHorizontal: spacing.sm,
   },
-  words: { flexDirection: "row", justifyContent: "space-between" },
+  words: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+  name: { flex: 1, minWidth: 0 },
   track: {
     height: 10,
     marginVertical: spacing.xs,

@@ -1,49 +1,54 @@
+import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { objectClassOf } from "#/models/ObjectClass";
-import type { StepOf } from "#/models/QuestStep";
+import { savedThingsAtom } from "#/atoms/saved";
+import { ThingChooser } from "#/features/things/components/ThingChooser";
+import { OWN_THING, type StepOf, targetIdOf } from "#/models/QuestStep";
 import { Button } from "#/ui/components/Button";
 import { spacing } from "#/ui/tokens";
 
-import { CameraTrial } from "../camera/CameraTrial";
 import type { OptionsProps } from "../QuestKind";
-import { FindQuest } from "./FindQuest";
+import { FindTrial } from "./FindTrial";
 import { ObjectPicker } from "./ObjectPicker";
+import { nameOf, targetOf } from "./targets";
 
 export function FindOptions({
   step,
   onChange,
 }: OptionsProps<StepOf<"object">>): ReactNode {
   const { t } = useTranslation();
-  const target = objectClassOf(step.objectClass);
-  const [trying, setTrying] = useState(false);
+  const { id, type } = step;
+  const target = targetOf(step, useAtomValue(savedThingsAtom));
+  const [open, setOpen] = useState<"things" | "trial" | null>(null);
+  const close = (): void => setOpen(null);
 
   return (
     <View style={styles.options}>
       <ObjectPicker
-        chosenKey={step.objectClass}
-        onChoose={(objectClass) => onChange({ ...step, objectClass })}
+        chosen={target}
+        onChoose={(objectClass) => onChange({ id, type, objectClass })}
+        onOwnThing={() => setOpen("things")}
       />
       <Button
         tone="tonal"
         icon="camera-outline"
         label={t("object.try.action")}
         disabled={!target}
-        onPress={() => setTrying(true)}
+        onPress={() => setOpen("trial")}
       />
-      {trying && target && (
-        <CameraTrial
-          title={t("object.try.action")}
-          Quest={FindQuest}
-          step={step}
-          success={{
-            title: t("object.try.title", { name: target.name }),
-            detail: t("object.try.detail"),
-          }}
-          onClose={() => setTrying(false)}
+      {open === "things" && (
+        <ThingChooser
+          chosenId={targetIdOf(step)}
+          onChoose={(thingId) =>
+            onChange({ id, type, objectClass: OWN_THING, thingId })
+          }
+          onClose={close}
         />
+      )}
+      {open === "trial" && target && (
+        <FindTrial step={step} name={nameOf(target)} onClose={close} />
       )}
     </View>
   );

@@ -1,49 +1,115 @@
-import type { ReactNode } from "react";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { savedThingsAtom } from "#/atoms/saved";
+import type {
+  CameraFailure,
+  FrameLabel,
+  Look,
+  ModelViewProps,
+} from "#/core/device/Camera";
+import { characterCount } from "#/core/text/userText";
+import { SECOND_MS } from "#/core/time/units";
+import { confidenceOf } from "#/core/vision/confidence";
+import { recogniserOf } from "#/core/vision/embeddings";
 import { useDevice } from "#/hooks/useDevice";
-import { objectClassOf } from "#/models/ObjectClass";
+import type { ObjectClass } from "#/models/ObjectClass";
 import type { StepOf } from "#/models/QuestStep";
+import type { Thing } from "#/models/Thing";
+import { PrivacyNote } from "#/ui/camera/PrivacyNote";
+import { useQuarterTurns } from "#/ui/camera/useMotion";
+import { Prompt } from "#/ui/components/Prompt";
 
-import type { CameraQuestProps } from "../camera/CameraQuestProps";
-import { PrivacyNote } from "../camera/PrivacyNote";
-import { Viewfinder } from "../camera/Viewfinder";
-import { QuestPrompt } from "../components/QuestPrompt";
+import { QuestViewfinder } from "../camera/QuestViewfinder";
+import { useDeviceCallback } from "../runner/useDeviceCallback";
 import { ConfidenceBar } from "./ConfidenceBar";
-import { findText } from "./objectLook";
-import { confidenceOf } from "./sighting";
-import { useSighting } from "./useSighting";
+import { findText, isThing, nameOf, targetOf } from "./targets";
+import { type SightingProps, useSighting } from "./useSighting";
 
-export function FindQuest(
-  props: CameraQuestProps<StepOf<"object">>,
-): ReactNode {
+/** A longer name stands only over the bar, which leaves room for the picture. */
+const LONGEST_HEADLINE_NAME = 16;
+
+/** As much of a quest's props as both the runner and a trial can give. */
+interface Props extends SightingProps {
+  step: StepOf<"object">;
+  onEffort?(): void;
+  onUnavailable(failure: CameraFailure): void;
+}
+
+export function FindQuest(props: Props): ReactNode {
   const { t } = useTranslation();
-  const { ObjectLabeller } = useDevice().camera;
-  const target = objectClassOf(props.step.objectClass);
+  const target = targetOf(props.step, useAtomValue(savedThingsAtom));
   const [{ confidence, streak }, seeFrame] = useSighting(props);
+  const [isDark, setIsDark] = useState(false);
+  const reading = {
+    periodMs: SECOND_MS,
+    quarterTurns: useQuarterTurns(),
+    onConfidence: seeFrame,
+  };
   // The runner swaps a step whose object is gone.
   if (!target) return null;
 
+  const hasLongName = characterCount(target.name) > LONGEST_HEADLINE_NAME;
+  const advice = isDark ? "object.dark" : "object.aim";
   return (
     <>
-      <QuestPrompt
-        title={findText(target)}
-        detail={t(streak > 0 ? "object.almost" : "object.aim")}
+      <Prompt
+        title={hasLongName ? t("object.own.findYours") : findText(target)}
+        detail={t(streak > 0 ? "object.almost" : advice)}
       />
-      <Viewfinder
+      <QuestViewfinder
         cornerColor={streak > 0 ? "success" : "primary"}
         onEffort={props.onEffort}
         onFailure={props.onUnavailable}
       >
-        {(view) => (
-          <ObjectLabeller
-            {...view}
-            onLabels={(labels) => seeFrame(confidenceOf(target, labels))}
-          />
-        )}
-      </Viewfinder>
-      <ConfidenceBar name={target.name} confidence={confidence} />
+        {(view) =>
+          isThing(target) ? (
+            <ThingCamera
+              {...view}
+              {...reading}
+              target={target}
+              onDark={setIsDark}
+            />
+          ) : (
+            <ClassCamera {...view} {...reading} target={target} />
+          )
+        }
+      </QuestViewfinder>
+      <ConfidenceBar name={nameOf(target)} confidence={confidence} />
       <PrivacyNote />
     </>
   );
+}
+
+interface CameraProps<Target> extends ModelViewProps {
+  target: Target;
+  onConfidence(confidence: number): void;
+}
+
+function ClassCamera({
+  target,
+  onConfidence,
+  ...view
+}: CameraProps<ObjectClass>): ReactNode {
+  const { ObjectLabeller } = useDevice().camera;
+  const onLabels = useDeviceCallback((labels: FrameLabel[]) =>
+    onConfidence(confidenceOf(target, labels)),
+  );
+  return <ObjectLabeller {...view} onLabels={onLabels} />;
+}
+
+function ThingCamera({
+  target,
+  onConfidence,
+  onDark,
+  ...view
+}: CameraProps<Thing> & { onDark(isDark: boolean): void }): ReactNode {
+  const { ThingReader } = useDevice().camera;
+  const confidenceIn = useMemo(() => recogniserOf(target), [target]);
+  const onLook = useDeviceCallback((look: Look) => {
+    onDark(look.isDark);
+    onConfidence(confidenceIn(look));
+  });
+  return <ThingReader {...view} onLook={onLook} />;
 }

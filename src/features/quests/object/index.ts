@@ -1,26 +1,27 @@
 import { t } from "#/core/i18n";
-import { objectClassOf } from "#/models/ObjectClass";
 import type { StepOf } from "#/models/QuestStep";
 
 import type { QuestKind } from "../QuestKind";
 import { FindOptions } from "./FindOptions";
 import { FindQuest } from "./FindQuest";
-import { findText } from "./objectLook";
+import { findText, nameOf, targetOf } from "./targets";
 
 export const objectKind: QuestKind<StepOf<"object">> = {
   icon: "cube-scan",
   name: () => t("object.name"),
   pitch: () => t("object.pitch"),
   create: (id) => ({ id, type: "object", objectClass: "cup" }),
-  summary({ objectClass }) {
-    const target = objectClassOf(objectClass);
+  summary(step, _codes, things) {
+    const target = targetOf(step, things);
     return target ? findText(target) : t("object.noObject");
   },
-  tag: ({ objectClass }) =>
-    objectClassOf(objectClass)?.name ?? t("object.name"),
+  tag(step, _codes, things) {
+    const target = targetOf(step, things);
+    return target ? nameOf(target) : t("object.name");
+  },
   Options: FindOptions,
   Quest: FindQuest,
-  missingTarget: ({ objectClass }) =>
-    objectClassOf(objectClass) ? undefined : t("object.missing"),
+  missingTarget: (step, _codes, things) =>
+    targetOf(step, things) ? undefined : t("object.missing"),
   needs: "camera",
 };

@@ -1,17 +1,18 @@
+import { createElement } from "react";
+
 import type { Camera } from "#/core/device/Camera";
 
+import type { ModelSource } from "./ModelCamera";
 import { onDemand } from "./onDemand";
 
-/** `modelUrl` gives the detector's file:// address. */
-export function createAndroidCamera(modelUrl: () => Promise<string>): Camera {
+const CodeScanner = onDemand(async () => (await import("./CodeScanner")).CodeScanner);
+const ObjectLabeller = onDemand(async () => (await import("./ModelCamera")).ObjectLabeller);
+const ThingReader = onDemand(async () => (await import("./ModelCamera")).ThingReader);
+
+export function createAndroidCamera(modelUrl: ModelSource["modelUrl"]): Camera {
   return {
-    CodeScanner: onDemand(async () => {
-      const { CodeScanner } = await import("./CodeScanner");
-      return CodeScanner;
-    }),
-    ObjectLabeller: onDemand(async () => {
-      const { objectLabellerOver } = await import("./ObjectLabeller");
-      return objectLabellerOver(modelUrl);
-    }),
+    CodeScanner,
+    ObjectLabeller: (props) => createElement(ObjectLabeller, { ...props, modelUrl }),
+    ThingReader: (props) => createElement(ThingReader, { ...props, modelUrl }),
   };
 }

@@ -1,10 +1,5 @@
-import {
-  Component,
-  type ComponentType,
-  lazy,
-  type ReactNode,
-  Suspense,
-} from "react";
+import { type ComponentType, lazy, type ReactNode, Suspense } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 
 import type { CameraViewProps } from "#/core/device/Camera";
 
@@ -17,24 +12,16 @@ export function onDemand<Props extends CameraViewProps>(
 ): ComponentType<Props> {
   const View = lazy(async () => ({ default: await load() }));
 
-  return class CameraBoundary extends Component<Props> {
-    state = { failed: false };
-
-    static getDerivedStateFromError(): { failed: boolean } {
-      return { failed: true };
-    }
-
-    componentDidCatch(): void {
-      this.props.onFailure("cameraFailed");
-    }
-
-    render(): ReactNode {
-      if (this.state.failed) return null;
-      return (
+  return function OnDemand(props) {
+    return (
+      <ErrorBoundary
+        fallback={null}
+        onError={(cause) => props.onFailure("cameraFailed", cause)}
+      >
         <Suspense>
-          <View {...(this.props as Props)} />
+          <View {...props} />
         </Suspense>
-      );
-    }
+      </ErrorBoundary>
+    );
   };
 }

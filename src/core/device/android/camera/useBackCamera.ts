@@ -55,7 +55,7 @@ export function useBackCamera(props: CameraViewProps): BackCamera {
       implementationMode: "compatible",
       onPreviewStarted: () => setStreaming(true),
       onPreviewStopped: () => setStreaming(false),
-      onError: () => onFailure("cameraFailed"),
+      onError: (cause) => onFailure("cameraFailed", cause),
     },
   };
 }

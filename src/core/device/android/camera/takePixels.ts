@@ -1,12 +1,12 @@
 import type { Image } from "react-native-nitro-image";
 import type { CameraRef } from "react-native-vision-camera";
 
-import { type Frame, FRAME_SIDE } from "#/core/vision/Frame";
+import { FRAME_SIDE } from "#/core/vision/frames";
 
-/** The middle square of the preview. It exists only in memory. */
-export async function takeFrame(
+/** The middle square of the preview, as RGBA. It exists only in memory. */
+export async function takePixels(
   preview: Pick<CameraRef, "takeSnapshot">,
-): Promise<Frame> {
+): Promise<Uint8Array> {
   // A step that changes nothing shares its bitmap, so none is freed early.
   const images: Image[] = [];
   function held(image: Image): Image {

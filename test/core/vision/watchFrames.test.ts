@@ -1,4 +1,5 @@
-import { watchObjects } from "#/core/vision/watchObjects";
+import { labelFrame } from "#/core/vision/labelFrame";
+import { watchFrames } from "#/core/vision/watchFrames";
 
 import { aDetector, aFrame } from "../../fakes/vision";
 
@@ -12,23 +13,25 @@ const failing = () => jest.fn().mockRejectedValue(new Error("No"));
 
 function watch(parts = {}, detector = aDetector()) {
   const all = {
-    loadDetector: async () => detector,
+    periodMs: 1000,
+    read: labelFrame,
+    loadModel: async () => detector,
     takeFrame: jest.fn(async () => aFrame()),
-    onLabels: jest.fn(),
+    onRead: jest.fn(),
     onFailure: jest.fn(),
     ...parts,
   };
-  return { ...all, detector, stop: watchObjects(all) };
+  return { ...all, detector, stop: watchFrames(all) };
 }
 
 test("labels one frame at once, then one a second", async () => {
-  const { onLabels } = watch();
+  const { onRead } = watch();
   await pass(999);
-  expect(onLabels.mock.calls).toEqual([
+  expect(onRead.mock.calls).toEqual([
     [[{ label: "Cup", confidence: expect.any(Number) }]],
   ]);
   await pass(1001);
-  expect(onLabels).toHaveBeenCalledTimes(3);
+  expect(onRead).toHaveBeenCalledTimes(3);
 });
 
 test("a slow frame delays the next one", async () => {
@@ -42,7 +45,7 @@ test("a slow frame delays the next one", async () => {
 });
 
 test("stopping drops the frame in hand, and frees the model once", async () => {
-  const { stop, detector, onLabels, takeFrame } = watch({
+  const { stop, detector, onRead, takeFrame } = watch({
     takeFrame: jest.fn(() => after(1500, aFrame())),
   });
   await pass(1200);
@@ -51,14 +54,14 @@ test("stopping drops the frame in hand, and frees the model once", async () => {
   await pass(5000);
 
   expect(takeFrame).toHaveBeenCalledTimes(1);
-  expect(onLabels).not.toHaveBeenCalled();
+  expect(onRead).not.toHaveBeenCalled();
   expect(detector.release).toHaveBeenCalledTimes(1);
 });
 
 test("a model that arrives after the stop is freed unused", async () => {
   const detector = aDetector();
   const { stop, takeFrame } = watch({
-    loadDetector: () => after(300, detector),
+    loadModel: () => after(300, detector),
   });
   stop();
   await pass(300);
@@ -68,12 +71,16 @@ test("a model that arrives after the stop is freed unused", async () => {
 });
 
 test("a model that does not load, or does not run, fails once", async () => {
-  const unloaded = watch({ loadDetector: failing() });
+  const unloaded = watch({ loadModel: failing() });
   const crashed = watch({}, { ...aDetector(), run: failing() });
   await pass(3000);
 
-  expect(unloaded.onFailure.mock.calls).toEqual([["modelFailed"]]);
-  expect(crashed.onFailure.mock.calls).toEqual([["modelFailed"]]);
+  expect(unloaded.onFailure.mock.calls).toEqual([
+    ["modelFailed", new Error("No")],
+  ]);
+  expect(crashed.onFailure.mock.calls).toEqual([
+    ["modelFailed", new Error("No")],
+  ]);
   expect(crashed.detector.release).toHaveBeenCalledTimes(1);
 });
 
@@ -85,6 +92,14 @@ test("the camera fails after five missed frames in a row", async () => {
   await pass(8999);
   expect(onFailure).not.toHaveBeenCalled();
   await pass(5000);
-  expect(onFailure.mock.calls).toEqual([["cameraFailed"]]);
+  expect(onFailure.mock.calls).toEqual([["cameraStalled", new Error("No")]]);
   expect(frames).toBe(10);
+});
+
+test("a model that never answers fails too", async () => {
+  const { onFailure } = watch({ read: () => new Promise(() => {}) });
+  await pass(14_999);
+  expect(onFailure).not.toHaveBeenCalled();
+  await pass(1);
+  expect(onFailure.mock.calls).toEqual([["modelFailed", expect.any(Error)]]);
 });

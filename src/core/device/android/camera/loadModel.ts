@@ -1,15 +1,15 @@
 import { loadTensorflowModel } from "react-native-fast-tflite";
 
-import { type Detector, INPUT_SHAPE } from "#/core/vision/Detector";
+import { inputShapeOf, type Model, type ModelFile } from "#/core/vision/models";
 
-export async function loadDetector(url: string): Promise<Detector> {
+export async function loadModel(file: ModelFile, url: string): Promise<Model> {
   const model = await loadTensorflowModel({ url }, []);
 
   // The library would ignore an input of the wrong length, and say nothing.
   const [input] = model.inputs;
-  if (input?.dataType !== "uint8" || `${input.shape}` !== `${INPUT_SHAPE}`) {
+  if (input?.dataType !== file.dataType || `${input.shape}` !== `${inputShapeOf(file)}`) {
     model.dispose();
-    throw new Error(`${url} is not the object detector`);
+    throw new Error(`${url} does not take the input of ${file.name}`);
   }
 
   return {

@@ -1,1 +1,0 @@
-export { QuestViewfinder as Viewfinder } from "./QuestViewfinder";
