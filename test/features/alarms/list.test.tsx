@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { HOUR_MS, MINUTE_MS } from "#/core/time/units";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "#/core/time/units";
 import { FIRST_SETTINGS } from "#/models/Settings";
 
 import { FakePhone } from "../../fakes/FakePhone";
@@ -155,7 +155,7 @@ test("unread alarms are listed from the phone's copy, until they are read", asyn
   expect(screen.getByRole("switch", { name: "Gym" })).toBeChecked();
 
   reads.mockRestore();
-  await act(() => phone.advance(MINUTE_MS));
+  await act(() => phone.advance(SECOND_MS));
   expect(screen.queryByText(/could not be read/)).toBeNull();
   expect(screen.getAllByRole("switch")).toHaveLength(2);
 });

@@ -141,8 +141,12 @@ function ringsBefore(
   alarm: Alarm,
   context: ScheduleContext,
 ): Due[] {
+  // Two years of dates take a while to compile, and only this week's matter.
+  const near = { ...alarm, dates: alarm.dates?.filter((date) => date < end) };
+  if (isOneOff(near) && !isOneOff(alarm)) return [];
+
   const rings: Due[] = [];
-  for (const due of upcomingRings(alarm, context)) {
+  for (const due of upcomingRings(near, context)) {
     if (due.local > end) break;
     rings.push(due);
   }

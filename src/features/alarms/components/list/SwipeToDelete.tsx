@@ -61,7 +61,7 @@ export function SwipeToDelete({
   }
 
   return (
-    <View onLayout={() => setLaidOut(true)}>
+    <View onLayout={isLaidOut ? undefined : () => setLaidOut(true)}>
       {binShows && (
         <View style={styles.bin}>
           <Icon name="trash-can-outline" color="text" />
