@@ -7,7 +7,7 @@ import { shakePhone, solve } from "./sleeper";
 
 async function edit(phone, ...quests) {
   await phone.start({ alarms: [anAlarm({ label: "Work", quests })] });
-  await phone.text("Work").click();
+  await phone.tap(/^07:00.*Work/);
 }
 
 async function add(phone, name) {

@@ -1,9 +1,6 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { dateText } from "#/core/time/timeText";
-import { fieldsOf, type LocalDate } from "#/core/time/wallClock";
 import type { ScheduleMark } from "#/features/alarms/services/scheduleEdits";
 import { Icon, type IconName } from "#/ui/components/Icon";
 import { Text } from "#/ui/components/Text";
@@ -29,32 +26,31 @@ const BADGES: Partial<Record<DayMark, IconName>> = {
 };
 
 interface Props {
-  date: LocalDate;
+  dayOfMonth: number;
+  label: string;
   mark: DayMark | undefined;
   isToday: boolean;
   disabled: boolean;
-  onPress(date: LocalDate): void;
+  onPress(): void;
 }
 
 export function DayCell({
-  date,
+  dayOfMonth,
+  label,
   mark,
   isToday,
   disabled,
   onPress,
 }: Props): ReactNode {
-  const { t } = useTranslation();
-  const fields = fieldsOf(date);
-  const name = dateText(fields);
   const badge = mark && BADGES[mark];
   const plainInk = disabled ? "outline" : "text";
   const ink = mark ? INK[mark] : plainInk;
 
   return (
     <Touchable
-      aria-label={mark ? t(`schedule.marks.${mark}`, { date: name }) : name}
+      aria-label={label}
       disabled={disabled}
-      onPress={() => onPress(date)}
+      onPress={onPress}
       style={styles.target}
     >
       <View
@@ -71,7 +67,7 @@ export function DayCell({
           maxFontSizeMultiplier={1.15}
           style={mark === "skipped" && styles.struck}
         >
-          {mark === "added" ? `+${fields.dayOfMonth}` : fields.dayOfMonth}
+          {mark === "added" ? `+${dayOfMonth}` : dayOfMonth}
         </Text>
         {badge && (
           <View style={styles.badge}>

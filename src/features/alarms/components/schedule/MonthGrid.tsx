@@ -4,7 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { clockReadingAtom } from "#/atoms/clock";
-import { monthAndYearText, weekdayName, weekFrom } from "#/core/time/timeText";
+import {
+  dateText,
+  monthAndYearText,
+  weekdayName,
+  weekFrom,
+} from "#/core/time/timeText";
 import { dateOn, fieldsOf, type LocalDate } from "#/core/time/wallClock";
 import { monthFrom, weeksOf } from "#/features/alarms/services/months";
 import { IconButton } from "#/ui/components/IconButton";
@@ -38,14 +43,18 @@ export function MonthGrid({
   function cell(date: LocalDate | null, column: number): ReactNode {
     if (!date) return <View key={column} style={styles.column} />;
     const disabled = date < first || date > last;
+    const mark = disabled ? undefined : markOf(date);
+    const fields = fieldsOf(date);
+    const name = dateText(fields);
     return (
       <DayCell
         key={column}
-        date={date}
-        mark={disabled ? undefined : markOf(date)}
+        dayOfMonth={fields.dayOfMonth}
+        label={mark ? t(`schedule.marks.${mark}`, { date: name }) : name}
+        mark={mark}
         isToday={date === today}
         disabled={disabled}
-        onPress={onPress}
+        onPress={() => onPress(date)}
       />
     );
   }

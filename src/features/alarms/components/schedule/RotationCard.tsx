@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -30,7 +30,7 @@ interface Props {
   onChange(rotation: Rotation): void;
 }
 
-export function RotationCard(props: Props): ReactNode {
+export const RotationCard = memo((props: Props): ReactNode => {
   const { rotation, onChange } = props;
   const { t } = useTranslation();
   const [picksStart, setPicksStart] = useState(false);
@@ -78,7 +78,7 @@ export function RotationCard(props: Props): ReactNode {
       )}
     </Card>
   );
-}
+});
 
 /** Day 1 may have passed, by as much as the longest rotation lasts. */
 function StartSheet({

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -15,7 +15,7 @@ import {
   todayIn,
   withWeekdays,
 } from "#/features/alarms/services/scheduleEdits";
-import { repeats } from "#/models/Alarm";
+import { repeats, type Rotation } from "#/models/Alarm";
 import { Card } from "#/ui/components/Card";
 import type { ActionBarProps } from "#/ui/components/ActionBar";
 import { Notice } from "#/ui/components/Notice";
@@ -33,7 +33,7 @@ interface Props {
   /** Its dates have all passed, and the user has tried to switch it on. */
   needsDate: boolean;
   /** Each change goes into the draft at once, so every way out keeps it. */
-  onChange(alarm: Scheduled): void;
+  onChange(fields: Partial<Scheduled>): void;
   onClose(): void;
 }
 
@@ -47,6 +47,10 @@ export function SchedulePage({
   const context = useAtomValue(scheduleContextAtom);
   const [kind, chooseKind] = useScheduleKind(alarm, onChange);
   const outlook = useOutlook(alarm);
+  const changeRotation = useCallback(
+    (rotation: Rotation) => onChange({ rotation }),
+    [onChange],
+  );
 
   return (
     <OverlayPage
@@ -86,7 +90,7 @@ export function SchedulePage({
           <RotationCard
             rotation={alarm.rotation}
             today={todayIn(context)}
-            onChange={(rotation) => onChange({ ...alarm, rotation })}
+            onChange={changeRotation}
           />
         )}
         <MonthCard alarm={alarm} onChange={onChange} />
