@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { AccessibilityInfo, Animated, Easing } from "react-native";
 
 /**
@@ -13,17 +13,22 @@ export function useGlide(
   const [value] = useState(() => new Animated.Value(from));
   const heading = useRef(from);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (heading.current === target) return;
-    heading.current = target;
-    const move = (isReduced: boolean): void =>
+    let isWanted = true;
+    function move(isReduced: boolean): void {
+      // The native driver throws if its view has gone meanwhile.
+      if (!isWanted) return;
+      heading.current = target;
       Animated.timing(value, {
         toValue: target,
         duration: isReduced ? 0 : durationMs,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: true,
       }).start();
+    }
     AccessibilityInfo.isReduceMotionEnabled().then(move, () => move(true));
+    return () => void (isWanted = false);
   }, [value, target, durationMs]);
 
   return value;
