@@ -1,4 +1,6 @@
+import { changeAlarmsAtom } from "#/atoms/saved";
 import { GuardedRing } from "#/core/scheduling/guard";
+import { freshlySaved } from "#/core/scheduling/saving";
 import { addSoundAtom, deleteSoundAtom } from "#/features/sounds/soundActions";
 import { firstTurns } from "#/features/sounds/soundChoice";
 import { EVERY_DAY } from "#/models/Alarm";
@@ -92,6 +94,20 @@ test("ticked sounds ring in turn, across a reboot, and a deleted one leaves its 
   expect(await heard(phone, 2)).toEqual(["siren", "chimes"]);
   await phone.act(deleteSoundAtom, band.id);
   expect(await heard(phone, 2)).toEqual(["siren", "chimes"]);
+});
+
+test("a one-off that is switched on each evening still takes turns", async () => {
+  const { phone } = await started({
+    alarms: [anAlarm({ soundIds: ["chimes", "siren"] })],
+  });
+  const files = [];
+  for (let morning = 0; morning < 3; morning += 1) {
+    files.push(...(await heard(phone, 1)));
+    await phone.store.get(changeAlarmsAtom)(([alarm]) => [
+      freshlySaved({ ...alarm, enabled: true }),
+    ]);
+  }
+  expect(files).toEqual(["chimes", "siren", "chimes"]);
 });
 
 test.each([
