@@ -8,6 +8,7 @@ import type { ScannedCode } from "#/core/device/Camera";
 import { isolated } from "#/core/text/userText";
 import { useDevice } from "#/hooks/useDevice";
 import { isSameCode, MAX_PAYLOAD_LENGTH, type QrCode } from "#/models/QrCode";
+import { CameraAlert } from "#/ui/camera/CameraAlert";
 import { CameraGate } from "#/ui/camera/CameraGate";
 import { PrivacyNote } from "#/ui/camera/PrivacyNote";
 import { Viewfinder } from "#/ui/camera/Viewfinder";
@@ -16,7 +17,6 @@ import { Prompt } from "#/ui/components/Prompt";
 import { spacing } from "#/ui/tokens";
 
 import { useSteadyRead } from "../hooks/useSteadyRead";
-import { ScanAlert } from "./ScanAlert";
 
 interface Props {
   onNew(content: ScannedCode): void;
@@ -61,7 +61,7 @@ export function CodeCapture({ onNew, onKnown }: Props): ReactNode {
           <Viewfinder
             cornerColor="primary"
             message={
-              refusal && <ScanAlert text={refusal.text} isError={!known} />
+              refusal && <CameraAlert text={refusal.text} isError={!known} />
             }
             onFailure={onFailure}
           >

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDevice } from "#/hooks/useDevice";
 import type { QrCode } from "#/models/QrCode";
+import { CameraAlert } from "#/ui/camera/CameraAlert";
 import { CameraGate } from "#/ui/camera/CameraGate";
 import { PrivacyNote } from "#/ui/camera/PrivacyNote";
 import { Verdict } from "#/ui/camera/Verdict";
@@ -11,7 +12,6 @@ import { OverlayPage } from "#/ui/components/OverlayPage";
 
 import { useScan } from "../hooks/useScan";
 import { originOf } from "../services/codeLook";
-import { ScanAlert } from "./ScanAlert";
 import { ScanPrompt } from "./ScanPrompt";
 
 interface Props {
@@ -58,7 +58,7 @@ function Attempt({ code, onClose }: Props): ReactNode {
           <ScanPrompt code={code} />
           <Viewfinder
             cornerColor={isWrong ? "error" : "primary"}
-            message={isWrong && <ScanAlert text={t("codes.wrong")} />}
+            message={isWrong && <CameraAlert text={t("codes.wrong")} />}
             onFailure={onFailure}
           >
             {(view) => <camera.CodeScanner {...view} onScan={onScan} />}

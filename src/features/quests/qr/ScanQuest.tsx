@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { savedCodesAtom } from "#/atoms/saved";
-import { ScanAlert } from "#/features/codes/components/ScanAlert";
 import { ScanPrompt } from "#/features/codes/components/ScanPrompt";
 import { useScan } from "#/features/codes/hooks/useScan";
 import { useDevice } from "#/hooks/useDevice";
 import { codeOf, type QrCode } from "#/models/QrCode";
 import type { StepOf } from "#/models/QuestStep";
+import { CameraAlert } from "#/ui/camera/CameraAlert";
 import { PrivacyNote } from "#/ui/camera/PrivacyNote";
 
 import { QuestViewfinder } from "../camera/QuestViewfinder";
@@ -39,7 +39,7 @@ function Search({
       <ScanPrompt code={code} />
       <QuestViewfinder
         cornerColor={scan.isWrong ? "error" : "primary"}
-        message={scan.isWrong && <ScanAlert text={t("codes.wrong")} />}
+        message={scan.isWrong && <CameraAlert text={t("codes.wrong")} />}
         onEffort={onEffort}
         onFailure={onUnavailable}
       >
