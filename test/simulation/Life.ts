@@ -150,7 +150,9 @@ export class Life {
 
   /** The app logs the faults that the simulation causes, and should meet no other. */
   private logged(cause) {
-    const isCaused = /I\/O error|Refused|has not been read/.test(cause.message);
+    const isCaused = /I\/O error|Refused|No answer|has not been read/.test(
+      cause.message,
+    );
     if (!isCaused) this.thrown.push(cause);
   }
 

@@ -135,3 +135,13 @@ test("a ring that was left far ahead does not hold a daily alarm back", async ()
   await phone.startApp();
   await expectRingAt(phone, MONDAY_7H);
 });
+
+test("putting the clock forward a second time is no correction", async () => {
+  const phone = await evening({ repeatDays: DAILY });
+  await setTime(phone, "2027-01-11T22:00Z");
+  await setTime(phone, SUNDAY_23H);
+  await expectRingAt(phone, MONDAY_7H);
+  await phone.finishChain();
+  await setTime(phone, "2027-01-12T06:00Z");
+  expect(phone.journal).toMatchObject([{ outcome: "answered" }]);
+});

@@ -1,21 +1,15 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "#/core/time/units";
+import { MINUTE_MS, SECOND_MS } from "#/core/time/units";
 
 import { catchUp } from "./catchUp";
+import { addDoubt, doubtCorrected, doubtSetting } from "./clockDoubt";
 import { followWallClock } from "./mirror";
 import { awaitAnswer, setLevel } from "./ringing";
 import { afterSilence } from "./ringTimers";
-import {
-  type AlarmState,
-  type ClockDoubt,
-  type ClockReading,
-  dueAt,
-  tell,
-} from "./state";
+import { type AlarmState, type ClockReading, dueAt, tell } from "./state";
 import { isAhead, undoMissesOfZone, undoWrongClock } from "./undo";
 
 const SMALLEST_SET_MS = 2 * SECOND_MS;
 const GUARDED_MS = 30 * MINUTE_MS;
-const MOST_DOUBTS = 16;
 const BOOT_HEARD_MS = 10 * MINUTE_MS;
 
 type Timer = [at: number, latestAt: number | null];
@@ -84,7 +78,7 @@ function afterBoot(state: AlarmState, lastSeen: number): void {
     setLevel(ring, ring.volume.level);
     ring.gentleUntil = 0;
   }
-  doubt(state, lastSeen);
+  addDoubt(state, lastSeen, true);
   if (seen.now >= lastSeen) return;
   moveTimers(state, (at, latestAt) => [
     at + seen.now - lastSeen,
@@ -102,31 +96,8 @@ function afterClockSet(state: AlarmState, expected: number): void {
       : [moved, latestAt];
   });
   if (corrected) undoWrongClock(state, corrected);
-  doubt(state, expected);
+  doubtSetting(state, expected);
   markWhatIsAhead(state);
-}
-
-function doubtCorrected(
-  { doubts, seen: { now } }: AlarmState,
-  expected: number,
-): ClockDoubt | undefined {
-  const isBack = now < expected;
-  return doubts.find(
-    ({ wentForward, before }) =>
-      wentForward === isBack &&
-      now >= before - HOUR_MS &&
-      (isBack || expected < before + DAY_MS),
-  );
-}
-
-function doubt(state: AlarmState, before: number): void {
-  const added = {
-    before,
-    wentForward: state.seen.now >= before,
-    sequence: state.lastSequence,
-    untilUptime: state.uptime + DAY_MS,
-  };
-  state.doubts = [...state.doubts, added].slice(-MOST_DOUBTS);
 }
 
 function markWhatIsAhead(state: AlarmState): void {

@@ -27,6 +27,8 @@ export interface ClockReading {
 export interface ClockDoubt {
   before: number;
   wentForward: boolean;
+  errorMs: number;
+  isBoot: boolean;
   sequence: number;
   untilUptime: number;
 }

@@ -80,6 +80,14 @@ export class ExpectedAlarm {
     return allowing.map(({ record }) => record);
   }
 
+  /** A ring that a wrong clock seemed to cut off may be taken up again. */
+  cutOff() {
+    this.gapReported();
+    for (const version of this.model.time.isRight ? [] : this.versions) {
+      if (version.spent === "yes") version.spent = "maybe";
+    }
+  }
+
   /** One gap gives one miss. */
   gapReported() {
     const tooLate = this.model.time.now - HOUR;

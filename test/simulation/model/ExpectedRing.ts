@@ -161,6 +161,5 @@ export class ExpectedRing {
     if (session.currentStep < steps && !this.shaken) {
       raiseObjection(CAN_FINISH, `${id} has lost a finished step`);
     }
-    this.current.steps = session.currentStep;
   }
 }

@@ -32,7 +32,7 @@ export function judgeStep(
     );
     if (isMiss && index >= 0) {
       unreported.splice(index, 1);
-      if (event.type === "missed") model.alarm(alarmId).gapReported();
+      if (event.type === "missed") model.alarm(alarmId).cutOff();
       model.count(event.type === "missed" ? "rings cut off" : "timeouts");
     } else {
       JUDGES[event.type]?.(model, event);

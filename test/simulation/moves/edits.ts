@@ -104,12 +104,14 @@ export async function toggle(
 
 export async function remove(life, row = someRow(life)) {
   if (!row) return;
+  const expected = life.model.alarm(row.id);
   life.tally("deletes", row.id);
   if (!(await change(life, row.id, null)) || life.dice.chance(0.5)) return;
   await life.wait(life.dice.between(1, 5 * SECOND));
   // The ringing screen covers the toast.
   if (!life.appRuns || life.model.ring) return;
   life.tally("undos", row.id);
+  life.model.alarms.set(row.id, expected);
   await change(life, row.id, row);
 }
 

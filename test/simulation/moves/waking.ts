@@ -113,9 +113,10 @@ async function completeStep(life) {
     return false;
   // The model has just checked this chain and this step.
   const { length } = phone.session.alarm.quests;
-  member.steps += 1;
-  life.note("solve", `step ${member.steps} of ${length}`);
-  member.finished = member.steps === length;
+  const step = phone.session.currentStep + 1;
+  member.steps = Math.max(member.steps, step);
+  life.note("solve", `step ${step} of ${length}`);
+  member.finished = step === length;
   await life.run(phone.send({ type: "stepCompleted" }));
   if (member.finished && life.appRuns && model.ring?.members.includes(member)) {
     raiseObjection(CAN_FINISH, "the last step did not stop the sound");
