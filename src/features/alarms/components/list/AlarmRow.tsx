@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.base,
   },
-  switch: { position: "absolute", top: spacing.sm, right: spacing.base },
+  switch: { position: "absolute", top: 10, right: spacing.base },
 });

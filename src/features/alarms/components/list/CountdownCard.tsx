@@ -194,6 +194,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     justifyContent: "flex-end",
     minHeight: TOUCH_TARGET,
     paddingLeft: spacing.base,

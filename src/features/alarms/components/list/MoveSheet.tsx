@@ -89,6 +89,6 @@ export function MoveSheet({ ring, onClose, onNotSaved }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md, paddingTop: spacing.sm },
-  time: { paddingVertical: spacing.base },
+  time: { marginHorizontal: spacing.sm, paddingVertical: spacing.base },
   inset: { paddingHorizontal: spacing.base },
 });
