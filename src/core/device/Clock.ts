@@ -14,6 +14,6 @@ export interface Clock extends Zone {
   uses24Hours(): boolean;
   /** 0 is Sunday. */
   firstWeekday(): number;
-  /** The time, the zone or the 12/24-hour setting changed. */
+  /** The time, the zone, the language or the 12/24-hour setting changed. */
   onChange(listener: () => void): Cancel;
 }

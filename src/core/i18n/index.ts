@@ -2,6 +2,7 @@ import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { en } from "./locales/en";
+import { ENGLISH } from "./translations";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -9,10 +10,11 @@ declare module "i18next" {
   }
 }
 
-const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance().use(initReactI18next);
 
 void i18n.init({
-  lng: "en",
+  lng: ENGLISH,
+  fallbackLng: ENGLISH,
   resources: { en: { translation: en } },
   initAsync: false,
   interpolation: { escapeValue: false },

@@ -26,7 +26,7 @@ export function clockFace(time: TimeOfDay, uses24Hours: boolean): ClockFace {
 
 export function timeText(time: TimeOfDay, uses24Hours: boolean): string {
   const { digits, period } = clockFace(time, uses24Hours);
-  return period ? `${digits} ${period}` : digits;
+  return period ? t("time.withPeriod", { digits, period }) : digits;
 }
 
 export function weekdayName(
@@ -74,9 +74,9 @@ export function fullDateText({ dayOfMonth, month, year }: LocalTime): string {
   });
 }
 
-/** "January 2027". */
+/** "January 2027". Some languages name a month otherwise than in a date. */
 export function monthAndYearText({ month, year }: LocalTime): string {
-  return t("time.monthAndYear", { month: t(`time.months.${month}`, ""), year });
+  return t(`time.monthAndYear.${month}`, "", { year });
 }
 
 /** "Today", "Tomorrow", a weekday within the week, or else the date. */
@@ -115,5 +115,5 @@ function amountsText(amounts: [Unit, number][]): string {
   return amounts
     .filter(([, amount]) => amount > 0)
     .map(([unit, amount]) => t(`time.units.${unit}`, { amount }))
-    .join(" ");
+    .join(t("time.betweenUnits"));
 }

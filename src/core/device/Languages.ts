@@ -1,0 +1,4 @@
+export interface Languages {
+  /** The phone's language list, as "de-CH". One chosen for Roust alone is first. */
+  preferred(): string[];
+}
