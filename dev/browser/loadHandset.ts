@@ -16,7 +16,9 @@ const timeSource: TimeSource = {
   read: () => performance.timeOrigin + performance.now(),
   wakeAfter(delayMs, callback) {
     window.clearTimeout(wakeUp);
-    wakeUp = window.setTimeout(callback, Math.ceil(delayMs));
+    // As on Android, what waits for no time at all comes after the screen.
+    if (delayMs <= 0) requestIdleCallback(callback, { timeout: 250 });
+    else wakeUp = window.setTimeout(callback, Math.ceil(delayMs));
   },
 };
 

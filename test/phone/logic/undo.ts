@@ -3,7 +3,7 @@ import { dateOf } from "#/core/time/wallClock";
 
 import { TOO_LATE_MS } from "./check";
 import { advance } from "./mirror";
-import { forget } from "./ringRecord";
+import { forget, recordsOf } from "./ringRecord";
 import {
   type AlarmState,
   type ClockDoubt,
@@ -98,7 +98,15 @@ function undo(
   tell(state, { type: "undone", occurrence });
 
   const entry = entryOf(state, occurrence.alarmId);
-  if (entry?.alarm.saveId !== occurrence.saveId) return;
+  if (!entry) return;
+  const { saveId } = entry.alarm;
+  if (saveId !== occurrence.saveId) {
+    const own = recordsOf(state, entry.alarm.id);
+    const isUnrung =
+      !entry.next && !own.some((kept) => kept.occurrence.saveId === saveId);
+    if (isUnrung) advance(state, entry, state.seen.now);
+    return;
+  }
   if (entry.alarm.purpose === "alarm") {
     advance(state, entry, owedAfter);
     entry.since = owedAfter;
