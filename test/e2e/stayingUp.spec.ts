@@ -65,7 +65,7 @@ test("I’m up changes nothing if closed, and if finished leaves only tomorrow's
   await expect(phone.button("Start quest")).toBeVisible();
 });
 
-test("No backing out explains a switch, a swipe and an edit, and offers I’m up", async ({
+test("No backing out explains a switch, a swipe, Skip, a pause and an edit, and offers I’m up", async ({
   phone,
   page,
 }) => {
@@ -84,6 +84,16 @@ test("No backing out explains a switch, a swipe and an edit, and offers I’m up
   await phone.swipeAway("Every day");
   await expectRefusal();
   await phone.call("press", "back");
+
+  await phone.tap(/^Today, 07:00/);
+  await phone.tap(/^Skip Gym/);
+  await expectRefusal();
+  await phone.tap("Let it ring");
+  await phone.tap(/^Today, 07:00/);
+  await phone.tap(/^Pause from this day/);
+  await phone.tap("Pause");
+  await expectRefusal();
+  await phone.kill();
 
   await phone.text("Every day").click();
   await phone.field("Hour").fill("9");

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { clockReadingAtom } from "#/atoms/clock";
+import { storageTroubleAtom } from "#/atoms/saved";
 import type { JournalEntry } from "#/models/Journal";
 import { EmptyState } from "#/ui/components/EmptyState";
 import { IconButton } from "#/ui/components/IconButton";
@@ -81,6 +82,8 @@ function RowUnderHeading({ morning, above, below }: PlaceInList): ReactNode {
 
 function NoMornings(): ReactNode {
   const { t } = useTranslation();
+  const { unread } = useAtomValue(storageTroubleAtom);
+  const why = unread.includes("journal") ? "unread" : "empty";
   return (
     <EmptyState
       picture={
@@ -91,8 +94,8 @@ function NoMornings(): ReactNode {
           groundHeight={32}
         />
       }
-      title={t("mornings.empty.title")}
-      detail={t("mornings.empty.detail")}
+      title={t(`mornings.${why}.title`)}
+      detail={t(`mornings.${why}.detail`)}
     />
   );
 }
