@@ -12,6 +12,7 @@ import type { Device } from "#/core/device/Device";
 import { withFaults } from "../test/phone/faults";
 import { browserFiles } from "./browser/files";
 import { connectInput } from "./browser/input";
+import { markLanguage, translationFetched } from "./browser/language";
 import { loadHandset } from "./browser/loadHandset";
 import { phoneApi } from "./browser/phoneApi";
 import { downloads } from "./browser/sharing";
@@ -25,6 +26,7 @@ import { SystemLayer } from "./desk/SystemLayer";
 import { ButtonControls } from "./panel/ButtonControls";
 import { CameraControls } from "./panel/CameraControls";
 import { DataControls } from "./panel/DataControls";
+import { LanguageControls } from "./panel/LanguageControls";
 import { MotionControls } from "./panel/MotionControls";
 import { Panel } from "./panel/Panel";
 import { PermissionControls } from "./panel/PermissionControls";
@@ -54,10 +56,12 @@ window.phone = phone;
 
 connectInput(handset);
 keepFocus(element("screen"));
+markLanguage(element("app"));
 
 const device: Device = {
   scheduler: handset.scheduler,
   clock: handset.clock,
+  languages: handset.languages,
   permissions: handset.permissions,
   display: handset.display,
   assistant: handset.assistant,
@@ -77,6 +81,7 @@ const device: Device = {
   log: { error: console.warn },
 };
 const store = await startRoust(withFaults(device, failingCalls));
+await translationFetched(handset);
 
 mount(
   "app",
@@ -95,6 +100,7 @@ mount(
     <MotionControls handset={handset} />
     <CameraControls lens={lens} store={store} />
     <VoiceControls />
+    <LanguageControls handset={handset} />
     <PermissionControls handset={handset} />
   </Panel>,
 );

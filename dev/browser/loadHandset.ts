@@ -1,6 +1,7 @@
 import { Handset } from "../../test/phone/Handset";
 import { freshMemory, type PhoneMemory } from "../../test/phone/memory";
 import type { TimeSource } from "../../test/phone/PhoneClock";
+import { languagesIn } from "./language";
 
 const MEMORY_KEY = "devPhone";
 
@@ -57,14 +58,13 @@ function browserSettings(): Partial<PhoneMemory> {
   return {
     zone: timeZone,
     uses24Hours: !hour12,
+    languages: [...navigator.languages],
     monotonicOffset: -timeSource.read(),
   };
 }
 
 function settingsIn(query: URLSearchParams): Partial<PhoneMemory> {
-  const [now, zone, hours] = ["now", "zone", "hours"].map((name) =>
-    query.get(name),
-  );
+  const { now, zone, hours, locale } = Object.fromEntries(query);
   // An unescaped "+01:00" arrives with a space for its plus.
   const atMillis = now && Date.parse(now.replace(/(T.+) /, "$1+"));
   if (Number.isNaN(atMillis)) throw new Error(`?now=${now} is not an ISO time`);
@@ -72,6 +72,7 @@ function settingsIn(query: URLSearchParams): Partial<PhoneMemory> {
     ...(atMillis && { wallOffset: atMillis - timeSource.read() }),
     ...(zone && { zone: checkedZone(zone) }),
     ...(hours && { uses24Hours: hours === "24" }),
+    ...(locale && { languages: languagesIn(locale) }),
   };
 }
 

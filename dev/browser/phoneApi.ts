@@ -6,6 +6,7 @@ import type { Handset, PhoneButton } from "../../test/phone/Handset";
 import type { AlarmRequest, Call } from "../../test/phone/logic/state";
 import type { AlarmExtras } from "../../test/phone/PhoneAssistant";
 import type { Lens } from "../camera/Lens";
+import { languagesIn } from "./language";
 import { checkedZone } from "./loadHandset";
 
 interface PhoneState {
@@ -22,6 +23,8 @@ interface PhoneApi {
   advance(ms: number): void;
   setTime(ms: number): void;
   setTimeZone(zone: string): void;
+  /** The language list, as "de-CH" or "sv-SE,pl-PL". */
+  setLocale(list: string): void;
   press(button: PhoneButton): void;
   lock(): void;
   unlock(): void;
@@ -69,6 +72,7 @@ export function phoneApi(
     },
     setTime: (ms) => handset.setTime(ms),
     setTimeZone: (zone) => handset.changeClock({ zone: checkedZone(zone) }),
+    setLocale: (list) => handset.setLanguages(languagesIn(list)),
     press: (button) => handset.press(button),
     lock: () => display.setLocked(true),
     unlock: () => display.setLocked(false),

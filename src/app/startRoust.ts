@@ -9,11 +9,13 @@ import { createStorage } from "#/core/storage/storage";
 import { followAssistant } from "#/features/voice/followAssistant";
 
 import { connectAlarms } from "./connectAlarms";
+import { followLanguage } from "./followLanguage";
 import { followPhone } from "./followPhone";
 
 /** Starts everything that runs outside React, with or without a screen. */
 export async function startRoust(phone: Device): Promise<Store> {
   const device = tolerant(phone);
+  followLanguage(device);
   const storage = createStorage(device);
   // No first screen needs the journal, which can be long.
   await storage.readWhatItCan({ except: "journal" });

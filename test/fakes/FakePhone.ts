@@ -67,6 +67,7 @@ export class FakePhone {
       display,
       motion,
       assistant: this.handset.assistant,
+      languages: this.handset.languages,
       feedback: {
         haptic() {},
         audition: (soundId, volume) => {

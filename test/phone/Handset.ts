@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from "#/core/device/Device";
+import type { Languages } from "#/core/device/Languages";
 import type { Permission, Permissions } from "#/core/device/Permissions";
 import { timeText } from "#/core/time/timeText";
 import { fieldsOf } from "#/core/time/wallClock";
@@ -24,6 +25,7 @@ export class Handset {
   readonly display: PhoneDisplay;
   readonly motion: Accelerometer;
   readonly assistant: PhoneAssistant;
+  readonly languages: Languages = { preferred: () => this.memory.languages };
 
   /** Its user says yes to every prompt, and turns on whatever is shown. */
   readonly permissions: Permissions = {
@@ -101,6 +103,12 @@ export class Handset {
     Object.assign(this.memory, settings);
     void this.scheduler.rearm();
     this.clock.changed.emit();
+  }
+
+  setLanguages(tags: string[]): void {
+    this.memory.languages = tags;
+    this.clock.changed.emit();
+    this.changed.emit();
   }
 
   press(button: PhoneButton): void {

@@ -12,6 +12,7 @@ export interface PhoneMemory {
   zone: string;
   uses24Hours: boolean;
   firstWeekday: number;
+  languages: string[];
   grants: Grants;
   locked: boolean;
   writesFail: boolean;
@@ -36,6 +37,7 @@ export function freshMemory(overrides: Partial<PhoneMemory>): PhoneMemory {
     zone: "UTC",
     uses24Hours: false,
     firstWeekday: 0,
+    languages: ["en-US"],
     grants: {
       exactAlarms: true,
       notifications: true,

@@ -5,6 +5,7 @@ import type { Clock } from "./Clock";
 import type { Display } from "./Display";
 import type { Feedback } from "./Feedback";
 import type { Files } from "./Files";
+import type { Languages } from "./Languages";
 import type { Motion } from "./Motion";
 import type { Permissions } from "./Permissions";
 import type { Sharing } from "./Sharing";
@@ -31,6 +32,7 @@ export interface Log {
 export interface Device {
   scheduler: AlarmScheduler;
   clock: Clock;
+  languages: Languages;
   storage: KeyValueStorage;
   permissions: Permissions;
   display: Display;

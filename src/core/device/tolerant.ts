@@ -22,6 +22,7 @@ const SPARES: Spares = {
     firstWeekday: () => 0,
     onChange: neverHeard,
   },
+  languages: { preferred: () => [] },
   scheduler: { canScheduleExact: () => false, onChange: neverHeard },
   permissions: {
     // No warning on a guess, and no quest that waits for a camera.

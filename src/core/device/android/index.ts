@@ -8,6 +8,7 @@ import { createClock } from "./clock";
 import { createDisplay } from "./display";
 import { createFeedback } from "./feedback";
 import { createFiles } from "./files";
+import { languages } from "./languages";
 import { createLog } from "./log";
 import { createMotion } from "./motion";
 import { createPermissions } from "./permissions";
@@ -32,6 +33,7 @@ export function createAndroidDevice(): Device {
   return {
     scheduler: createScheduler(NativeRoustScheduler),
     clock: createClock(NativeRoustClock),
+    languages,
     storage: createAsyncStorage("roust"),
     permissions: createPermissions(NativeRoustPermissions, PermissionsAndroid),
     display: createDisplay(NativeRoustDisplay),
