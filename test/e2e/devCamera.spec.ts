@@ -79,7 +79,6 @@ test("a drawn kettle is taught, and only it stops the alarm", async ({
     alarms: [anAlarm({ label: "Work", quests: [find("cup")] })],
   });
   await phone.text("Work").last().click();
-  await phone.text("Find a cup").click();
   await page.getByRole("radio", { name: "Your own thing" }).click();
 
   await phone.tap("Start");
