@@ -9,7 +9,7 @@ const { side } = EMBEDDER;
 
 /** One shows a thing's shape. The other shows its pattern, or all of it from further off. */
 const VIEWS: View[] = [
-  { side, zoom: 1.35, mirrored: true },
+  { side, zoom: 1.35 },
   { side, zoom: 3.4 },
 ];
 

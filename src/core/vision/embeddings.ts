@@ -11,9 +11,9 @@ export const EMBEDDING_LENGTH = 1024;
 const EMBEDDER_NAME = "mobilenet-v3-small-224";
 
 /** The similarity that is 0.7 sure. docs/objects.md says how it was chosen. */
-const MATCH_SIMILARITY = 0.45;
+const MATCH_SIMILARITY = 0.445;
 /** Noise takes about a tenth off every similarity, the wrong ones too. */
-const MATCH_SIMILARITY_IN_THE_DARK = 0.41;
+const MATCH_SIMILARITY_IN_THE_DARK = 0.4;
 
 /** A byte of 128 is zero, and the largest number is 127 away from it. */
 const ZERO_BYTE = 128;
