@@ -36,7 +36,7 @@ test("a failed write keeps the editor open and schedules nothing", async ({
 
   await phone.call("failWrites", false);
   await phone.button("Save").dblclick();
-  await expect(phone.text("<b>{{x}} $t(x)")).toBeVisible();
+  await expect(phone.button(/^07:00/)).toContainText("<b>{{x}} $t(x)");
   expect(await phone.armed()).toHaveLength(1);
 });
 
@@ -54,7 +54,7 @@ for (const [period, hour] of [
     await phone.field("Hour").fill("12");
     await phone.field("Minute").fill("30");
     await phone.tap("Save");
-    await page.getByRole("button", { name: `12:30 ${period}` }).click();
+    await phone.tap(new RegExp(`^12:30 ${period}`));
     expect(await phone.stored("alarms")).toMatchObject([{ hour, minute: 30 }]);
     await expect(phone.field("Hour")).toHaveValue("12");
     await expect(page.getByRole("radio", { name: period })).toBeChecked();
@@ -105,16 +105,18 @@ test("the dial changes nothing until OK, and keeps a half-typed time", async ({
   phone,
   page,
 }) => {
-  async function pick(...marks) {
+  const placeOf = (mark) =>
+    phone.centreOf(page.getByRole("dialog").getByText(mark));
+
+  async function pick(hour, minute) {
     await phone.tap("Pick on a clock face");
     await phone.button("OK").hover();
-    for (const mark of marks) {
-      const { x, y } = await phone.centreOf(
-        page.getByRole("dialog").getByText(mark),
-      );
-      await page.touchscreen.tap(x, y);
-    }
-    await expect(phone.button(`Set minutes, now ${marks[1]}`)).toBeVisible();
+    await phone.doubleTapAt(await placeOf(hour));
+    await page.waitForTimeout(500);
+    await expect(phone.button("Set minutes, now 00")).toBeVisible();
+    const { x, y } = await placeOf(minute);
+    await page.touchscreen.tap(x, y);
+    await expect(phone.button(`Set minutes, now ${minute}`)).toBeVisible();
   }
 
   await phone.start();

@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { guardedAlarmIdAtom } from "#/atoms/alarms";
 import { MAX_ALARMS } from "#/models/Alarm";
-import { navigationRef } from "#/navigation/navigationRef";
 
 import { anAlarm } from "../../fakes/records";
 import { press, shownApp } from "../../fakes/shownApp";
@@ -12,9 +11,7 @@ const field = (name) => screen.getByLabelText(name);
 async function editing(fields, { others = [], ...stored } = {}) {
   const alarm = anAlarm({ label: "Work", ...fields });
   const app = await shownApp({ alarms: [alarm, ...others], ...stored });
-  await act(async () =>
-    navigationRef.navigate("Editor", { alarmId: alarm.id }),
-  );
+  await press(/^Work/);
   return app;
 }
 

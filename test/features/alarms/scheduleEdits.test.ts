@@ -12,6 +12,7 @@ import {
   awaitsDate,
   dayMark,
   firstDateFor,
+  skipCount,
   withDayToggled,
 } from "#/features/alarms/services/scheduleEdits";
 
@@ -119,6 +120,7 @@ test("each kind of day has its own mark", () => {
     "added",
     undefined,
   ]);
+  expect(skipCount(alarm, context)).toBe(1);
 });
 
 test("adding a date to a one-off keeps its own day", () => {

@@ -9,7 +9,7 @@ import { math } from "../../fakes/steps";
 test("the list runs by time of day, whatever is on or rings next", async () => {
   await shownApp({
     alarms: [
-      anAlarm({ label: "Nap", hour: 14 }),
+      anAlarm({ label: "Tea", hour: 14 }),
       anAlarm({ label: "Class", minute: 30 }),
       anAlarm({ label: "Gym", enabled: false }),
       anAlarm({ label: "Shift", hour: 5 }),
@@ -17,9 +17,9 @@ test("the list runs by time of day, whatever is on or rings next", async () => {
   });
   expect(
     screen
-      .getAllByText(/^(Nap|Class|Gym|Shift)$/)
+      .getAllByText(/^(Tea|Class|Gym|Shift)$/)
       .map(({ props }) => props.children),
-  ).toEqual(["Shift", "Gym", "Class", "Nap"]);
+  ).toEqual(["Shift", "Gym", "Class", "Tea"]);
 });
 
 test("the row and the editor follow the phone's clock and week", async () => {

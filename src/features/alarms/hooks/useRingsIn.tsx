@@ -6,11 +6,12 @@ import { clockReadingAtom } from "#/atoms/clock";
 import { whenText } from "#/core/text/alarmText";
 import { countdownText } from "#/core/time/timeText";
 import { localTime } from "#/core/time/wallClock";
-import type { AlarmForm } from "./useAlarmForm";
-import { firstRing } from "../services/scheduleEdits";
-import { readTime } from "../services/typedTime";
 import type { ActionBarProps } from "#/ui/components/ActionBar";
 import { Text } from "#/ui/components/Text";
+
+import { firstRing } from "../services/scheduleEdits";
+import { readTime } from "../services/typedTime";
+import type { AlarmForm } from "./useAlarmForm";
 
 /** What Save would arm, in the words that stand beside it. */
 export function useRingsIn({

@@ -20,11 +20,11 @@ import { IconButton } from "#/ui/components/IconButton";
 import { CardColumn } from "#/ui/components/Screen";
 import { TextField } from "#/ui/components/TextField";
 
-import { useRingsIn } from "../hooks/useRingsIn";
 import { StayingUpCard } from "../components/editor/StayingUpCard";
 import { TimeCard } from "../components/editor/TimeCard";
 import { WakingCard } from "../components/editor/WakingCard";
 import { useAlarmForm } from "../hooks/useAlarmForm";
+import { useRingsIn } from "../hooks/useRingsIn";
 import {
   claimRoomAtom,
   deleteAlarmAtom,

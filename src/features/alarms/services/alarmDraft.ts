@@ -3,7 +3,7 @@ import uuid from "react-native-uuid";
 
 import type { Clock } from "#/core/device/Clock";
 import { t } from "#/core/i18n";
-import type { ScheduleContext, Scheduled } from "#/core/scheduling/upcoming";
+import type { ScheduleContext } from "#/core/scheduling/upcoming";
 import { cleanText, isTooLong } from "#/core/text/userText";
 import { MINUTE_MS, toIso } from "#/core/time/units";
 import { instantOf, storedTime } from "#/core/time/wallClock";
@@ -131,7 +131,7 @@ export function alarmOf(
   };
 }
 
-/** The new time replaces a one-off's move, and today's unless it comes too late to. */
+/** A new time replaces a one-off's move. It replaces today's if it is still ahead. */
 function lastingMoves(
   retimed: Schedule,
   context: ScheduleContext,
@@ -142,14 +142,6 @@ function lastingMoves(
   return atMillis > context.now ? movesBut(retimed, today) : retimed.moves;
 }
 
-export function scheduleError(
-  alarm: Scheduled,
-  context: ScheduleContext,
-): string | undefined {
-  const reason = silenceReason(alarm, context);
-  return reason && t(`schedule.errors.${reason}`);
-}
-
 /** A message for each field that Save would refuse, besides the time. */
 export function errorsOf(
   alarm: AlarmDefinition,
@@ -157,8 +149,9 @@ export function errorsOf(
   things: Thing[],
   context: ScheduleContext,
 ): DraftErrors {
+  const silence = silenceReason(alarm, context);
   const errors: DraftErrors = {
-    schedule: scheduleError(alarm, context),
+    schedule: silence && t(`schedule.errors.${silence}`),
     quests: chainError(alarm.quests, codes, things),
   };
   if (isTooLong(alarm.label, MAX_LABEL_LENGTH)) {

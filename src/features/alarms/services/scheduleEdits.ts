@@ -9,8 +9,8 @@ import {
   addDays,
   dateOf,
   instantOf,
-  type LocalDate,
   localAt,
+  type LocalDate,
 } from "#/core/time/wallClock";
 import { isOneOff, repeats, type Schedule } from "#/models/Alarm";
 
@@ -85,6 +85,13 @@ export function dayMark(
     ringOn({ ...alarm, skips: undefined }, date, { ...context, pause: null });
   if (!wouldRing) return undefined;
   return isSkipped ? "skipped" : "paused";
+}
+
+/** How many rings ahead are skipped. A skip can outlive the pattern that it was in. */
+export function skipCount(alarm: Scheduled, context: ScheduleContext): number {
+  const { skips = [], ...unskipped } = alarm;
+  const unpaused = { ...context, pause: null };
+  return skips.filter((date) => ringOn(unskipped, date, unpaused)).length;
 }
 
 /** A one-off as a dated alarm with the same ring. Any other stays as it is. */

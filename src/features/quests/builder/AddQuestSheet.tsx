@@ -18,14 +18,18 @@ interface Props {
 }
 
 export function AddQuestSheet({ title, onAdd, onClose }: Props): ReactNode {
-  const { permissions } = useDevice();
+  const { permissions, log } = useDevice();
   const store = useStore();
 
   /** Asks for the camera now, because a ringing alarm never does. */
   async function add(step: QuestStep): Promise<void> {
     onAdd(step);
     if (kindOf(step).needs === "camera" && !permissions.granted().camera) {
-      await permissions.prompt("camera");
+      await permissions
+        .prompt("camera")
+        .catch((cause: unknown) =>
+          log.error("Could not ask for the camera", cause),
+        );
       store.set(readGrantsAtom);
     }
   }

@@ -11,6 +11,7 @@ import {
   awaitsDate,
   withWeekdays,
 } from "#/features/alarms/services/scheduleEdits";
+import { readTime } from "#/features/alarms/services/typedTime";
 import { Card } from "#/ui/components/Card";
 import { FieldError } from "#/ui/components/FieldError";
 import { Row } from "#/ui/components/Row";
@@ -62,7 +63,7 @@ export function TimeCard({ form, triedToSave, needsDate }: Props): ReactNode {
         }
         onPress={() => setPage("schedule")}
       />
-      {triedToSave && (
+      {readTime(form.time) && (
         <FieldError message={errors.schedule} style={styles.error} />
       )}
       {page && (

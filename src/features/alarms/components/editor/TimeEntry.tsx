@@ -22,7 +22,7 @@ const TYPING_PAUSE_MS = 1200;
 
 interface Props {
   time: TypedTime;
-  /** The form has been sent, so even a field that is being typed in is judged. */
+  /** After a refused Save, even a field that is being typed in shows its message. */
   submitted: boolean;
   onChange(time: TypedTime): void;
 }

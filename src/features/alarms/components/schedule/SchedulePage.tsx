@@ -12,12 +12,13 @@ import {
 } from "#/features/alarms/hooks/useScheduleKind";
 import {
   firstRing,
+  skipCount,
   todayIn,
   withWeekdays,
 } from "#/features/alarms/services/scheduleEdits";
 import { repeats, type Rotation } from "#/models/Alarm";
-import { Card } from "#/ui/components/Card";
 import type { ActionBarProps } from "#/ui/components/ActionBar";
+import { Card } from "#/ui/components/Card";
 import { Notice } from "#/ui/components/Notice";
 import { OverlayPage } from "#/ui/components/OverlayPage";
 import { CardColumn } from "#/ui/components/Screen";
@@ -106,9 +107,8 @@ function useOutlook(alarm: Scheduled): Omit<ActionBarProps, "action"> {
   const next = firstRing(alarm, context);
   if (!next) return { summary: t("schedule.nothingAhead") };
 
-  const today = todayIn(context);
   const dates = alarm.dates?.length ?? 0;
-  const skips = alarm.skips?.filter((date) => date >= today).length ?? 0;
+  const skips = skipCount(alarm, context);
   const added =
     dates > 0 &&
     t(repeats(alarm) ? "schedule.added" : "schedule.dates", { count: dates });
