@@ -40,7 +40,7 @@ export function createAndroidDevice(): Device {
     feedback: createFeedback(NativeRoustFeedback),
     sounds: createSounds(NativeRoustSounds),
     motion: createMotion(NativeRoustMotion),
-    camera: createAndroidCamera(() => NativeRoustDetector.modelUrl()),
+    camera: createAndroidCamera((name) => NativeRoustDetector.modelUrl(name)),
     sharing: createSharing(NativeRoustPrinter),
     files: createFiles(NativeRoustFiles),
     randomness,
