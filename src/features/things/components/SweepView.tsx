@@ -14,7 +14,7 @@ import { Button } from "#/ui/components/Button";
 import { ProgressRing } from "#/ui/components/ProgressRing";
 import { Prompt } from "#/ui/components/Prompt";
 import { Text } from "#/ui/components/Text";
-import { motion, spacing } from "#/ui/tokens";
+import { motion, spacing, TOUCH_TARGET } from "#/ui/tokens";
 
 import { type Flaw, LOOK_PERIOD_MS, type Sweep } from "../services/lesson";
 
@@ -112,7 +112,7 @@ function Attempt<Result>({
   );
 }
 
-/** As large as the picture has room for. */
+/** As large as the picture has room for, clear of the torch. */
 function Ring({ progress }: { progress: number }): ReactNode {
   const [size, setSize] = useState(0);
   const eased = useDerivedValue(() =>
@@ -122,7 +122,13 @@ function Ring({ progress }: { progress: number }): ReactNode {
     <View
       style={styles.ring}
       onLayout={({ nativeEvent: { layout } }) =>
-        setSize(Math.min(layout.width, layout.height, MAX_RING_SIZE))
+        setSize(
+          Math.min(
+            layout.width,
+            layout.height - 2 * TOUCH_TARGET,
+            MAX_RING_SIZE,
+          ),
+        )
       }
     >
       {size > 0 && <ProgressRing size={size} progress={eased} />}

@@ -116,10 +116,10 @@ export function TeachThing({ known, onTaught, onClose }: Props): ReactNode {
           <Verdict
             icon="check"
             color="success"
-            title={t("things.teach.learned.title")}
-            detail={t("things.teach.learned.detail", {
+            title={t("things.teach.learned.title", {
               name: isolated(draft.name),
             })}
+            detail={t("things.teach.learned.detail")}
             action={{ label: t("common.done"), onPress: onClose }}
           />
         )}
