@@ -46,6 +46,7 @@ function nativeModules({ scheduler, clock, permissions, display, assistant }) {
     RoustPrinter: {},
     RoustSounds: {},
     RoustDetector: {},
+    RNLocalize: { getLocales: () => [{ languageTag: "en-GB" }] },
   };
 }
 

@@ -8,6 +8,7 @@ import codes from "./codes.json";
 import common from "./common.json";
 import editor from "./editor.json";
 import errors from "./errors.json";
+import lists from "./lists.json";
 import math from "./math.json";
 import mornings from "./mornings.json";
 import nap from "./nap.json";
@@ -41,6 +42,7 @@ export const en = {
   common,
   editor,
   errors,
+  lists,
   math,
   mornings,
   nap,

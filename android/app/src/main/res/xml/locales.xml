@@ -6,5 +6,5 @@
     <locale android:name="fr" />
     <locale android:name="ja" />
     <locale android:name="pl" />
-    <locale android:name="pt-BR" />
+    <locale android:name="pt" />
 </locale-config>
