@@ -18,3 +18,10 @@
   font-family: MaterialDesignIcons;
   src: url("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf");
 }
+
+/* Outfit has no Japanese, and Android falls back on the nearest weight. */
+@font-face {
+  font-family: Outfit-SemiBold;
+  src: local("Noto Sans CJK JP Bold");
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
