@@ -1,1 +1,0 @@
-export { Prompt as QuestPrompt } from "#/ui/components/Prompt";
