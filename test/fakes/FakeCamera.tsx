@@ -11,7 +11,7 @@ function viewOf(camera) {
     useEffect(() => {
       Object.assign(camera, { view: props, wasUsed: true, setIsStreaming });
       return () => void (camera.view = null);
-    });
+    }, [props]);
     return null;
   };
 }
