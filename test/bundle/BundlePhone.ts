@@ -23,6 +23,7 @@ const PATIENCE_MS = 5 * SECOND_MS;
 /** Longer than a sheet ignores the second tap of a double tap. */
 const BETWEEN_TAPS_MS = 500;
 const FRAMES_A_WAIT = 5;
+const EXPOSURE_MS = 250;
 
 /**
  * The release bundle on the stand-in phone, used as TalkBack would use it. Time
@@ -81,8 +82,13 @@ export class BundlePhone {
   }
 
   async wait(durationMs: number): Promise<void> {
-    for (let frame = 0; frame < FRAMES_A_WAIT; frame += 1) {
-      this.handset.clock.advance(durationMs / FRAMES_A_WAIT);
+    // A camera that gave no frames would look as if it had stalled.
+    const exposures = this.app?.nitro.isCameraRunning
+      ? Math.ceil(durationMs / EXPOSURE_MS)
+      : 0;
+    const frames = Math.max(FRAMES_A_WAIT, exposures);
+    for (let frame = 0; frame < frames; frame += 1) {
+      this.handset.clock.advance(durationMs / frames);
       await this.app?.drawFrame();
     }
     this.app?.inspect();
@@ -115,6 +121,12 @@ export class BundlePhone {
 
   async pressBack(): Promise<void> {
     this.app.emit("hardwareBackPress");
+    await this.wait(BETWEEN_TAPS_MS);
+  }
+
+  /** As after a visit to the phone's settings. */
+  async comeBack(): Promise<void> {
+    this.app.emit("appStateDidChange", { app_state: "active" });
     await this.wait(BETWEEN_TAPS_MS);
   }
 
@@ -178,11 +190,12 @@ export class BundlePhone {
     this.calls.push({ name, values: structuredClone(values) });
   }
 
+  /** Native methods that return nothing. */
   recorders(names: string): object {
     return Object.fromEntries(
       names
         .split(" ")
-        .map((name) => [name, async (...values) => this.record(name, values)]),
+        .map((name) => [name, (...values) => this.record(name, values)]),
     );
   }
 }

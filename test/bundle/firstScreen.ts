@@ -50,16 +50,14 @@ export function usualData(): object {
   return { alarms: alarms.map(anAlarm), qrCodes: [kitchen] };
 }
 
-/** A phone whose alarms are armed, with the app not running, at a local time. */
-export async function phoneAt(
-  time: string,
-  bundle: Bundle,
-): Promise<BundlePhone> {
+/** A new process that has run nothing yet, on a phone whose alarms are armed. */
+export async function appAt(time: string, bundle: Bundle): Promise<RunningApp> {
   const phone = new BundlePhone(bundle, usualData());
   await phone.open();
   phone.kill();
   await phone.waitUntil(time);
-  return phone;
+  // Worklets run on a thread of their own, so their time is left out.
+  return new RunningApp(phone, { runsWorklets: false });
 }
 
 /** From the bundle's first line to the commit that shows the words. No timer runs. */

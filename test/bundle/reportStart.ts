@@ -1,7 +1,6 @@
 // Reports the time and the modules from start to each first screen.
-import { FIRST_SCREENS, phoneAt, type Start, timeStart } from "./firstScreen";
+import { appAt, FIRST_SCREENS, type Start, timeStart } from "./firstScreen";
 import { readBundle } from "./runtime/Engine";
-import { RunningApp } from "./runtime/RunningApp";
 
 const RUNS = 7;
 
@@ -10,9 +9,7 @@ async function report(): Promise<void> {
   for (const [screen, { at, words }] of Object.entries(FIRST_SCREENS)) {
     const starts: Start[] = [];
     while (starts.length < RUNS) {
-      const app = new RunningApp(await phoneAt(at, bundle), {
-        runsWorklets: false,
-      });
+      const app = await appAt(at, bundle);
       global.gc?.();
       starts.push(await timeStart(app, bundle, words));
     }

@@ -1,18 +1,23 @@
 import { randomFillSync } from "node:crypto";
 
-import { INPUT_SHAPE } from "#/core/vision/Detector";
+import { EMBEDDING_LENGTH } from "#/core/vision/embeddings";
+import { DETECTOR, EMBEDDER, inputShapeOf } from "#/core/vision/models";
 
-import { outputsFor } from "../../fakes/vision";
+import { aFrame, chequered, outputsFor } from "../../fakes/vision";
 import { type Engine, lenient } from "./Engine";
 import type { ViewNode } from "./Fabric";
 
 const PREVIEW = { width: 720, height: 1280 };
+
+let pixels: Uint8Array | undefined;
 
 /** What the back camera is pointed at. */
 export interface Scene {
   codes?: { rawValue: string; format: string }[];
   /** What the detector finds, as `aBox` describes it. */
   boxes?: object[];
+  /** To the embedder, each number is unlike every other. */
+  thing?: number;
 }
 
 /** The hybrid objects behind the camera, the scanner, the models and random bytes. */
@@ -38,7 +43,7 @@ export class Nitro {
         randomFillSync: (buffer: ArrayBuffer, offset: number, size: number) =>
           randomFillSync(new Uint8Array(buffer), offset, size),
       },
-      TfliteModule: { createModel: () => this.detector() },
+      TfliteModule: { createModel: (url: string) => this.model(url) },
     };
     engine.global.NitroModulesProxy = {
       version: require("react-native-nitro-modules/package.json").version,
@@ -92,20 +97,30 @@ export class Nitro {
         this.image({ width: across, height: down }),
       toRawPixelDataAsync: async () => ({
         pixelFormat: "RGBA",
-        buffer: new Uint8Array(width * height * 4).fill(255).buffer,
+        buffer: (pixels ??= aFrame(chequered).rgba).buffer.slice(
+          0,
+          width * height * 4,
+        ),
       }),
       dispose() {},
     };
   }
 
-  private detector(): object {
-    const inputBytes = INPUT_SHAPE.reduce((product, side) => product * side);
+  private model(url: string): object {
+    const file = [DETECTOR, EMBEDDER].find(({ name }) => url.endsWith(name));
+    const { dataType, side } = file;
+    const inputBytes = side * side * 3 * (dataType === "uint8" ? 1 : 4);
     return {
-      inputs: [{ dataType: "uint8", shape: INPUT_SHAPE }],
+      inputs: [{ dataType, shape: inputShapeOf(file) }],
       run: async ([input]) => {
         // As the library does, it ignores an input of the wrong length.
-        const boxes = input.byteLength === inputBytes ? this.scene.boxes : [];
-        return outputsFor(boxes ?? []).map(({ buffer }) => buffer);
+        const { boxes = [], thing = 0 } =
+          input.byteLength === inputBytes ? this.scene : {};
+        const outputs =
+          file === DETECTOR
+            ? outputsFor(boxes)
+            : [new Float32Array(EMBEDDING_LENGTH).with(thing, 1)];
+        return outputs.map(({ buffer }) => buffer);
       },
       dispose() {},
     };

@@ -40,6 +40,7 @@ export class RunningApp {
       nativeModuleProxy: {
         ...reactNativeModules(engine, phone.handset),
         ...libraryModules(engine, phone),
+        ...this.uiThread.modules,
         ...roustModules(engine, phone),
       },
     });

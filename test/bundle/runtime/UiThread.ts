@@ -85,6 +85,8 @@ function packersNamed(prefix: string): object {
  * as it does on a phone, though never in a browser.
  */
 export class UiThread {
+  /** The TurboModules that start it. */
+  readonly modules: object;
   private runtime?: Runtime;
   private frameTasks: Task[] = [];
 
@@ -169,8 +171,16 @@ export class UiThread {
       });
     };
 
-    app.__workletsModuleProxy = moduleFor(app);
-    app.__reanimatedModuleProxy = lenient({ getSettledUpdates: () => [] });
+    const installing = (globals: object): object =>
+      lenient({
+        installTurboModule: () => Boolean(Object.assign(app, globals)),
+      });
+    this.modules = {
+      WorkletsModule: installing({ __workletsModuleProxy: moduleFor(app) }),
+      ReanimatedModule: installing({
+        __reanimatedModuleProxy: lenient({ getSettledUpdates: () => [] }),
+      }),
+    };
   }
 
   drawFrame(): void {

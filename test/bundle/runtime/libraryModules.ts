@@ -8,10 +8,8 @@ export const DRAWN_PNG = "iVBORw0KGgo=";
 /** The TurboModules of the libraries that Roust uses. */
 export function libraryModules(engine: Engine, phone: BundlePhone): object {
   const { disk, files } = phone;
-  const installed = lenient({ installTurboModule: () => true });
 
   return {
-    ReanimatedModule: installed,
     RNAsyncStorage: {
       getValues: async (_database: string, keys: string[]) =>
         keys.map((key) => ({ key, value: disk.get(key) ?? null })),
@@ -57,7 +55,6 @@ export function libraryModules(engine: Engine, phone: BundlePhone): object {
       toDataURL: (_tag: number, _size: object, answer: (png: string) => void) =>
         answer(DRAWN_PNG),
     },
-    WorkletsModule: installed,
   };
 }
 

@@ -20,7 +20,7 @@ export function roustModules(engine: Engine, phone: BundlePhone): object {
       clock,
       "monotonic offsetAt uses24Hours firstWeekday onChange",
     ),
-    RoustDetector: { modelUrl: async () => "file:///detector.tflite" },
+    RoustDetector: { modelUrl: async (name: string) => `file:///${name}` },
     RoustDisplay: {
       ...methodsOf(display, "showOverLockScreen setBrightness"),
       ...phone.recorders("heartbeat takeKeys"),
@@ -45,7 +45,7 @@ export function roustModules(engine: Engine, phone: BundlePhone): object {
         motion.onSample((sample) => isSensing && listener(sample)),
     },
     RoustPermissions: methodsOf(permissions, "granted openSettings"),
-    RoustPrinter: phone.recorders("print"),
+    RoustPrinter: { print: async (...values) => phone.record("print", values) },
     RoustScheduler: {
       ...methodsOf(scheduler, "cancel canScheduleExact rearm mirror"),
       ...methodsOf(scheduler, "startRinging stopRinging withdrawRing"),
@@ -67,7 +67,7 @@ export function roustModules(engine: Engine, phone: BundlePhone): object {
         id: hash("sha256", uri),
         durationMs: 9000,
       }),
-      ...phone.recorders("remove"),
+      remove: async (...values) => phone.record("remove", values),
     },
   };
 

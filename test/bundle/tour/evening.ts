@@ -3,13 +3,15 @@ import assert from "node:assert/strict";
 
 import { FIRST_SETTINGS } from "#/models/Settings";
 
-import { anAlarm, DAILY } from "../fakes/records";
-import { DRAWN_PNG } from "./runtime/libraryModules";
+import { aCode } from "../../fakes/codes";
+import { anAlarm, DAILY } from "../../fakes/records";
+import { DRAWN_PNG } from "../runtime/libraryModules";
 import { scenario } from "./scenario";
-import { holdFor, showCode, showCup } from "./sleeper";
+import { holdFor, showCode, showCup, sweepOver, swipe } from "../sleeper";
 
 const work = anAlarm({ label: "Work", repeatDays: DAILY });
 const WORK_ROW = /^07:00 .*Work · /;
+const [KETTLE, BED] = [1, 2];
 const withWork = { alarms: [work] };
 
 scenario(
@@ -56,7 +58,7 @@ scenario("Schedule", withWork, async (phone) => {
 
 scenario(
   "the chain builder, a trial and a preview",
-  withWork,
+  { ...withWork, qrCodes: [aCode("Kitchen")] },
   async (phone) => {
     await phone.tap(WORK_ROW, /^Preview/);
     await holdFor(phone, 2);
@@ -66,9 +68,33 @@ scenario(
     await phone.see("Cup recognised");
     await phone.pressBack();
     await phone.tap(/^Remove Math/, "Add quest", /^QR code/);
-    await phone.see("No code chosen");
+    await phone.tap("Change code");
+    await phone.see("Choose a code");
   },
 );
+
+scenario("an own thing, taught and then found", withWork, async (phone) => {
+  await phone.tap(WORK_ROW, "Add quest", /^Object/, /^Your own thing/);
+  await sweepOver(phone, KETTLE, "Start");
+  await phone.type("Name", "Kettle");
+  await phone.tap("Next");
+  await sweepOver(phone, BED, "Check my bed");
+  await phone.see("Roust knows it now");
+  await phone.tap("Done", /^Your own thing/, "Options for Kettle");
+  await phone.tap("Close", "Close", "Save");
+  await phone.waitUntil("07:00");
+  await phone.tap("Start quest");
+  await holdFor(phone, 2);
+  await phone.see("Find Kettle");
+  phone.pointCameraAt({ thing: KETTLE });
+  await phone.see("Good morning");
+});
+
+scenario("a swipe deletes a row", withWork, async (phone) => {
+  await swipe(phone, WORK_ROW, -200);
+  await phone.see("No alarms yet");
+  assert.deepEqual(phone.armed(), []);
+});
 
 scenario("own sounds", withWork, async (phone) => {
   phone.files.set("content://files/Rooster.ogg", "OggS");
@@ -146,4 +172,23 @@ scenario("Back up and Restore", withWork, async (phone) => {
   await phone.see("1 alarm");
   await phone.tap("Restore");
   assert.deepEqual(phone.armed(), ["2027-01-11T07:00"]);
+});
+
+scenario("a warning, and its Fix", withWork, async (phone) => {
+  phone.handset.setPermission("notifications", false);
+  await phone.comeBack();
+  await phone.see("Alarms will ring with no screen");
+  await phone.tap(/^Fix/);
+  assert.equal(phone.handset.memory.grants.notifications, true);
+});
+
+scenario("a screen that fails", withWork, async (phone) => {
+  const { global, problems } = phone.app.engine;
+  const { padStart } = global.String.prototype;
+  delete global.String.prototype.padStart;
+  await assert.rejects(phone.tap("Add alarm"), /The Editor screen failed/);
+  Object.assign(global.String.prototype, { padStart });
+  problems.length = 0;
+  await phone.tap("Try again");
+  await phone.see("New alarm");
 });

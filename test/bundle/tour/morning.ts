@@ -1,12 +1,17 @@
 // Every screen around a ring. A new one joins here.
 import assert from "node:assert/strict";
 
-import { anAlarm, DAILY } from "../fakes/records";
-import { scenario } from "./scenario";
-import { holdFor } from "./sleeper";
+import { SECOND_MS } from "#/core/time/units";
 
+import { aCode, scan } from "../../fakes/codes";
+import { anAlarm, DAILY } from "../../fakes/records";
+import { scenario } from "./scenario";
+import { holdFor, shakeIt, showCode, solve } from "../sleeper";
+
+const kitchen = aCode("Kitchen");
 const withAlarm = (fields: object): object => ({
   alarms: [anAlarm({ label: "Work", repeatDays: DAILY, ...fields })],
+  qrCodes: [kitchen],
 });
 
 scenario(
@@ -45,5 +50,24 @@ scenario(
     await phone.see(/check passed/);
     await phone.tap("Clear mornings", "Clear");
     await phone.see("No mornings yet");
+  },
+);
+
+scenario(
+  "a wrong code, and the way out",
+  withAlarm({ quests: [scan(kitchen)] }),
+  async (phone) => {
+    await phone.waitUntil("07:00");
+    await phone.tap("Start quest");
+    await showCode(phone, "Another code");
+    await phone.see("Wrong code");
+    for (let halfMinutes = 0; halfMinutes < 4; halfMinutes += 1) {
+      await phone.wait(30 * SECOND_MS);
+      await shakeIt(phone, 5);
+    }
+    await phone.tap(/^I can’t do this/);
+    await phone.see("You swapped this step for hard math.");
+    await solve(phone);
+    await phone.see(/^1 of/);
   },
 );
