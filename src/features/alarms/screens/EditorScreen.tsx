@@ -1,12 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import {
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useRef,
-  useState,
-} from "react";
+import { type ReactNode, useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
@@ -20,6 +14,7 @@ import { IconButton } from "#/ui/components/IconButton";
 import { CardColumn } from "#/ui/components/Screen";
 import { TextField } from "#/ui/components/TextField";
 
+import { AfterFirstFrame } from "../components/editor/AfterFirstFrame";
 import { StayingUpCard } from "../components/editor/StayingUpCard";
 import { TimeCard } from "../components/editor/TimeCard";
 import { WakingCard } from "../components/editor/WakingCard";
@@ -47,8 +42,6 @@ export function EditorScreen({ route }: Props): ReactNode {
   const claimRoom = useSetAtom(claimRoomAtom);
   const showToast = useSetAtom(toastAtom);
   const [triedToSave, setTriedToSave] = useState(false);
-  // The time and Save answer the tap at once. The rest follows as the screen slides in.
-  const showsAll = useDeferredValue(true, false);
   const column = useRef<ScrollView>(null);
   const editChain = useCallback(
     (quests: QuestStep[]) => edit({ quests }),
@@ -102,41 +95,39 @@ export function EditorScreen({ route }: Props): ReactNode {
     >
       <CardColumn ref={column}>
         <TimeCard form={form} triedToSave={triedToSave} needsDate={needsDate} />
-        <TextField
-          icon="label-outline"
-          label={t("editor.label")}
-          placeholder={t("editor.labelHint")}
-          value={alarm.label}
-          limit={MAX_LABEL_LENGTH}
-          error={errors.label}
-          onChangeText={(label) => edit({ label })}
-        />
-        {showsAll && (
-          <>
-            <ChainBuilder
-              key={alarm.id}
-              chain={alarm.quests}
-              onChange={editChain}
-            />
-            <WakingCard
-              soundId={alarm.soundId}
-              soundIds={alarm.soundIds}
-              volume={alarm.volume}
-              vibrate={alarm.vibrate}
-              gentleStart={alarm.gentleStart}
-              quietQuests={alarm.quietQuests}
-              preAlarmMinutes={alarm.preAlarmMinutes}
-              error={errors.volume}
-              edit={edit}
-            />
-            <StayingUpCard
-              volumeLock={alarm.volumeLock}
-              guarded={alarm.guarded}
-              checkMinutes={alarm.checkMinutes}
-              edit={edit}
-            />
-          </>
-        )}
+        <AfterFirstFrame>
+          <TextField
+            icon="label-outline"
+            label={t("editor.label")}
+            placeholder={t("editor.labelHint")}
+            value={alarm.label}
+            limit={MAX_LABEL_LENGTH}
+            error={errors.label}
+            onChangeText={(label) => edit({ label })}
+          />
+          <ChainBuilder
+            key={alarm.id}
+            chain={alarm.quests}
+            onChange={editChain}
+          />
+          <WakingCard
+            soundId={alarm.soundId}
+            soundIds={alarm.soundIds}
+            volume={alarm.volume}
+            vibrate={alarm.vibrate}
+            gentleStart={alarm.gentleStart}
+            quietQuests={alarm.quietQuests}
+            preAlarmMinutes={alarm.preAlarmMinutes}
+            error={errors.volume}
+            edit={edit}
+          />
+          <StayingUpCard
+            volumeLock={alarm.volumeLock}
+            guarded={alarm.guarded}
+            checkMinutes={alarm.checkMinutes}
+            edit={edit}
+          />
+        </AfterFirstFrame>
       </CardColumn>
     </FormScreen>
   );

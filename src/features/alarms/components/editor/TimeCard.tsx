@@ -18,6 +18,7 @@ import { Row } from "#/ui/components/Row";
 import { spacing } from "#/ui/tokens";
 
 import { SchedulePage } from "../schedule/SchedulePage";
+import { AfterFirstFrame } from "./AfterFirstFrame";
 import { RepeatDays } from "./RepeatDays";
 import { TimeEntry } from "./TimeEntry";
 
@@ -39,33 +40,37 @@ export function TimeCard({ form, triedToSave, needsDate }: Props): ReactNode {
 
   return (
     <Card>
-      <View style={styles.timeAndDays}>
+      <View style={styles.time}>
         <TimeEntry
           time={form.time}
           submitted={triedToSave}
           onChange={form.editTime}
         />
+      </View>
+      <AfterFirstFrame>
         {/* One stray tap on a weekday would cost the whole pattern. */}
         {!alarm.rotation && (
-          <RepeatDays
-            days={alarm.repeatDays}
-            onChange={(days) => edit(withWeekdays(alarm, days))}
-          />
+          <View style={styles.days}>
+            <RepeatDays
+              days={alarm.repeatDays}
+              onChange={(days) => edit(withWeekdays(alarm, days))}
+            />
+          </View>
         )}
-      </View>
-      <Row
-        icon="calendar-month-outline"
-        title={t("schedule.title")}
-        detail={
-          awaitsDate(alarm)
-            ? t("schedule.nothingAhead")
-            : scheduleText(alarm, firstWeekday, dateOn(local.day))
-        }
-        onPress={() => setPage("schedule")}
-      />
-      {readTime(form.time) && (
-        <FieldError message={errors.schedule} style={styles.error} />
-      )}
+        <Row
+          icon="calendar-month-outline"
+          title={t("schedule.title")}
+          detail={
+            awaitsDate(alarm)
+              ? t("schedule.nothingAhead")
+              : scheduleText(alarm, firstWeekday, dateOn(local.day))
+          }
+          onPress={() => setPage("schedule")}
+        />
+        {readTime(form.time) && (
+          <FieldError message={errors.schedule} style={styles.error} />
+        )}
+      </AfterFirstFrame>
       {page && (
         <SchedulePage
           alarm={alarm}
@@ -79,10 +84,7 @@ export function TimeCard({ form, triedToSave, needsDate }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  timeAndDays: {
-    gap: spacing.md,
-    paddingTop: spacing.base,
-    paddingBottom: spacing.xs,
-  },
+  time: { paddingTop: spacing.base, paddingBottom: spacing.sm },
+  days: { paddingTop: spacing.xs },
   error: { paddingHorizontal: spacing.base, paddingBottom: spacing.md },
 });

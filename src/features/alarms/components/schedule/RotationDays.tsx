@@ -10,6 +10,8 @@ import { Text } from "#/ui/components/Text";
 import { Touchable } from "#/ui/components/Touchable";
 import { colors, radius, spacing, TOUCH_TARGET } from "#/ui/tokens";
 
+import { AfterFirstFrame } from "../editor/AfterFirstFrame";
+
 const WEEK_DAYS = 7;
 
 interface Props {
@@ -57,22 +59,25 @@ export function RotationDays({ rotation, onChange }: Props): ReactNode {
       </Touchable>,
     );
   }
+  const rows = inSevens(tiles);
 
   return (
     <View
       collapsable={false}
       role="group"
       aria-label={t("schedule.pattern")}
-      style={styles.days}
+      style={[styles.days, { height: rows.length * TOUCH_TARGET }]}
     >
-      {inSevens(tiles).map((row, index) => (
-        <View key={index} style={styles.row}>
-          {row.map(
-            (tile, column) =>
-              tile ?? <View key={`gap-${column}`} style={styles.tile} />,
-          )}
-        </View>
-      ))}
+      <AfterFirstFrame>
+        {rows.map((row, index) => (
+          <View key={index} style={styles.row}>
+            {row.map(
+              (tile, column) =>
+                tile ?? <View key={`gap-${column}`} style={styles.tile} />,
+            )}
+          </View>
+        ))}
+      </AfterFirstFrame>
     </View>
   );
 }
