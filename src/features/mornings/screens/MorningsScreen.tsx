@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { clockReadingAtom } from "#/atoms/clock";
 import { storageTroubleAtom } from "#/atoms/saved";
+import { useLanguage } from "#/core/i18n/useLanguage";
 import type { JournalEntry } from "#/models/Journal";
 import { EmptyState } from "#/ui/components/EmptyState";
 import { IconButton } from "#/ui/components/IconButton";
@@ -64,6 +65,7 @@ const ListedMorning = memo(RowUnderHeading);
 
 /** Each row finds its own heading, so only those on screen are ever worked out. */
 function RowUnderHeading({ morning, above, below }: PlaceInList): ReactNode {
+  useLanguage();
   const reading = useAtomValue(clockReadingAtom);
   const period = periodText(morning, reading);
   const isFirst = !above || periodText(above, reading) !== period;

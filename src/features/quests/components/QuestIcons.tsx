@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { listText } from "#/core/text/listText";
 import type { QuestStep } from "#/models/QuestStep";
 import { IconTile } from "#/ui/components/IconTile";
 
 import { kindOf } from "../questKinds";
 
 export function QuestIcons({ chain }: { chain: QuestStep[] }): ReactNode {
-  const names = chain.map((step) => kindOf(step).name()).join(", ");
+  const names = listText(chain.map((step) => kindOf(step).name()));
   return (
     <View accessible role="img" aria-label={names} style={styles.icons}>
       {chain.map((step, index) => (

@@ -87,7 +87,7 @@ export function WayOutFirst({
 
 function WayOutButton({ onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const cost = t("quests.wayOutCost", { amount: WAY_OUT_PROBLEMS });
+  const cost = t("quests.wayOutCost", { count: WAY_OUT_PROBLEMS });
   return (
     <Touchable
       aria-label={t("quests.wayOut")}
