@@ -8,7 +8,7 @@
 
     <string name="notification_ringing">Wecker</string>
     <string name="notification_sunrise">Sonnenaufgang</string>
-    <string name="notification_check">Noch auf?</string>
+    <string name="notification_check">Noch wach?</string>
     <string name="notification_check_note">Tippe, sonst klingelt der Wecker wieder</string>
     <string name="notification_missed">Verpasster Wecker</string>
 

@@ -1,5 +1,5 @@
 <resources>
-    <string name="app_name">Roust</string>
+    <string name="app_name" translatable="false">Roust</string>
 
     <string name="channel_ringing">Ringing alarm</string>
     <string name="channel_sunrise">Sunrise</string>
