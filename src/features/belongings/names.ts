@@ -1,6 +1,7 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import { t } from "#/core/i18n";
+import { listText } from "#/core/text/listText";
 import { cleanText, isTooLong } from "#/core/text/userText";
 
 export const MAX_NAME_LENGTH = 30;
@@ -59,7 +60,7 @@ function fitted(wanted: string, ending: string): string {
 export function namesText(names: string[], limit = Infinity): string {
   if (names.length < 2) return names.join();
   const first = names.slice(0, Math.min(names.length, limit) - 1);
-  const others = first.join(t("belongings.list.separator"));
+  const others = listText(first);
   const count = names.length - first.length;
   return count > 1
     ? t("belongings.list.more", { others, count })

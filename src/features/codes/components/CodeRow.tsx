@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useLanguage } from "#/core/i18n/useLanguage";
 import { isolated } from "#/core/text/userText";
 import { usageText, usersOfTargetAtom } from "#/features/belongings/users";
 import type { QrCode } from "#/models/QrCode";
@@ -21,6 +22,7 @@ interface Props {
 }
 
 function CodeRowView({ code, onOpen }: Props): ReactNode {
+  useLanguage();
   const users = useAtomValue(usersOfTargetAtom)(code.id);
   return (
     <Card>
