@@ -67,7 +67,9 @@ export class AppProcess {
     if (this.alive) this.beforeCall(name);
     if (
       !this.alive &&
-      !/^clock\.(?!after|onChange)|ringStatus|mirror|granted/.test(name)
+      !/^clock\.(?!after|onChange)|ringStatus|mirror|preferred|waiting|granted/.test(
+        name,
+      )
     ) {
       // Serves both as a promise that never settles and as a way to cancel.
       return Object.assign(() => {}, { then: () => new Promise(() => {}) });

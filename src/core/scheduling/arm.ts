@@ -1,17 +1,25 @@
-import { requestId } from "#/core/device/AlarmScheduler";
+import { type MirrorEntry, requestId } from "#/core/device/AlarmScheduler";
 import type { Device } from "#/core/device/Device";
 import { PATIENCE_MS } from "#/core/storage/slot";
 import { withDeadline } from "#/core/time/deadline";
+import { DAY_MS } from "#/core/time/units";
 import type { Alarm } from "#/models/Alarm";
 
-import { definitionText, toMirror } from "./mirror";
+import { definitionText, isDisposable, toMirror } from "./mirror";
 import { isMirrored, type PlanContext, storedNext, sunriseAt } from "./plan";
+
+export function armedIds(alarms: Alarm[]): string[] {
+  return alarms.flatMap(({ id, nextTriggerAt }) => (nextTriggerAt ? id : []));
+}
 
 /**
  * The ids that the phone holds and should not. A spent alarm stays there, so
  * that a corrected clock can revive it without JavaScript.
  */
-export function strayIds(alarms: Alarm[], { mirror }: PlanContext): string[] {
+function strayIds(
+  alarms: Alarm[],
+  { mirror, journal, now }: PlanContext,
+): string[] {
   const wanted = alarms.filter(
     (alarm) =>
       alarm.nextTriggerAt ||
@@ -19,19 +27,28 @@ export function strayIds(alarms: Alarm[], { mirror }: PlanContext): string[] {
         mirror.get(alarm.id)?.definition === definitionText(alarm)),
   );
   const ids = new Set(wanted.map(({ id }) => id));
-  return [...mirror.keys()].filter((id) => !ids.has(id));
+  const wasJustDisposedOf = (entry: MirrorEntry): boolean =>
+    !entry.next &&
+    isDisposable(entry) &&
+    journal.some(
+      ({ alarmId, upAt = "" }) =>
+        alarmId === entry.id && now - Date.parse(upAt) < DAY_MS,
+    );
+  return [...mirror.values()]
+    .filter((entry) => !ids.has(entry.id) && !wasJustDisposedOf(entry))
+    .map(({ id }) => id);
 }
 
 /**
  * Sends the phone the planned alarms that it lacks, and cancels the strays.
- * `doubted` are the alarms whose last call failed: that call may have done half
+ * `unsentIds` are the alarms whose last call failed: that call may have done half
  * its work, so it is made again. Resolves to the ones whose call failed now.
  */
 export async function arm(
   { scheduler, clock, log }: Pick<Device, "scheduler" | "clock" | "log">,
   alarms: Alarm[],
   context: PlanContext,
-  doubted: string[],
+  unsentIds: string[],
 ): Promise<string[]> {
   async function send(alarm: Alarm): Promise<void> {
     const next = storedNext(alarm, context);
@@ -58,7 +75,7 @@ export async function arm(
     });
 
   const armed = alarms.filter(({ nextTriggerAt }) => nextTriggerAt);
-  const halfCancelled = doubted.filter(
+  const halfCancelled = unsentIds.filter(
     (id) => !context.mirror.has(id) && !armed.some((alarm) => alarm.id === id),
   );
   await Promise.all([
@@ -67,7 +84,7 @@ export async function arm(
     ),
     ...armed
       .filter(
-        (alarm) => doubted.includes(alarm.id) || !isMirrored(alarm, context),
+        (alarm) => unsentIds.includes(alarm.id) || !isMirrored(alarm, context),
       )
       .map((alarm) => attempt(alarm.id, send(alarm))),
   ]);

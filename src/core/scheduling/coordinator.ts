@@ -8,10 +8,10 @@ import { withDeadline } from "#/core/time/deadline";
 import { createRetry } from "#/core/time/retry";
 import type { StoredRingSession } from "#/models/RingSession";
 
-import { arm, strayIds } from "./arm";
+import { arm, armedIds } from "./arm";
 import { guard } from "./guard";
-import { applyEvents } from "./journal";
-import { plan, type PlanContext, withRecovered } from "./plan";
+import { plan } from "./plan";
+import { type Stock, takeStock } from "./takeStock";
 
 /** Makes new values for the keys that it names, from all that is saved. */
 export type Edit<Key extends SavedKey> = (saved: Saved) => Pick<Saved, Key>;
@@ -31,8 +31,11 @@ export interface Coordinator {
 interface Dependencies {
   device: Pick<Device, "scheduler" | "clock" | "log">;
   storage: Storage;
-  /** Brings the ring session up to this status, and returns it. */
-  followRing(status: RingStatus): StoredRingSession | null;
+  /** Asks the phone for its status, and brings the ring session up to it. */
+  followRing(): {
+    status: RingStatus | null;
+    session: StoredRingSession | null;
+  };
   show(saved: Saved, refusedIds: string[]): void;
 }
 
@@ -46,96 +49,83 @@ export function createCoordinator({
   const { slots } = storage;
   const queue = pLimit(1);
   const retry = createRetry(clock, refresh);
-  let refusedIds: string[] = [];
+  /** Alarms that the phone has to be told of, whatever it seems to hold. */
+  let unsentIds: string[] = [];
   let isSyncQueued = false;
 
   /** One pass. Every change to what is saved or armed goes through here. */
   async function pass(edit?: (saved: Saved) => Partial<Saved>): Promise<void> {
-    // 1. Take what the phone holds and what it has seen, and apply its events.
-    const { status, session, context, current } = take();
-    // A key whose read lands during this pass is left for the next.
-    const readKeys = storage.readKeys();
+    // 1. Take the phone's events, and apply them to what is saved.
+    const { status, session } = followRing();
+    const stock = takeStock(device, storage, status);
+    const { readKeys, contextOf } = stock;
 
-    // 2. Apply the user's edit, unless it backs out of a guarded ring, and write it.
-    //    If that fails, nothing has been armed or shown.
-    let saved = current;
-    if (edit) {
-      const changes = edit(current);
-      saved = { ...current, ...changes };
-      const planned = plan(saved.alarms, context(saved));
-      saved.alarms = guard(current.alarms, planned, clock.now());
-      await noteCancels(strayIds(saved.alarms, context(saved)), context(saved));
-      await storage.write(saved, Object.keys(changes) as SavedKey[]);
-    }
+    // 2. Apply the user's edit and write it. If that fails, nothing is armed or shown.
+    const saved = edit ? await writeEdit(edit, stock) : stock.current;
 
-    // 3. Write what the phone's events changed. A full disk keeps no alarm unarmed.
-    const isWritten = await succeeds("Could not store a pass", async () => {
-      await storage.write(saved, readKeys);
-      await slots.ringSession.write(session);
-    });
+    // 3. Write what the events changed. A full disk keeps no alarm unarmed.
+    const hasSession = await succeeds("Could not store the session", () =>
+      slots.ringSession.write(session),
+    );
+    const isWritten = await succeeds("Could not store the events", () =>
+      storage.write(saved, readKeys),
+    );
 
-    // 4. Arm, then show. A failed read leaves what is armed alone.
+    // 4. Arm, then show. While the alarms are unread, what is armed is left alone.
     const hasAlarms = readKeys.includes("alarms");
     if (hasAlarms) {
-      refusedIds = await arm(device, saved.alarms, context(saved), refusedIds);
+      unsentIds = await arm(device, saved.alarms, contextOf(saved), unsentIds);
     }
-    show(saved, refusedIds);
+    show(saved, unsentIds);
 
-    // 5. The phone forgets an event only once all that it caused is in storage.
-    const isDone = await succeeds("Could not finish a pass", async () => {
-      const last = status.events.at(-1);
-      const isStored = isWritten && hasAlarms && readKeys.includes("journal");
-      if (last && isStored) scheduler.acknowledge(last.sequence);
-      if (isStored && refusedIds.length === 0) await slots.cancelling.write([]);
-    });
-    if (isWritten && isDone && refusedIds.length === 0 && storage.isRead()) {
-      retry.stop();
-    } else {
-      retry.later();
-    }
+    // 5. Acknowledge. The phone forgets an event only once all that it caused is stored.
+    const isStored =
+      hasSession && isWritten && hasAlarms && readKeys.includes("journal");
+    const isDone =
+      isStored &&
+      (await succeeds("Could not acknowledge", () => acknowledge(status)));
+
+    const isAllKnown = status && stock.hasMirror && storage.isRead();
+    if (isDone && isAllKnown && unsentIds.length === 0) retry.stop();
+    else retry.later();
   }
 
-  /** What is saved, as the phone's events leave it. Nothing is written yet. */
-  function take(): {
-    status: RingStatus;
-    session: StoredRingSession | null;
-    context(saved: Saved): PlanContext;
-    current: Saved;
-  } {
-    const mirror = new Map(scheduler.mirror().map((held) => [held.id, held]));
-    const status = scheduler.ringStatus();
-    const session = followRing(status);
-    const ringingIds = new Set(status.ring?.queue.map((due) => due.alarmId));
-    const phone = { mirror, ringingIds, now: clock.now(), zone: clock };
-    const context = (saved: Saved): PlanContext => ({
-      ...saved,
-      ...phone,
-      pause: saved.settings.pause,
-    });
-
-    const stored = storage.saved();
-    const journal = applyEvents(stored.journal, status.events, stored.alarms);
-    const known = context({ ...stored, journal });
-    const found = slots.alarms.isWhole
-      ? stored.alarms
-      : withRecovered(stored.alarms, known).filter(
-          (alarm) =>
-            stored.alarms.includes(alarm) ||
-            !slots.cancelling.value.includes(alarm.id),
-        );
-    const current = { ...stored, journal, alarms: plan(found, known) };
-    return { status, session, context, current };
-  }
-
-  /** So that an alarm whose cancel never reaches the phone is known if it rings. */
-  async function noteCancels(
-    ids: string[],
-    { ringingIds }: PlanContext,
-  ): Promise<void> {
-    if (ids.length === 0) return;
-    await succeeds("Could not note a cancel", () =>
-      slots.cancelling.write(ids.filter((id) => !ringingIds.has(id))),
+  /** Throws if the edit backs out of a guarded ring. */
+  async function writeEdit(
+    edit: (saved: Saved) => Partial<Saved>,
+    { current, contextOf }: Stock,
+  ): Promise<Saved> {
+    const changes = edit(current);
+    const edited = { ...current, ...changes };
+    const context = contextOf(edited);
+    const alarms = guard(
+      current.alarms,
+      plan(edited.alarms, context),
+      context.now,
     );
+
+    // Noted first, so that an alarm whose cancel never arrives is known if it rings.
+    const stillArmed = new Set(armedIds(alarms));
+    const cancelled = armedIds(current.alarms).filter(
+      (id) => !stillArmed.has(id),
+    );
+    if (cancelled.length > 0) {
+      const silent = cancelled.filter((id) => !context.ringingIds.has(id));
+      await succeeds("Could not note a cancel", () =>
+        slots.cancelling.write([...slots.cancelling.value, ...silent]),
+      );
+    }
+
+    const saved = { ...edited, alarms };
+    await storage.write(saved, Object.keys(changes) as SavedKey[]);
+    unsentIds = [...new Set([...unsentIds, ...cancelled])];
+    return saved;
+  }
+
+  async function acknowledge(status: RingStatus | null): Promise<void> {
+    const last = status?.events.at(-1);
+    if (last) scheduler.acknowledge(last.sequence);
+    if (unsentIds.length === 0) await slots.cancelling.write([]);
   }
 
   async function succeeds(
@@ -180,8 +170,7 @@ export function createCoordinator({
     );
     if (isArmed) return;
     // With nothing known to be armed, each alarm is sent again.
-    const on = slots.alarms.value.filter(({ enabled }) => enabled);
-    refusedIds = [...new Set([...refusedIds, ...on.map(({ id }) => id)])];
+    unsentIds = [...new Set([...unsentIds, ...armedIds(slots.alarms.value)])];
   }
 
   async function change<Key extends SavedKey>(

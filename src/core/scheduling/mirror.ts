@@ -1,4 +1,4 @@
-import type { MirroredAlarm } from "#/core/device/AlarmScheduler";
+import type { MirroredAlarm, MirrorEntry } from "#/core/device/AlarmScheduler";
 import { readAlarm } from "#/core/storage/alarmShape";
 import { toIso } from "#/core/time/units";
 import { fieldsOf } from "#/core/time/wallClock";
@@ -93,6 +93,10 @@ export function fromMirror(
     alarm: { ...alarm, ...nextFields(next) },
     hasOwnChain: copy.quests !== undefined,
   };
+}
+
+export function isDisposable({ definition }: MirrorEntry): boolean {
+  return (JSON.parse(definition) as Partial<Alarm>).disposable === true;
 }
 
 export function nextFields(

@@ -11,7 +11,6 @@ import { lastEntry } from "./journal";
 import {
   contextText,
   definitionText,
-  fromMirror,
   type MirrorSources,
   nextFields,
 } from "./mirror";
@@ -20,6 +19,8 @@ import { nextRing, type ScheduleContext } from "./upcoming";
 export interface PlanContext extends ScheduleContext, MirrorSources {
   mirror: ReadonlyMap<string, MirrorEntry>;
   ringingIds: ReadonlySet<string>;
+  /** False while the settings or the sounds are unread. The phone then knows better. */
+  hasSources: boolean;
 }
 
 /**
@@ -38,24 +39,12 @@ export function plan(alarms: Alarm[], context: PlanContext): Alarm[] {
   return isSame ? alarms : planned;
 }
 
-/** Adds the alarms of which only the phone still has a copy. */
-export function withRecovered(alarms: Alarm[], context: PlanContext): Alarm[] {
-  const ids = new Set(alarms.map(({ id }) => id));
-  const recovered = [...context.mirror.values()]
-    .filter(({ id }) => !ids.has(id))
-    .map(({ id, definition, next }) => ({
-      ...fromMirror(id, definition, next, context.settings).alarm,
-      spent: next ? undefined : true,
-    }));
-  return recovered.length > 0 ? [...alarms, ...recovered] : alarms;
-}
-
 /** Whether the phone already has this very alarm, and so knows its next ring. */
 export function isMirrored(alarm: Alarm, context: PlanContext): boolean {
   const entry = context.mirror.get(alarm.id);
   return (
     entry?.definition === definitionText(alarm) &&
-    entry.context === contextText(alarm, context)
+    (!context.hasSources || entry.context === contextText(alarm, context))
   );
 }
 

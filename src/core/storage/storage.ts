@@ -58,6 +58,7 @@ export function createStorage(
   function saved(): Saved {
     const values = SAVED_KEYS.map((key) => [key, slots[key].value]);
     const stored = Object.fromEntries(values) as Saved;
+    if (!slots.journal.isRead) return stored;
     return { ...stored, ...migrateHistory(stored, device.clock) };
   }
 

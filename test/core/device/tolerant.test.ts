@@ -1,4 +1,5 @@
 import { HOUR_MS } from "#/core/time/units";
+import { deleteAlarmAtom } from "#/features/alarms/services/alarmActions";
 
 import { FakePhone } from "../../fakes/FakePhone";
 import { anAlarm } from "../../fakes/records";
@@ -68,3 +69,15 @@ test("a stop that never worked is given again by the next process", async () => 
   await phone.startApp();
   expect(phone.sound).toBeNull();
 });
+
+test.each(["scheduler.mirror", "scheduler.ringStatus"])(
+  "if %s throws, alarms are still armed and cancelled",
+  async (call) => {
+    const phone = new FakePhone({ alarms: [anAlarm({ id: "a" })] });
+    phone.beforeCall = failing(call);
+    await phone.startApp();
+    expect(phone.armed()).toHaveLength(1);
+    await phone.act(deleteAlarmAtom, "a");
+    expect(phone.armed()).toEqual([]);
+  },
+);

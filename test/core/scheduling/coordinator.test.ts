@@ -188,11 +188,15 @@ test("an alarm whose request armed and then rejected is silent once deleted", as
 });
 
 test("a deleted alarm that the phone will not cancel is silenced as it fires", async () => {
-  const phone = await FakePhone.started({ alarms: [anAlarm({ id: "a" })] });
+  const phone = await FakePhone.started({
+    alarms: [anAlarm({ id: "a", preAlarmMinutes: 30 })],
+  });
   jest.spyOn(phone.handset.scheduler, "cancel").mockRejectedValue(new Error());
   await phone.act(deleteAlarmAtom, "a");
   await phone.startApp();
-  await phone.advance(HOUR_MS);
+  await phone.advance(HOUR_MS - 1);
+  expect(phone.sound).toBeNull();
+  await phone.advance(1);
   expect([phone.sound, phone.session, phone.journal]).toEqual([null, null, []]);
 });
 

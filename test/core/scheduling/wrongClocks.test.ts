@@ -105,6 +105,36 @@ describe.each([
     await expectRingAt(phone, MONDAY_7H);
   });
 
+  test("rings once the date and the time are put back, one after the other", async () => {
+    const phone = await evening({ repeatDays });
+    await setTime(phone, MONDAY_7H);
+    await phone.finishChain();
+    await setTime(phone, "2027-01-10T07:01Z");
+    await setTime(phone, "2027-01-10T23:03Z");
+    expect(phone.journal).toEqual([]);
+    await expectRingAt(phone, MONDAY_7H);
+  });
+
+  test.each(["1970-01-01T06:59Z", "2036-02-07T12:00Z"])(
+    "outlives a boot at %s that the next boot corrects",
+    async (wrong) => {
+      const phone = await evening({ repeatDays });
+      phone.reboot(0, Date.parse(wrong));
+      await phone.advance(2 * HOUR_MS);
+      phone.reboot(0, Date.parse("2027-01-11T01:05Z"));
+      expect(phone.handset.notifications()).toEqual([]);
+      await expectRingAt(phone, MONDAY_7H);
+    },
+  );
+
+  test("unanswered in a zone passed through, rings in its own", async () => {
+    const phone = await evening({ repeatDays });
+    await flyTo(phone, "Asia/Shanghai");
+    await phone.advance(HOUR_MS);
+    await flyTo(phone, "UTC");
+    await expectRingAt(phone, MONDAY_7H);
+  });
+
   test("saved in 1970 is not missed when the clock is corrected", async () => {
     const phone = await evening({ repeatDays, enabled: false });
     phone.reboot(0, 0);
@@ -144,4 +174,21 @@ test("putting the clock forward a second time is no correction", async () => {
   await phone.finishChain();
   await setTime(phone, "2027-01-12T06:00Z");
   expect(phone.journal).toMatchObject([{ outcome: "answered" }]);
+});
+
+test("a one-off that goes unanswered a day early still rings on its date", async () => {
+  const phone = await evening({}, { now: "2027-01-10T08:00Z" });
+  await flyTo(phone, "America/New_York");
+  await expectRingAt(phone, "2027-01-10T12:00Z");
+  await expectRingAt(phone, "2027-01-11T12:00Z");
+});
+
+test("a one-off that removed itself under a wrong clock comes back", async () => {
+  const phone = await evening({ disposable: true });
+  await setTime(phone, MONDAY_7H);
+  await phone.finishChain();
+  expect(phone.alarms).toEqual([]);
+  await setTime(phone, "2027-01-10T23:02Z");
+  expect(phone.alarms).toMatchObject([{ enabled: true }]);
+  await expectRingAt(phone, MONDAY_7H);
 });

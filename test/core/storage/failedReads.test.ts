@@ -7,8 +7,10 @@ import { anAlarm, hold } from "../../fakes/records";
 import stored from "../../fixtures/stored-1.0.0.json";
 
 /** Returns the way to make reads work again. */
-async function startUnableToRead(phone) {
-  const failing = jest.spyOn(phone.disk, "get").mockImplementation(() => {
+async function startUnableToRead(phone, onlyKey) {
+  const get = phone.disk.get.bind(phone.disk);
+  const failing = jest.spyOn(phone.disk, "get").mockImplementation((key) => {
+    if (onlyKey && key !== onlyKey) return get(key);
     throw new Error("I/O error");
   });
   await phone.startApp();
@@ -109,4 +111,21 @@ test("a ring that timed out behind an unread session is missed, and over", async
   await phone.startApp();
   expect([phone.sound, phone.armed()]).toEqual([null, []]);
   expect(phone.journal).toMatchObject([{ outcome: "timedOut" }]);
+});
+
+test("a pause holds while the settings are unread", async () => {
+  const pause = { from: "2027-01-11", through: "2027-01-17" };
+  const phone = await FakePhone.started({
+    alarms: [anAlarm({ repeatDays: [1] })],
+    settings: { ...stored.settings, pause },
+  });
+  await startUnableToRead(phone, "settings");
+  expect(phone.armed()).toEqual(["2027-01-18T07:00Z"]);
+});
+
+test("history is not migrated into a journal that is unread", async () => {
+  const phone = new FakePhone({ alarms: [stored.alarms[2]], zone: "CET" });
+  (await startUnableToRead(phone, "journal"))();
+  await phone.startApp();
+  expect(phone.journal).toMatchObject([{ outcome: "missed" }]);
 });

@@ -1,8 +1,5 @@
 import { ringSoundAtom } from "#/atoms/ring";
-import {
-  attemptText,
-  lockText,
-} from "#/features/ringing/services/volumeLockText";
+import { attemptText, lockText } from "#/features/ringing/services/";
 
 import { settled } from "../../fakes/FakePhone";
 import { ringingPhone } from "../../fakes/ringingPhone";

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from "#/core/time/units";
 
 import { catchUp } from "./catchUp";
-import { addDoubt, doubtCorrected, doubtSetting } from "./clockDoubt";
+import { addDoubt, doubtsCorrected, doubtSetting } from "./clockDoubt";
 import { followWallClock } from "./mirror";
 import { awaitAnswer, setLevel } from "./ringing";
 import { afterSilence } from "./ringTimers";
@@ -27,7 +27,7 @@ export function observe(state: AlarmState, reading: ClockReading): void {
   state.uptime += passedMs;
   state.doubts = state.doubts.filter((it) => it.untilUptime >= state.uptime);
   let forcedIds: string[] = [];
-  if (wasSet && !doubtCorrected(state, expected)) {
+  if (wasSet && doubtsCorrected(state, expected).length === 0) {
     forcedIds = guardedIds(state, expected, now);
   } else if (zoneChanged) {
     forcedIds = guardedIds(state, now, now + GUARDED_MS);
@@ -78,6 +78,10 @@ function afterBoot(state: AlarmState, lastSeen: number): void {
     setLevel(ring, ring.volume.level);
     ring.gentleUntil = 0;
   }
+  if (doubtsCorrected(state, lastSeen).length > 0) {
+    afterClockSet(state, lastSeen);
+    return addDoubt(state, seen.now, true);
+  }
   addDoubt(state, lastSeen, true);
   if (seen.now >= lastSeen) return;
   moveTimers(state, (at, latestAt) => [
@@ -88,14 +92,14 @@ function afterBoot(state: AlarmState, lastSeen: number): void {
 }
 
 function afterClockSet(state: AlarmState, expected: number): void {
-  const corrected = doubtCorrected(state, expected);
+  const corrected = doubtsCorrected(state, expected);
   moveTimers(state, (at, latestAt) => {
     const moved = at + state.seen.now - expected;
-    return corrected && latestAt !== null
+    return corrected.length > 0 && latestAt !== null
       ? [Math.min(moved, latestAt), null]
       : [moved, latestAt];
   });
-  if (corrected) undoWrongClock(state, corrected);
+  corrected.forEach((doubt) => undoWrongClock(state, doubt));
   doubtSetting(state, expected);
   markWhatIsAhead(state);
 }

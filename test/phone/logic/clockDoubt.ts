@@ -4,18 +4,23 @@ import type { AlarmState, ClockDoubt } from "./state";
 
 const MOST_DOUBTS = 16;
 
-export function doubtCorrected(
+export function doubtsCorrected(
   state: AlarmState,
   expected: number,
-): ClockDoubt | undefined {
+): ClockDoubt[] {
   const { now } = state.seen;
-  if (now < expected) {
-    return state.doubts.find(
-      ({ wentForward, before }) => wentForward && now >= before - HOUR_MS,
-    );
-  }
-  const doubt = state.doubts[takenBack(state, expected)];
-  return doubt?.wentForward ? undefined : doubt;
+  const first = takenBack(state, expected);
+  const putBack = state.doubts.find(
+    ({ wentForward, before }) =>
+      now < expected && wentForward && now >= before - HOUR_MS,
+  );
+  return state.doubts
+    .filter(
+      (doubt, index) =>
+        doubt === putBack ||
+        (first >= 0 && index >= first && doubt.errorMs !== 0),
+    )
+    .reverse();
 }
 
 export function doubtSetting(state: AlarmState, expected: number): void {

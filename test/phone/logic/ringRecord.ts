@@ -5,7 +5,7 @@ import { STANDARD_SOUND } from "#/models/Sound";
 
 import { type AlarmState, entryOf, type RingRecord } from "./state";
 
-const SAME_MORNING_MS = 3 * HOUR_MS;
+export const SAME_MORNING_MS = 3 * HOUR_MS;
 const RECORDS_AN_ALARM = 14;
 const REMEMBERED_GONE_ALARMS = 20;
 

@@ -11,7 +11,8 @@ import {
   setFullVolume,
   setLevel,
 } from "./ringing";
-import { type AlarmState, type Call, tell } from "./state";
+import { type AlarmState, type Call, type Queued, tell } from "./state";
+import { undo } from "./undo";
 
 const QUIET_MS = 3 * MINUTE_MS;
 const CALL_QUIET_MS = 2 * MINUTE_MS;
@@ -51,10 +52,22 @@ export function runTimers(
   }
   if (uptime < ring.timeoutAt) return;
   const reason = ring.muted ? "muted" : timeoutReason;
-  for (const { occurrence } of leaveRing(state, () => true)) {
-    tell(state, { type: "timedOut", occurrence, reason });
-  }
+  leaveRing(state, () => true).forEach((it) => timeOut(state, it, reason));
   postponeChecks(state);
+}
+
+function timeOut(
+  state: AlarmState,
+  { occurrence, alarm, round }: Queued,
+  reason: MissReason,
+): void {
+  const record = state.records.find(
+    (kept) => kept.occurrence.id === occurrence.id && round === 0,
+  );
+  if (record && occurrence.local < (alarm.onceOn ?? ""))
+    return undo(state, record, state.seen.now);
+  if (record) record.timedOut = true;
+  tell(state, { type: "timedOut", occurrence, reason });
 }
 
 /** Android's service ticks all the time. The stand-in wakes only for these. */

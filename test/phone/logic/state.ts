@@ -49,6 +49,7 @@ export interface RingRecord {
   seenAt: number;
   sequence: number;
   leftAhead?: boolean;
+  timedOut?: boolean;
 }
 
 export interface Queued {

@@ -3,7 +3,7 @@ import { dateOf } from "#/core/time/wallClock";
 
 import { TOO_LATE_MS } from "./check";
 import { advance } from "./mirror";
-import { forget, recordsOf } from "./ringRecord";
+import { forget, recordsOf, SAME_MORNING_MS } from "./ringRecord";
 import {
   type AlarmState,
   type ClockDoubt,
@@ -41,10 +41,11 @@ export function undoWrongClock(state: AlarmState, doubt: ClockDoubt): void {
 }
 
 export function undoMissesOfZone(state: AlarmState): void {
+  const isAnotherMorning = (record: RingRecord): boolean =>
+    instantNow(state, record) - record.occurrence.atMillis > SAME_MORNING_MS;
   state.records
-    .filter(
-      ({ missed, occurrence }) => missed && occurrence.purpose === "alarm",
-    )
+    .filter(({ occurrence }) => occurrence.purpose === "alarm")
+    .filter((it) => it.missed || (it.timedOut && isAnotherMorning(it)))
     .filter((it) => it.seenAt <= state.seen.now && canStillRing(state, it))
     .reverse()
     .forEach((record) => undo(state, record));
@@ -83,10 +84,10 @@ function instantNow(state: AlarmState, { occurrence }: RingRecord): number {
   return purpose === "alarm" ? dueIn(state, local).atMillis : atMillis;
 }
 
-function undo(
+export function undo(
   state: AlarmState,
   record: RingRecord,
-  owedAfter = Math.min(state.seen.now, instantNow(state, record) - 1),
+  owedAfter: number = Math.min(state.seen.now, instantNow(state, record) - 1),
 ): void {
   const { occurrence } = record;
   const { id, local, atMillis } = occurrence;

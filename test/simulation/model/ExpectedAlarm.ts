@@ -1,4 +1,4 @@
-import { HOUR, wallText } from "./calendar";
+import { HOUR, isOnce, wallText } from "./calendar";
 import { NOTHING_ELSE, NOTHING_LOST, raiseObjection, RINGS } from "./promises";
 import { Version } from "./Version";
 
@@ -80,8 +80,22 @@ export class ExpectedAlarm {
     return allowing.map(({ record }) => record);
   }
 
-  /** A ring that was cut off is a miss, and may be undone like any other. */
-  cutOff() {
+  /** Only a one-off that rang before its date may go unanswered without a miss. */
+  timedOutEarly({ wall }) {
+    const isEarly = ({ record, meant }) =>
+      record && isOnce(record) && (meant === null || wall < meant);
+    if (
+      this.isCertain &&
+      !this.versions.some(isEarly) &&
+      this.rung.at(-1)?.saves.includes(this.saves)
+    ) {
+      raiseObjection(RINGS, `${this.id} went unanswered and unreported`);
+    }
+    this.wentUnanswered();
+  }
+
+  /** That is a miss, and may be undone like any other. */
+  wentUnanswered() {
     this.rung.forEach((each) => (each.isCertain = false));
     this.gapReported();
     for (const version of this.versions) {

@@ -86,6 +86,12 @@ export class Model {
       const mayRevive = backByMs > 0 && backByMs < 365 * DAY;
       if (version.spent === "yes" && mayRevive) version.spent = "maybe";
     }
+    // A timer that never reached the phone cannot follow its clock.
+    for (const { isCertain, versions } of this.alarms.values()) {
+      for (const version of versions) {
+        if (version.timerAt && !isCertain) version.spent = "maybe";
+      }
+    }
     if (!time.isRight || this.stoppedAt !== null) return;
     for (const each of rung.filter(({ byWrongClock }) => byWrongClock)) {
       each.undone = Math.min(each.at, each.seenAt) > now + 10 * MINUTE;

@@ -32,9 +32,13 @@ export function judgeStep(
     );
     if (isMiss && index >= 0) {
       unreported.splice(index, 1);
-      if (event.type === "missed") model.alarm(alarmId).cutOff();
+      model.alarm(alarmId).wentUnanswered();
       model.count(event.type === "missed" ? "rings cut off" : "timeouts");
     } else {
+      if (event.type === "undone" && index >= 0) {
+        unreported.splice(index, 1);
+        model.alarm(alarmId).timedOutEarly(occurrenceOf(event));
+      }
       JUDGES[event.type]?.(model, event);
     }
   }

@@ -32,7 +32,7 @@ export async function sleep(life) {
   const begins = ([alarm, at, leadMs]) =>
     at - leadMs === life.now && alarm.dueAt === at;
   if (model.time.isRight && sunrises.some(begins) && !phone.sound) {
-    raiseObjection(RINGS, "a sunrise did not begin");
+    raiseObjection(RINGS, `${sunrises.find(begins)[0].id} had no sunrise`);
   }
 }
 

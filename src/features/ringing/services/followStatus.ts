@@ -33,6 +33,10 @@ export function followStatus(
     ...finished.map(({ alarmId }): RingEffect => ["stopRinging", alarmId, 0]),
     ...cancelled.map(({ alarmId }): RingEffect => ["withdrawRing", alarmId]),
   ];
+  const isSunriseCancelled = context.cancelledIds.includes(
+    status.sunrise?.alarmId ?? "",
+  );
+  if (isSunriseCancelled) return to(session, ["stopSunrise"]);
   const over = [...finished, ...cancelled].map(({ alarmId }) => alarmId);
   const [first, ...others] = queue.filter((due) => !over.includes(due.alarmId));
 

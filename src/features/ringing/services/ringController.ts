@@ -20,8 +20,8 @@ const LONGEST_RETRY_MS = 4 * SECOND_MS;
 /** Runs the reducer outside React. It waits for nothing, storage included. */
 interface RingController {
   send(event: SleeperEvent): void;
-  /** Follows the phone: this status, or else a fresh one. */
-  follow(status?: RingStatus): RingSession | null;
+  /** Asks the phone. If that fails, the status is the last that is known. */
+  follow(): { status: RingStatus | null; session: RingSession | null };
   /** The phone says that something changed. Its word is used only if asking fails. */
   notify(told: RingStatus): void;
 }
@@ -76,9 +76,9 @@ export function createRingController({
   }
 
   /** Returns whether the phone has to be asked again. */
-  function hearPhone(known?: RingStatus): boolean {
+  function hearPhone(): boolean {
     try {
-      status = known ?? scheduler.ringStatus();
+      status = scheduler.ringStatus();
       told = null;
     } catch (error) {
       log.error("scheduler.ringStatus failed", error);
@@ -89,9 +89,9 @@ export function createRingController({
   }
 
   /** An order that did not take is given again: at once, and then until it does. */
-  function run(step: () => boolean): RingSession | null {
+  function run(step: () => boolean): void {
     // The phone may answer an order before the call returns.
-    if (isRunning) return state.session;
+    if (isRunning) return;
     const before = { session: state.session, event: lastSequence(status) };
     isRunning = true;
     try {
@@ -109,15 +109,15 @@ export function createRingController({
     if (session !== before.session || lastSequence(status) > before.event) {
       onUnsaved();
     }
-    return session;
   }
 
   function send(event: SleeperEvent): void {
     run(() => dispatch(event) || state.session === null);
   }
 
-  function follow(known?: RingStatus): RingSession | null {
-    return run(() => hearPhone(known));
+  function follow(): ReturnType<RingController["follow"]> {
+    run(hearPhone);
+    return { status, session: state.session };
   }
 
   function notify(latest: RingStatus): void {
