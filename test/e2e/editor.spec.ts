@@ -89,7 +89,9 @@ test("a time is typed or pasted straight through, from Hour", async ({
     ["8.15", "Tomorrow, 8:15 AM"],
     ["๐๗๔๕", "Tomorrow, 7:45 AM"],
   ]) {
-    await phone.field("Hour").clear();
+    await phone.field("Hour").click();
+    // The browser build selects the old hour a moment after the focus.
+    await expect(phone.field("Hour")).toHaveJSProperty("selectionStart", 0);
     await page.keyboard.type(keys);
     await expect(phone.text(time)).toBeInViewport();
   }

@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
   month: { flex: 1, marginLeft: spacing.sm },
   column: { flex: 1 },
   // As tall as the longest month, so that the arrows stay under the finger.
-  weeks: { height: 6 * TOUCH_TARGET },
+  weeks: { height: 6 * TOUCH_TARGET, marginTop: spacing.xs },
 });
