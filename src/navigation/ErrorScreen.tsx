@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,14 +9,10 @@ import { Icon } from "#/ui/components/Icon";
 import { TitleBar } from "#/ui/components/TitleBar";
 import { colors } from "#/ui/tokens";
 
-interface Props {
-  onRetry(): void;
-  onBack?: () => void;
-}
-
 /** Uses neither the navigator nor stored data, since either may be what failed. */
-export function ErrorScreen({ onRetry, onBack }: Props): ReactNode {
+export function ErrorScreen({ onBack }: { onBack?: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { resetBoundary } = useErrorBoundary();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
@@ -41,7 +38,7 @@ export function ErrorScreen({ onRetry, onBack }: Props): ReactNode {
             action={{
               icon: "refresh",
               label: t("errors.retry"),
-              onPress: onRetry,
+              onPress: resetBoundary,
             }}
           />
         </View>

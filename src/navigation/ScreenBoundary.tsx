@@ -19,9 +19,7 @@ export function ScreenBoundary({ name, onBack, children }: Props): ReactNode {
   return (
     <ErrorBoundary
       onError={(error) => log.error(`The ${name} screen failed`, error)}
-      fallbackRender={({ resetErrorBoundary }) => (
-        <ErrorScreen onRetry={resetErrorBoundary} onBack={onBack} />
-      )}
+      fallback={<ErrorScreen onBack={onBack} />}
     >
       {children}
     </ErrorBoundary>

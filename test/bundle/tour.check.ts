@@ -1,4 +1,5 @@
 import "./tour/evening";
+import "./tour/languages";
 import "./tour/morning";
 
 import assert from "node:assert/strict";

@@ -6,8 +6,8 @@ import { FIRST_SETTINGS } from "#/models/Settings";
 import { aCode } from "../../fakes/codes";
 import { anAlarm, DAILY } from "../../fakes/records";
 import { DRAWN_PNG } from "../runtime/libraryModules";
-import { scenario } from "./scenario";
 import { holdFor, showCode, showCup, sweepOver, swipe } from "../sleeper";
+import { scenario } from "./scenario";
 
 const work = anAlarm({ label: "Work", repeatDays: DAILY });
 const WORK_ROW = /^07:00 .*Work · /;
@@ -79,7 +79,7 @@ scenario("an own thing, taught and then found", withWork, async (phone) => {
   await phone.type("Name", "Kettle");
   await phone.tap("Next");
   await sweepOver(phone, BED, "Check my bed");
-  await phone.see("Roust knows it now");
+  await phone.see("Roust knows Kettle");
   await phone.tap("Done", /^Your own thing/, "Options for Kettle");
   await phone.tap("Close", "Close", "Save");
   await phone.waitUntil("07:00");

@@ -5,8 +5,8 @@ import { SECOND_MS } from "#/core/time/units";
 
 import { aCode, scan } from "../../fakes/codes";
 import { anAlarm, DAILY } from "../../fakes/records";
-import { scenario } from "./scenario";
 import { holdFor, shakeIt, showCode, solve } from "../sleeper";
+import { scenario } from "./scenario";
 
 const kitchen = aCode("Kitchen");
 const withAlarm = (fields: object): object => ({
@@ -61,7 +61,8 @@ scenario(
     await phone.tap("Start quest");
     await showCode(phone, "Another code");
     await phone.see("Wrong code");
-    for (let halfMinutes = 0; halfMinutes < 4; halfMinutes += 1) {
+    // Moving about keeps the quest open until the way out comes.
+    for (let halfMinutes = 0; halfMinutes < 6; halfMinutes += 1) {
       await phone.wait(30 * SECOND_MS);
       await shakeIt(phone, 5);
     }
