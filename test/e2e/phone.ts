@@ -101,13 +101,26 @@ export class Phone {
     return this.button(name).click();
   }
 
-  /** Two taps, a little apart in place and time, however slow the machine is. */
-  async doubleTapAt({ x, y }) {
-    const { page } = this;
-    await page.evaluate(() => {
+  /** From now on, only `advance` moves the phone's clocks. Frames still come. */
+  stopTime() {
+    return this.page.evaluate(() => {
       const frozen = performance.now();
       performance.now = () => frozen;
     });
+  }
+
+  /** Time runs again, from just past any double tap. */
+  startTime() {
+    return this.page.evaluate(() => {
+      delete performance.now;
+      window.phone.advance(500);
+    });
+  }
+
+  /** Two taps, a little apart in place and time, however slow the machine is. */
+  async doubleTapAt({ x, y }) {
+    const { page } = this;
+    await this.stopTime();
     await page.touchscreen.tap(x, y);
     await page.evaluate(async () => {
       await new Promise(requestAnimationFrame);
@@ -115,10 +128,7 @@ export class Phone {
       await new Promise(requestAnimationFrame);
     });
     await page.touchscreen.tap(x + 4, y - 3);
-    await page.evaluate(() => {
-      delete performance.now;
-      window.phone.advance(500);
-    });
+    await this.startTime();
   }
 
   async doubleTap(locator) {
@@ -162,6 +172,8 @@ export class Phone {
   }
 
   async swipeAway(text) {
+    // Also waits until the row has been laid out.
+    await this.text(text).first().scrollIntoViewIfNeeded();
     const { y } = await this.centreOf(this.text(text).first());
     await this.page.mouse.move(250, y);
     await this.page.mouse.down();

@@ -22,10 +22,12 @@ export function IconButton({
   style,
   ...props
 }: Props): ReactNode {
-  const glyph = <Icon name={icon} color={props.disabled ? "track" : color} />;
+  const drawIcon = (): ReactNode => (
+    <Icon name={icon} color={props.disabled ? "track" : color} />
+  );
   return (
     <PaperIconButton
-      icon={() => glyph}
+      icon={drawIcon}
       aria-label={label}
       // The target is large already. More would reach into its neighbour's.
       hitSlop={0}

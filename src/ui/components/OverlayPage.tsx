@@ -23,14 +23,10 @@ export function OverlayPage({
   children,
 }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const marginBottom = footer ? 0 : bottom;
   return (
     <Overlay title={title} onClose={onClose}>
-      <View
-        style={[
-          styles.fill,
-          { marginTop: top, marginBottom: footer ? 0 : bottom },
-        ]}
-      >
+      <View style={[styles.fill, { marginTop: top, marginBottom }]}>
         <TitleBar title={title} exit={{ kind: exitKind, onPress: onClose }} />
         {children}
       </View>

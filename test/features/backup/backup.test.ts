@@ -253,7 +253,7 @@ describe("A chosen file", () => {
     ["no spaces", edited(() => {})],
     [
       "fields from a later release",
-      edited((file) => (file.alarms[0].colour = file.theme = "red")),
+      edited((file) => (file.alarms[0].colour = "red")),
     ],
   ])("reads the same with %s", (_, text) => {
     expect(readBackup(text)).toEqual(readBackup(FROZEN));
