@@ -78,7 +78,11 @@ function afterBoot(state: AlarmState, lastSeen: number): void {
     setLevel(ring, ring.volume.level);
     ring.gentleUntil = 0;
   }
-  if (doubtsCorrected(state, lastSeen).length > 0) {
+  if (
+    doubtsCorrected(state, lastSeen).some(
+      ({ isBoot }) => seen.now < lastSeen || isBoot,
+    )
+  ) {
     afterClockSet(state, lastSeen);
     return addDoubt(state, seen.now, true);
   }

@@ -139,6 +139,10 @@ export class ExpectedAlarm {
         `${this.id} is listed as ${JSON.stringify(row)}`,
       );
     }
+    // A save that never reached the phone, made on a wrong clock, has no true date.
+    for (const version of isCertain ? [] : listed) {
+      if (version.meant === null) version.replan();
+    }
     this.versions = listed;
     this.damaged = false;
     listed.forEach((version) => (version.superseded = false));

@@ -63,15 +63,18 @@ export function createRingController({
   function dispatch(event: RingEvent): boolean {
     const next = reduceRing(state, event, context());
     state = next.state;
-    next.effects.forEach(perform);
+    for (const effect of next.effects) if (!perform(effect)) perform(effect);
     return next.effects.length > 0;
   }
 
-  function perform([order, ...values]: RingEffect): void {
+  /** Returns whether the call worked. */
+  function perform([order, ...values]: RingEffect): boolean {
     try {
       Reflect.apply(scheduler[order], scheduler, values);
+      return true;
     } catch (error) {
       log.error(`scheduler.${order} failed`, error);
+      return false;
     }
   }
 
