@@ -1,7 +1,7 @@
 import type { Look } from "#/core/device/Camera";
 
 import { type Embedding, EMBEDDING_LENGTH, normalised } from "./embeddings";
-import { type Frame, toneCurve, whitePoint } from "./frames";
+import { type Frame, isDark, toneCurve } from "./frames";
 import { EMBEDDER, type Model } from "./models";
 import { renderSmoothView, type View } from "./views";
 
@@ -12,9 +12,6 @@ const VIEWS: View[] = [
   { side, zoom: 1.35 },
   { side, zoom: 3.4 },
 ];
-
-/** With a white point under this level, brightening brings up more noise than detail. */
-const MIN_WHITE_POINT = 80;
 
 /** Cells of this many pixels a side average a sensor's noise away. */
 const CELL = 8;
@@ -63,5 +60,5 @@ export async function embedFrame(embedder: Model, frame: Frame): Promise<Look> {
       throw new Error(`An embedder gives ${EMBEDDING_LENGTH} numbers`);
     embeddings.push(normalised(values));
   }
-  return { embeddings, isDark: whitePoint(frame) < MIN_WHITE_POINT };
+  return { embeddings, isDark: isDark(frame) };
 }

@@ -1,7 +1,7 @@
 import type { FrameLabel } from "#/core/device/Camera";
 
 import { type Detection, labelsFrom, nearDetections } from "./detections";
-import { type Frame, toneCurve } from "./frames";
+import { denoised, type Frame, isDark, toneCurve } from "./frames";
 import { DETECTOR, type Model } from "./models";
 import { renderView, type View } from "./views";
 
@@ -19,8 +19,9 @@ const VIEWS: View[] = [
 /** The catalogue's objects that the frame shows. */
 export async function labelFrame(
   detector: Model,
-  frame: Frame,
+  taken: Frame,
 ): Promise<FrameLabel[]> {
+  const frame = isDark(taken) ? denoised(taken) : taken;
   const tones = toneCurve(frame);
   const detectionsByView: Detection[][] = [];
   // The detector has a thread of its own, so this one is free between views.

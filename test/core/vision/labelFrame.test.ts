@@ -86,6 +86,18 @@ test.each([
   expect(nearDetections(outputsFor([aBox(size)]), zoom)).toHaveLength(kept);
 });
 
+test("a dark frame's grain is averaged away before it is brightened", async () => {
+  const detector = aDetector();
+  await labelFrame(
+    detector,
+    aFrame((x, y) =>
+      Math.round(600 * (x + y)) % 2 ? [10, 20, 30] : [20, 40, 60],
+    ),
+  );
+  const [[whole]] = detector.run.mock.calls;
+  expect([...whole.subarray(0, 6)]).toEqual([60, 120, 180, 60, 120, 180]);
+});
+
 test("slots beyond the count are not read", () => {
   expect(nearDetections(outputsFor([aBox(), aBox()], 1), 1)).toHaveLength(1);
 });
