@@ -15,8 +15,8 @@ interface Props {
   size: number;
   /** From 0 to 1, drawn on the UI thread. */
   progress: SharedValue<number>;
-  /** Fills the disc inside the ring. */
-  children: ReactNode;
+  /** Fills the disc inside the ring. Without it, the ring is open. */
+  children?: ReactNode;
 }
 
 export function ProgressRing({ size, progress, children }: Props): ReactNode {
@@ -47,7 +47,7 @@ export function ProgressRing({ size, progress, children }: Props): ReactNode {
           />
         </G>
       </Svg>
-      <View style={styles.disc}>{children}</View>
+      {children && <View style={styles.disc}>{children}</View>}
     </View>
   );
 }
