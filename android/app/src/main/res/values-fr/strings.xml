@@ -9,12 +9,12 @@
     <string name="notification_ringing">Alarme</string>
     <string name="notification_sunrise">Aube</string>
     <string name="notification_check">Toujours debout ?</string>
-    <string name="notification_check_note">Touchez pour répondre, sinon l’alarme resonne</string>
+    <string name="notification_check_note">Touchez, sinon l’alarme sonne à nouveau</string>
     <string name="notification_missed">Alarme manquée</string>
 
     <string name="wake_unlock">Déverrouiller pour lancer le défi</string>
     <string name="wake_unlock_note">Le téléphone a redémarré : déverrouillez-le d’abord</string>
-    <string name="wake_silence">Faire taire l’aube</string>
+    <string name="wake_silence">Couper le son de l’aube</string>
     <string name="wake_sunrise_note">Votre alarme sonnera quand même à %1$s</string>
     <string name="wake_check">Maintenir 3 secondes</string>
     <string name="wake_check_note">Sans réponse, l’alarme sonne à nouveau</string>
