@@ -15,7 +15,11 @@ export function followPhone(
 
   function readClock(): void {
     cancelTick();
-    cancelTick = clock.after(MINUTE_MS - (clock.now() % MINUTE_MS), onMinute);
+    // After the other timers, so that an alarm of this minute has its screen first.
+    cancelTick = clock.after(
+      MINUTE_MS - (clock.now() % MINUTE_MS),
+      () => void Promise.resolve().then(onMinute),
+    );
     store.set(readClockAtom);
   }
 

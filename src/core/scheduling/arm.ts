@@ -68,11 +68,14 @@ export async function arm(
     scheduler.cancel(requestId(id, "main"));
 
   const failed: string[] = [];
-  const attempt = (id: string, call: Promise<void>): Promise<void> =>
-    withDeadline(call, PATIENCE_MS, clock).catch((error: unknown) => {
-      log.error("The phone refused a request", error);
-      failed.push(id);
-    });
+  // Twice at once, since Android runs no timer for a retry once the screen is off.
+  const attempt = (id: string, call: () => Promise<void>): Promise<void> =>
+    withDeadline(call().catch(call), PATIENCE_MS, clock).catch(
+      (error: unknown) => {
+        log.error("The phone refused a request", error);
+        failed.push(id);
+      },
+    );
 
   const armed = alarms.filter(({ nextTriggerAt }) => nextTriggerAt);
   const halfCancelled = unsentIds.filter(
@@ -80,13 +83,13 @@ export async function arm(
   );
   await Promise.all([
     ...[...strayIds(alarms, context), ...halfCancelled].map((id) =>
-      attempt(id, cancel(id)),
+      attempt(id, () => cancel(id)),
     ),
     ...armed
       .filter(
         (alarm) => unsentIds.includes(alarm.id) || !isMirrored(alarm, context),
       )
-      .map((alarm) => attempt(alarm.id, send(alarm))),
+      .map((alarm) => attempt(alarm.id, () => send(alarm))),
   ]);
   return failed;
 }

@@ -9,7 +9,7 @@ import { createRetry } from "#/core/time/retry";
 import type { StoredRingSession } from "#/models/RingSession";
 
 import { arm, armedIds } from "./arm";
-import { guard } from "./guard";
+import { guardAndGrace } from "./guard";
 import { plan } from "./plan";
 import { type Stock, takeStock } from "./takeStock";
 
@@ -53,9 +53,39 @@ export function createCoordinator({
   let unsentIds: string[] = [];
   let isSyncQueued = false;
 
-  /** One pass. Every change to what is saved or armed goes through here. */
-  async function pass(edit?: (saved: Saved) => Partial<Saved>): Promise<void> {
-    // 1. Take the phone's events, and apply them to what is saved.
+  /** Save enters here. */
+  async function change<Key extends SavedKey>(
+    keys: Key[],
+    edit: Edit<Key>,
+  ): Promise<void> {
+    let isAbandoned = false;
+    const shown = new Promise<void>((onShown, onFailed) => {
+      storage
+        .read(keys)
+        .then(() =>
+          queue(() => (isAbandoned ? undefined : pass(edit, onShown))),
+        )
+        .catch(onFailed);
+    });
+    try {
+      await withDeadline(shown, PATIENCE_MS, clock);
+    } catch (error) {
+      isAbandoned = true;
+      // Part of it may have been written.
+      sync();
+      throw error;
+    }
+  }
+
+  /**
+   * Every change to what is saved or armed is one of these. A Save's pass arms
+   * the alarm, the phone rings it, and the passes for its events fill the journal.
+   */
+  async function pass(
+    edit?: (saved: Saved) => Partial<Saved>,
+    onShown?: () => void,
+  ): Promise<void> {
+    // 1. Take the phone's events, and apply them to the journal and the alarms.
     const { status, session } = followRing();
     const stock = takeStock(device, storage, status);
     const { readKeys, contextOf } = stock;
@@ -63,20 +93,21 @@ export function createCoordinator({
     // 2. Apply the user's edit and write it. If that fails, nothing is armed or shown.
     const saved = edit ? await writeEdit(edit, stock) : stock.current;
 
-    // 3. Write what the events changed. A full disk keeps no alarm unarmed.
+    // 3. Arm, then show. While the alarms are unread, what is armed is left alone.
+    const hasAlarms = readKeys.includes("alarms");
+    if (hasAlarms) {
+      unsentIds = await arm(device, saved.alarms, contextOf(saved), unsentIds);
+    }
+    show(saved, unsentIds);
+    onShown?.();
+
+    // 4. Write what the events changed. It comes second, so a slow disk delays no arming.
     const hasSession = await succeeds("Could not store the session", () =>
       slots.ringSession.write(session),
     );
     const isWritten = await succeeds("Could not store the events", () =>
       storage.write(saved, readKeys),
     );
-
-    // 4. Arm, then show. While the alarms are unread, what is armed is left alone.
-    const hasAlarms = readKeys.includes("alarms");
-    if (hasAlarms) {
-      unsentIds = await arm(device, saved.alarms, contextOf(saved), unsentIds);
-    }
-    show(saved, unsentIds);
 
     // 5. Acknowledge. The phone forgets an event only once all that it caused is stored.
     const isStored =
@@ -98,7 +129,7 @@ export function createCoordinator({
     const changes = edit(current);
     const edited = { ...current, ...changes };
     const context = contextOf(edited);
-    const alarms = guard(
+    const alarms = guardAndGrace(
       current.alarms,
       plan(edited.alarms, context),
       context.now,
@@ -171,24 +202,6 @@ export function createCoordinator({
     if (isArmed) return;
     // With nothing known to be armed, each alarm is sent again.
     unsentIds = [...new Set([...unsentIds, ...armedIds(slots.alarms.value)])];
-  }
-
-  async function change<Key extends SavedKey>(
-    keys: Key[],
-    edit: Edit<Key>,
-  ): Promise<void> {
-    let isAbandoned = false;
-    const work = storage
-      .read(keys)
-      .then(() => queue(() => (isAbandoned ? undefined : pass(edit))));
-    try {
-      await withDeadline(work, PATIENCE_MS, clock);
-    } catch (error) {
-      isAbandoned = true;
-      // Part of it may have been written.
-      sync();
-      throw error;
-    }
   }
 
   return { change, sync, refresh, start };

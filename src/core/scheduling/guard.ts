@@ -16,14 +16,19 @@ export class GuardedRing extends Error {
 /** Whether the alarm's next ring can no longer be stopped, moved or weakened. */
 export function isLockedIn(alarm: Alarm, now: number): boolean {
   const graceMs = Date.parse(alarm.graceUntil ?? "") - now;
-  return isNear(alarm, now) && !(graceMs > 0 && graceMs <= GRACE_MS);
+  const hasGrace = graceMs > 0 && graceMs <= GRACE_MS && !alarm.staysLocked;
+  return isNear(alarm, now) && !hasGrace;
 }
 
 /**
  * Throws if a change backs out of a guarded ring. Otherwise it returns the
  * changed alarms, with grace for each ring that the change brought near.
  */
-export function guard(before: Alarm[], after: Alarm[], now: number): Alarm[] {
+export function guardAndGrace(
+  before: Alarm[],
+  after: Alarm[],
+  now: number,
+): Alarm[] {
   const near = before.filter((alarm) => isNear(alarm, now));
   for (const alarm of near.filter((each) => isLockedIn(each, now))) {
     const changed = after.find(({ id }) => id === alarm.id);

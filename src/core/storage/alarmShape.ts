@@ -1,10 +1,11 @@
 import * as v from "valibot";
 
-import { toIso } from "#/core/time/units";
+import { DAY_MS, toIso } from "#/core/time/units";
 import {
   type Alarm,
   alarmSchema,
   EVERY_DAY,
+  repeats,
   STANDARD_VOLUME,
 } from "#/models/Alarm";
 import {
@@ -53,6 +54,14 @@ export function readAlarm(json: unknown): Mended<Alarm> | null {
   if (replaced.some((name) => SCHEDULE_FIELDS.includes(name))) {
     Object.assign(alarm, { repeatDays: EVERY_DAY, rotation: undefined });
   }
+  if (alarm.spent && repeats(alarm)) {
+    alarm.spent = undefined;
+    replaced.push("spent");
+  }
+  const offsetMs =
+    Date.parse(`${alarm.nextLocal}:00Z`) -
+    Date.parse(alarm.nextTriggerAt ?? "");
+  if (Math.abs(offsetMs) > DAY_MS) alarm.nextLocal = undefined;
   if (alarm.volume === 0 && !alarm.vibrate) {
     alarm.volume = STANDARD_VOLUME;
     replaced.push("volume");

@@ -1,8 +1,8 @@
 // Format 1 kept what had rung, and the test alarm's instant, in each alarm.
 import * as v from "valibot";
 
-import type { Zone } from "#/core/device/Clock";
-import { toIso } from "#/core/time/units";
+import type { Clock } from "#/core/device/Clock";
+import { HOUR_MS, toIso } from "#/core/time/units";
 import { instantOf, localAt } from "#/core/time/wallClock";
 import { type Alarm, isOneOff } from "#/models/Alarm";
 import { dateTimeSchema, instantSchema } from "#/models/fields";
@@ -45,12 +45,12 @@ interface AlarmsAndJournal {
 /** Moves each alarm's history to the journal. Doing it again changes nothing. */
 export function migrateHistory(
   stored: AlarmsAndJournal,
-  zone: Zone,
+  clock: Clock,
 ): AlarmsAndJournal {
   if (!stored.alarms.some(hasHistory)) return stored;
   const ids = new Set(stored.journal.map(({ id }) => id));
   const moved = stored.alarms
-    .flatMap((alarm) => historyOf(alarm, zone))
+    .flatMap((alarm) => historyOf(alarm, clock))
     .filter(({ id }) => !ids.has(id))
     .sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
   return {
@@ -70,7 +70,7 @@ function withoutHistory(alarm: Alarm): Alarm {
   ) as Alarm;
 }
 
-function historyOf(alarm: Alarm, zone: Zone): JournalEntry[] {
+function historyOf(alarm: Alarm, clock: Clock): JournalEntry[] {
   const { rungOccurrences, missedAt } = v.parse(historySchema, alarm);
   // A one-off that was switched on again owes nothing to its earlier rings.
   const isRearmed = isOneOff(alarm) && alarm.enabled && !alarm.spent;
@@ -87,12 +87,13 @@ function historyOf(alarm: Alarm, zone: Zone): JournalEntry[] {
   });
   // How these ended was not kept, so Mornings does not list them.
   const rung = rungOccurrences.map((local) => ({
-    ...entry(local, instantOf(local, zone)),
+    ...entry(local, instantOf(local, clock)),
     hidden: true,
+    leftAhead: instantOf(local, clock) > clock.now() + 3 * HOUR_MS || undefined,
   }));
   if (!missedAt) return rung;
   const atMillis = Date.parse(missedAt);
-  const missed = entry(localAt(atMillis, zone), atMillis);
+  const missed = entry(localAt(atMillis, clock), atMillis);
   return [
     ...rung.filter(({ id }) => id !== missed.id),
     { ...missed, outcome: "missed" },

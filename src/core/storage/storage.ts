@@ -37,7 +37,7 @@ export interface Storage {
   isRead(): boolean;
   /** Rejects if one of these keys still cannot be read. */
   read(keys: StorageKey[]): Promise<void>;
-  /** Tries each unread key, and waits only briefly for them. Never rejects. */
+  /** Tries each unread key twice, and waits only briefly for them. Never rejects. */
   readWhatItCan(options?: { except: StorageKey }): Promise<void>;
   /** Writes those of these keys that have changed or need repair. */
   write(saved: Saved, keys: SavedKey[]): Promise<void>;
@@ -99,12 +99,14 @@ export function createStorage(
       const reads = named
         .filter(([key, slot]) => !slot.isRead && key !== options?.except)
         .map(([key, slot]) =>
-          withDeadline(slot.read(), BRIEF_WAIT_MS, device.clock).catch(
-            (error: unknown) => {
-              tried.add(key);
-              device.log.error(`Could not read ${key}`, error);
-            },
-          ),
+          withDeadline(
+            slot.read().catch(slot.read),
+            BRIEF_WAIT_MS,
+            device.clock,
+          ).catch((error: unknown) => {
+            tried.add(key);
+            device.log.error(`Could not read ${key}`, error);
+          }),
         );
       await Promise.all(reads);
     },

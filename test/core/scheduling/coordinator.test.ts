@@ -77,6 +77,7 @@ test("a refused request marks its row, and is retried at the next start even if 
   const phone = await FakePhone.started();
   jest
     .spyOn(phone.handset.scheduler, "scheduleExact")
+    .mockRejectedValueOnce(new Error())
     .mockRejectedValueOnce(new Error());
   await phone.act(saveAlarmAtom, anAlarm({ id: "a" }));
   expect(phone.store.get(refusedAlarmIdsAtom)).toEqual(["a"]);
@@ -136,6 +137,7 @@ test("a refused cancel marks its row, and is retried on return", async () => {
   const phone = await FakePhone.started({ alarms: [anAlarm({ id: "a" })] });
   jest
     .spyOn(phone.handset.scheduler, "cancel")
+    .mockRejectedValueOnce(new Error())
     .mockRejectedValueOnce(new Error());
   await phone.act(switchAlarmAtom, "a", false);
   expect(phone.store.get(refusedAlarmIdsAtom)).toEqual(["a"]);
@@ -204,6 +206,7 @@ test("a refused request is retried unasked", async () => {
   const phone = await FakePhone.started();
   jest
     .spyOn(phone.handset.scheduler, "scheduleExact")
+    .mockRejectedValueOnce(new Error())
     .mockRejectedValueOnce(new Error());
   await phone.act(saveAlarmAtom, anAlarm());
   await phone.advance(1000);
@@ -225,4 +228,13 @@ test("a write that hangs fails after 10 seconds, and blocks no later one", async
   expect(await saving).toMatch("No answer");
   await phone.act(saveAlarmAtom, anAlarm({ hour: 9 }));
   expect(phone.armed()).toEqual(["2027-01-11T09:00Z"]);
+});
+
+test("a request that fails once is armed without waiting for a timer", async () => {
+  const phone = await FakePhone.started();
+  jest
+    .spyOn(phone.handset.scheduler, "scheduleExact")
+    .mockRejectedValueOnce(new Error());
+  await phone.act(saveAlarmAtom, anAlarm());
+  expect(phone.armed()).toEqual(["2027-01-11T07:00Z"]);
 });

@@ -41,6 +41,7 @@ test.each([
   [{ dates: ["2027-02-30"] }, { repeatDays: DAILY }],
   [{ rotation: { ...ROTA, on: [8] } }, { repeatDays: DAILY }],
   [{ rotation: ROTA, repeatDays: [3] }, { repeatDays: DAILY }],
+  [{ repeatDays: DAILY, spent: true }, { enabled: true }],
   [{ volume: 0, vibrate: false }, { volume: 80 }],
   [{ nextTriggerAt: "+275760-09-13T00:00:00.000Z" }, {}],
   [

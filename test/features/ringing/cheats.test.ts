@@ -65,6 +65,10 @@ const CHEATS = Object.entries({
     moveClock(2 * DAY_MS),
     moveClock(-2 * DAY_MS),
   ],
+  "a zone to the west, then one to the east": [
+    flyTo("America/New_York"),
+    flyTo("Asia/Tokyo"),
+  ],
   "a zone to the east": [flyTo("Asia/Tokyo")],
   "switching it off with the clock put back": [
     moveClock(-HOUR_MS),

@@ -30,7 +30,11 @@ export function observe(state: AlarmState, reading: ClockReading): void {
   if (wasSet && doubtsCorrected(state, expected).length === 0) {
     forcedIds = guardedIds(state, expected, now);
   } else if (zoneChanged) {
-    forcedIds = guardedIds(state, now, now + GUARDED_MS);
+    const locked = state.mirror.filter((it) => it.lockedUntil > state.uptime);
+    forcedIds = [
+      ...guardedIds(state, now, now + GUARDED_MS),
+      ...locked.map(({ alarm }) => alarm.id),
+    ];
   }
   if (wasSet || zoneChanged) keepLocks(state, expected);
   if (rebooted) afterBoot(state, expected);
