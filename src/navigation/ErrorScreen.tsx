@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Button } from "#/ui/components/Button";
 import { EmptyState } from "#/ui/components/EmptyState";
 import { Icon } from "#/ui/components/Icon";
 import { TitleBar } from "#/ui/components/TitleBar";
-import { colors } from "#/ui/tokens";
+import { colors, spacing } from "#/ui/tokens";
 
 /** Uses neither the navigator nor stored data, since either may be what failed. */
 export function ErrorScreen({ onBack }: { onBack?: () => void }): ReactNode {
@@ -35,14 +36,16 @@ export function ErrorScreen({ onBack }: { onBack?: () => void }): ReactNode {
             }
             title={t("errors.title")}
             detail={t("errors.detail")}
-            action={{
-              icon: "refresh",
-              label: t("errors.retry"),
-              onPress: resetBoundary,
-            }}
           />
         </View>
       </ScrollView>
+      <Button
+        size="large"
+        icon="refresh"
+        label={t("errors.retry")}
+        onPress={resetBoundary}
+        style={styles.retry}
+      />
     </View>
   );
 }
@@ -50,6 +53,7 @@ export function ErrorScreen({ onBack }: { onBack?: () => void }): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   grown: { flexGrow: 1 },
+  retry: { margin: spacing.base },
   picture: {
     flex: 1,
     alignItems: "center",

@@ -89,16 +89,17 @@ export class Engine {
 
   run({ script, paths }: Bundle): void {
     type Factory = (...values: unknown[]) => void;
-    let define: (factory: Factory, ...rest: unknown[]) => void;
+    let define: (factory: Factory, id: number, imports: number[]) => void;
     let defined = 0;
-    const defineCounted: typeof define = (factory, ...rest) => {
+    const defineCounted: typeof define = (factory, id, imports) => {
       const path = paths[defined++]!;
       define(
         (...values) => {
           this.loaded.push(path);
           factory(...values);
         },
-        ...rest,
+        id,
+        imports,
       );
     };
     Object.defineProperty(this.global, "__d", {
