@@ -131,7 +131,7 @@ function Ring({ progress }: { progress: number }): ReactNode {
         )
       }
     >
-      {size > 0 && <ProgressRing size={size} progress={eased} />}
+      {size > TOUCH_TARGET && <ProgressRing size={size} progress={eased} />}
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import uuid from "react-native-uuid";
 
 import { ringFlowShowsAtom } from "#/atoms/ring";
-import { isolated } from "#/core/text/userText";
 import { toIso } from "#/core/time/units";
 import type { Likeness } from "#/core/vision/embeddings";
 import { useDevice } from "#/hooks/useDevice";
@@ -116,9 +115,7 @@ export function TeachThing({ known, onTaught, onClose }: Props): ReactNode {
           <Verdict
             icon="check"
             color="success"
-            title={t("things.teach.learned.title", {
-              name: isolated(draft.name),
-            })}
+            title={t("things.teach.learned.title")}
             detail={t("things.teach.learned.detail")}
             action={{ label: t("common.done"), onPress: onClose }}
           />
