@@ -43,6 +43,20 @@ test("leaving a time field tidies a good time, and never clamps a bad one", asyn
   }
 });
 
+test("leaving Minute never rewrites Hour, whose text may just have been selected", async () => {
+  await editing({}, { uses24Hours: false });
+  for (const [typed, shown] of [
+    ["930", "09"],
+    ["030", "00"],
+  ]) {
+    fireEvent.changeText(field("Hour"), typed);
+    expect(field("Hour")).toHaveDisplayValue(shown);
+    fireEvent(field("Minute"), "blur");
+    expect(field("Hour")).toHaveDisplayValue(shown);
+  }
+  expect(screen.getByText("Tomorrow, 12:30 AM")).toBeOnTheScreen();
+});
+
 test("25 could become 250, so its message waits for a pause in the typing", async () => {
   const { wait } = await editing({});
   fireEvent(field("Hour"), "focus");

@@ -108,7 +108,9 @@ export function typedInHour(typed: TypedTime, text: string): TypedTime {
     WHOLE_TIME.exec(entry) ?? HOUR_AND_SEPARATOR.exec(entry) ?? [];
   if (hour === undefined) return fresh;
   const split = { ...fresh, hour, minute: minutes };
-  if (/^\d{3}$/.test(entry)) return { ...split, takesFourthDigit: true };
+  if (/^\d{3}$/.test(entry)) {
+    return { ...split, hour: `0${hour}`, takesFourthDigit: true };
+  }
   if (!half) return tidied(split);
   const time = readTime({ ...split, period: half === "a" ? "am" : "pm" });
   return time ? withPicked(split, time) : split;
@@ -120,7 +122,7 @@ export function typedInMinute(
 ): TypedTime {
   const entry = plain(text);
   if (takesFourthDigit && /^\d{3}$/.test(entry)) {
-    return typedInHour(typed, typed.hour + entry);
+    return typedInHour(typed, typed.hour.slice(1) + entry);
   }
   const edited = { ...typed, minute: text };
   return entry.length === 2 ? tidied(edited) : edited;

@@ -53,7 +53,10 @@ export function TimeFields({
     if (part === "hour" && ranOn) return;
     setRanOn(false);
     onFocus(null);
-    if (!equal(tidied(time), time)) onChange(tidied(time));
+    // The focus may be going to the other field, where new text would undo the selection.
+    const other = part === "hour" ? "minute" : "hour";
+    const neat = { ...tidied(time), [other]: time[other] };
+    if (!equal(neat, time)) onChange(neat);
   }
 
   const field = (part: TimePart): TextInputProps => ({
