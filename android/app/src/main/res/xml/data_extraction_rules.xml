@@ -9,7 +9,8 @@
     </cloud-backup>
     <!-- Only these two. The mirror tells of the old phone's boots and rings, and is made afresh. -->
     <device-transfer>
-        <include domain="file" path="async-storage/" />
+        <!-- AsyncStorage writes under getDatabasePath, though its manual names the files folder. -->
+        <include domain="database" path="." />
         <include domain="device_file" path="sounds/" />
     </device-transfer>
 </data-extraction-rules>
