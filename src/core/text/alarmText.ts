@@ -13,6 +13,7 @@ import {
 } from "#/core/time/wallClock";
 import type { Alarm, Rotation, Schedule } from "#/models/Alarm";
 
+import { listText } from "./listText";
 import { isolated } from "./userText";
 
 /** An alarm with no label is named by its time. */
@@ -80,9 +81,10 @@ export function repeatText(repeatDays: number[], firstWeekday: number): string {
     case "06":
       return t("alarms.repeat.weekends");
     default:
-      return weekFrom(firstWeekday)
-        .filter(isChosen)
-        .map((weekday) => weekdayName(weekday, "short"))
-        .join(", ");
+      return listText(
+        weekFrom(firstWeekday)
+          .filter(isChosen)
+          .map((weekday) => weekdayName(weekday, "short")),
+      );
   }
 }

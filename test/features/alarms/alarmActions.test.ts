@@ -10,7 +10,7 @@ import {
 import { startTestAtom } from "#/features/settings/services/testAlarm";
 
 import { FakePhone } from "../../fakes/FakePhone";
-import { anAlarm, DAILY } from "../../fakes/records";
+import { anAlarm } from "../../fakes/records";
 
 const phoneWith = (fields, now) =>
   FakePhone.started({ now, alarms: [anAlarm({ id: "a", ...fields })] });

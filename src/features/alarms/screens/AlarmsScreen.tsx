@@ -10,11 +10,7 @@ import { storageTroubleAtom } from "#/atoms/saved";
 import type { ButtonProps } from "#/ui/components/Button";
 import { EmptyState } from "#/ui/components/EmptyState";
 import { IconButton } from "#/ui/components/IconButton";
-import {
-  CardColumn,
-  MAIN_ACTION_CLEARANCE,
-  Screen,
-} from "#/ui/components/Screen";
+import { CardColumn, Screen } from "#/ui/components/Screen";
 import { DAYLIGHT } from "#/ui/sky/daylight";
 import { Sky } from "#/ui/sky/Sky";
 
@@ -59,6 +55,11 @@ export function AlarmsScreen(): ReactNode {
     label: t("alarms.add"),
     onPress: () => claimRoom() && navigation.navigate("Editor", {}),
   };
+  const nap: ButtonProps = {
+    icon: "power-sleep",
+    label: t("nap.title"),
+    onPress: () => setChoosingNap(true),
+  };
 
   return (
     <Screen
@@ -71,19 +72,15 @@ export function AlarmsScreen(): ReactNode {
         />
       }
       mainAction={isEmpty ? undefined : add}
-      secondAction={{
-        icon: "power-sleep",
-        label: t("nap.title"),
-        onPress: () => setChoosingNap(true),
-      }}
+      secondAction={isEmpty ? undefined : nap}
     >
-      {isEmpty ? <NoAlarms add={add} /> : list}
+      {isEmpty ? <NoAlarms add={add} nap={nap} /> : list}
       {isChoosingNap && <NapSheet onClose={() => setChoosingNap(false)} />}
     </Screen>
   );
 }
 
-function NoAlarms({ add }: { add: ButtonProps }): ReactNode {
+function NoAlarms({ add, nap }: Record<"add" | "nap", ButtonProps>): ReactNode {
   const { t } = useTranslation();
   return (
     <CardColumn contentContainerStyle={styles.empty}>
@@ -101,10 +98,12 @@ function NoAlarms({ add }: { add: ButtonProps }): ReactNode {
         detail={t("alarms.empty.detail")}
         action={add}
       />
+      <Button tone="text" {...nap} style={styles.nap} />
     </CardColumn>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1, paddingBottom: MAIN_ACTION_CLEARANCE },
+  empty: { flexGrow: 1 },
+  nap: { alignSelf: "center" },
 });

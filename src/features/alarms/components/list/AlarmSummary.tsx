@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { firstWeekdayAtom } from "#/atoms/clock";
 import { scheduleText } from "#/core/text/alarmText";
+import { listText } from "#/core/text/listText";
 import { isolated } from "#/core/text/userText";
 import { dateOf } from "#/core/time/wallClock";
 import { todayAtom } from "#/features/alarms/services/week";
@@ -61,7 +62,7 @@ function Traits({ alarm }: { alarm: Alarm }): ReactNode {
     <View style={styles.icons}>
       <Trait
         icons={kinds.map(({ icon }) => icon)}
-        label={kinds.map((kind) => kind.name()).join(", ")}
+        label={listText(kinds.map((kind) => kind.name()))}
         color={alarm.enabled ? "secondary" : "muted"}
       />
       {preAlarmMinutes > 0 && (

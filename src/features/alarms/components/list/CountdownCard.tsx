@@ -76,32 +76,23 @@ function NextRing(): ReactNode {
   const leftMs = ring.atMillis - reading.now;
   const { label } = ring.alarm;
   return (
-    <>
-      <View style={styles.top}>
-        <View accessible style={styles.countdown}>
-          <Text variant="caption" maxFontSizeMultiplier={1.4}>
-            {t("alarms.next")}
-          </Text>
-          <Text
-            variant={isCompact || leftMs > DAY_MS ? "title" : "headline"}
-            maxFontSizeMultiplier={1.2}
-          >
-            {countdownText(leftMs)}
-          </Text>
-        </View>
-        <RingButton
-          ring={ring}
-          isLocked={isLockedIn(ring.alarm, clock.now())}
-        />
+    <View style={styles.top}>
+      <View accessible style={styles.countdown}>
+        <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          {t("alarms.next")}
+        </Text>
+        <Text
+          variant={isCompact || leftMs > DAY_MS ? "title" : "headline"}
+          maxFontSizeMultiplier={1.2}
+        >
+          {countdownText(leftMs)}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          {label ? when + t("common.separator") + isolated(label) : when}
+        </Text>
       </View>
-      <Text
-        variant="caption"
-        maxFontSizeMultiplier={1.4}
-        style={styles.clearOfSun}
-      >
-        {label ? when + t("common.separator") + isolated(label) : when}
-      </Text>
-    </>
+      <RingButton ring={ring} isLocked={isLockedIn(ring.alarm, clock.now())} />
+    </View>
   );
 }
 
@@ -186,10 +177,10 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "flex-start",
     columnGap: spacing.sm,
+    rowGap: spacing.md,
   },
   countdown: { flexGrow: 1, flexBasis: 130 },
   onSky: { margin: -spacing.xs, backgroundColor: colors.scrim },
-  clearOfSun: { maxWidth: "72%" },
   line: {
     flexDirection: "row",
     flexWrap: "wrap",

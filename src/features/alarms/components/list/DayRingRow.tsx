@@ -38,36 +38,42 @@ export function DayRingRow({
       t("week.move.from", { time: timeText(alarm, uses24Hours) });
 
   return (
-    <View>
-      <View style={styles.row}>
+    <View style={styles.row}>
+      <View style={styles.words}>
         <ClockText
           time={time}
           variant="figure"
           color={leftOut ? "muted" : "text"}
         />
-        <View style={styles.buttons}>
-          {!leftOut && isListed(alarm) && (
-            <Button
-              tone="tonal"
-              label={t("week.move.action")}
-              aria-label={t("week.move.named", { name })}
-              onPress={onMove}
-            />
-          )}
-          <Button
-            tone="tonal"
-            label={t(`week.${action}`)}
-            aria-label={t(`week.${action}Named`, { name })}
-            onPress={onSkipOrRestore}
-          />
+        <View style={styles.under}>
+          <View style={styles.wrapping}>
+            {alarm.label !== "" && (
+              <Text color="muted">{isolated(alarm.label)}</Text>
+            )}
+            {note !== undefined && (
+              <Text variant="caption" color="primary">
+                {note}
+              </Text>
+            )}
+          </View>
         </View>
       </View>
-      {alarm.label !== "" && <Text color="muted">{isolated(alarm.label)}</Text>}
-      {note !== undefined && (
-        <Text variant="caption" color="primary">
-          {note}
-        </Text>
-      )}
+      <View style={styles.buttons}>
+        {!leftOut && isListed(alarm) && (
+          <Button
+            tone="tonal"
+            label={t("week.move.action")}
+            aria-label={t("week.move.named", { name })}
+            onPress={onMove}
+          />
+        )}
+        <Button
+          tone="tonal"
+          label={t(`week.${action}`)}
+          aria-label={t(`week.${action}Named`, { name })}
+          onPress={onSkipOrRestore}
+        />
+      </View>
     </View>
   );
 }
@@ -77,9 +83,12 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.xs,
+    gap: spacing.xs,
   },
+  words: { flexGrow: 1 },
+  // With no width of its own, a long label never pushes the buttons down.
+  under: { flexDirection: "row" },
+  wrapping: { width: 0, flexGrow: 1 },
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -65,7 +65,7 @@ export const StripDay = memo((props: Props): ReactNode => {
         color={quiet}
         style={styles.small}
       >
-        {isToday ? t("time.today") : weekdayName(fields.weekday, "short")}
+        {isToday ? t("time.todayShort") : weekdayName(fields.weekday, "short")}
       </Text>
       <Text
         variant="label"
