@@ -2,7 +2,8 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
 import { uses24HoursAtom } from "#/atoms/clock";
-import { clockFace } from "#/core/time/timeText";
+import { useLanguage } from "#/core/i18n/useLanguage";
+import { clockFace, timeText } from "#/core/time/timeText";
 import type { TimeOfDay } from "#/core/time/wallClock";
 
 import type { ColorName } from "../tokens";
@@ -17,22 +18,24 @@ interface Props {
 
 /** A time in large digits, with a small AM or PM where the phone uses them. */
 export function ClockText({ time, variant, color }: Props): ReactNode {
-  const { digits, period } = clockFace(time, useAtomValue(uses24HoursAtom));
+  useLanguage();
+  const uses24Hours = useAtomValue(uses24HoursAtom);
+  const { digits } = clockFace(time, uses24Hours);
+  // Some languages put the period first.
+  const [before, after] = timeText(time, uses24Hours).split(digits);
   const standsAlone = variant !== "figure";
+  const small = {
+    variant: variant === "giant" ? "title" : "body",
+    color,
+    maxFontSizeMultiplier: 1.2,
+  } as const;
   return (
     <Quantity accessible={standsAlone} centered={standsAlone}>
+      {before !== "" && <Text {...small}>{before}</Text>}
       <Text variant={variant} color={color}>
         {digits}
       </Text>
-      {period !== "" && (
-        <Text
-          variant={variant === "giant" ? "title" : "body"}
-          color={color}
-          maxFontSizeMultiplier={1.2}
-        >
-          {` ${period}`}
-        </Text>
-      )}
+      {after !== "" && <Text {...small}>{after}</Text>}
     </Quantity>
   );
 }

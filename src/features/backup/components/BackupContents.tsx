@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { savedAtom } from "#/atoms/saved";
+import { listText } from "#/core/text/listText";
 import { isolated } from "#/core/text/userText";
 import { fullDateText } from "#/core/time/timeText";
 import { localTime } from "#/core/time/wallClock";
@@ -55,9 +56,7 @@ export function BackupContents({ backup }: { backup: Backup }): ReactNode {
     sounds.find(({ id }) => id === defaultSoundId)?.name ??
     t(`sounds.${playableSound(defaultSoundId)}.name`);
   const listed = (names: string[]): string =>
-    names
-      .map((name) => isolated(freeName(name, [])))
-      .join(t("backup.nameSeparator"));
+    listText(names.map((name) => isolated(freeName(name, []))));
 
   return (
     // Focusable, so that a keyboard can scroll it.
