@@ -35,3 +35,15 @@ test("someone who refuses everything still gets in, and can test an alarm", asyn
   await act(() => phone.advance(1000));
   expect(screen.getByRole("timer")).toHaveTextContent("The test is late");
 });
+
+test("settings that cannot be read lead to the list, and not to Welcome", async () => {
+  const phone = new FakePhone();
+  phone.disk.get = (key) => {
+    if (key === "settings") throw new Error("EIO");
+  };
+  await phone.startApp();
+  renderApp(phone);
+  await tabsAtRest();
+  expect(screen.queryByText("Let it wake you")).toBeNull();
+  expect(screen.getByRole("tab", { name: "Alarms" })).toBeOnTheScreen();
+});
