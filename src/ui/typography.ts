@@ -42,3 +42,6 @@ export const maxTextScale: Partial<Record<TextVariant, number>> = {
   headline: 1.3,
   title: 1.6,
 };
+
+/** The same for text that lies over something in use. */
+export const FLOATING_TEXT_SCALE = 1.3;

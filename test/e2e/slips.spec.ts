@@ -37,3 +37,16 @@ test("the widest label leaves Start quest in reach, and Back closes Good morning
   // Sooner than it closes by itself.
   await expect(phone.button("Add alarm")).toBeVisible({ timeout: 5000 });
 });
+
+test("an error shows over an open sheet, and stays when it closes", async ({
+  phone,
+  page,
+}) => {
+  await phone.start({ alarms: [anAlarm()] });
+  await phone.tap("Nap");
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await phone.call("askForAlarm", { hour: 25 });
+  await page.getByRole("alert").click({ trial: true });
+  await phone.tap("Close");
+  await expect(page.getByRole("alert")).toBeVisible();
+});

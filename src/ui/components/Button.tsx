@@ -35,6 +35,7 @@ export interface ButtonProps extends Omit<TouchableProps, "children"> {
   icon?: IconName;
   tone?: keyof typeof TONES;
   size?: keyof typeof SIZES;
+  maxTextScale?: number;
 }
 
 /** Unlike Paper's, its label wraps, so large text loses no words. */
@@ -43,6 +44,7 @@ export function Button({
   icon,
   tone = "filled",
   size = "small",
+  maxTextScale,
   style,
   ...props
 }: ButtonProps): ReactNode {
@@ -59,7 +61,13 @@ export function Button({
       ]}
     >
       {icon && <Icon name={icon} size={22} color={ink} />}
-      <Text variant={variant} color={ink} centered style={styles.label}>
+      <Text
+        variant={variant}
+        color={ink}
+        centered
+        maxFontSizeMultiplier={maxTextScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { type ColorName, colors, radius, spacing } from "../tokens";
+import { FLOATING_TEXT_SCALE } from "../typography";
 import { Button, type ButtonProps } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -31,7 +32,7 @@ export function Notice({
   compact,
 }: Props): ReactNode {
   const { ground, ink } = TONES[tone];
-  const maxScale = compact ? 1.3 : undefined;
+  const maxScale = compact ? FLOATING_TEXT_SCALE : undefined;
   return (
     <View style={[styles.notice, { backgroundColor: ground }]}>
       <Icon name={icon} color={ink} />

@@ -5,9 +5,10 @@ import { Portal } from "react-native-paper";
 
 import { ringFlowShowsAtom } from "#/atoms/ring";
 
-import { colors } from "../tokens";
+import { colors, spacing } from "../tokens";
 import { Appear } from "./Appear";
 import { useLayer } from "./layers";
+import { LayerToast } from "./Toast";
 
 interface Props {
   title: string;
@@ -32,6 +33,7 @@ export function Overlay({ title, onClose, children }: Props): ReactNode {
     <Portal>
       <Appear {...dialog} style={styles.overlay}>
         {children}
+        {!dialog.inert && <LayerToast style={styles.toast} />}
       </Appear>
     </Portal>
   );
@@ -39,4 +41,11 @@ export function Overlay({ title, onClose, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+  // Clear of a footer and the home bar.
+  toast: {
+    position: "absolute",
+    left: spacing.base,
+    right: spacing.base,
+    bottom: 144,
+  },
 });

@@ -127,7 +127,7 @@ function Item({
 function Middle({ title, detail, children }: Words): ReactNode {
   return (
     <View style={styles.middle}>
-      <View style={styles.words}>
+      <View style={[styles.words, detail !== undefined && styles.roomy]}>
         <Text>{title}</Text>
         {detail !== undefined && (
           <View style={styles.detailLine}>
@@ -168,6 +168,7 @@ const styles = StyleSheet.create({
   chevron: { marginLeft: -spacing.md, marginRight: -spacing.xs },
   // If they could shrink too, Yoga would squeeze them and never wrap the control.
   words: { flexGrow: 1, maxWidth: "100%", paddingVertical: spacing.xs },
+  roomy: { minWidth: "45%" },
   // With no width of its own, the detail wraps and never pushes the control down.
   detailLine: { flexDirection: "row" },
   detail: { width: 0, flexGrow: 1 },

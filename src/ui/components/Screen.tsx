@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radius, spacing } from "../tokens";
+import { FLOATING_TEXT_SCALE } from "../typography";
 import { ActionBar, type ActionBarProps } from "./ActionBar";
 import { Button, type ButtonProps } from "./Button";
 import { type Exit, TitleBar } from "./TitleBar";
@@ -59,17 +60,12 @@ export function Screen({
         <View style={styles.fill}>
           {children}
           <View style={styles.floating}>
-            {mainAction && (
+            {(mainAction || secondAction) && (
               <View style={styles.actions}>
                 {secondAction && (
-                  <Button
-                    size="large"
-                    tone="tonal"
-                    {...secondAction}
-                    style={styles.action}
-                  />
+                  <FloatingButton tone="tonal" {...secondAction} />
                 )}
-                <Button size="large" {...mainAction} style={styles.action} />
+                {mainAction && <FloatingButton {...mainAction} />}
               </View>
             )}
             <Toast />
@@ -78,6 +74,17 @@ export function Screen({
         {footer && <ActionBar {...footer} />}
       </KeyboardAvoidingView>
     </View>
+  );
+}
+
+function FloatingButton(props: ButtonProps): ReactNode {
+  return (
+    <Button
+      size="large"
+      maxTextScale={FLOATING_TEXT_SCALE}
+      {...props}
+      style={styles.action}
+    />
   );
 }
 

@@ -16,6 +16,7 @@ import { useGuardedPress } from "./DoubleTapGuard";
 import { IconButton } from "./IconButton";
 import { useLayer } from "./layers";
 import { Text } from "./Text";
+import { LayerToast } from "./Toast";
 
 interface Props {
   title: string;
@@ -53,6 +54,7 @@ export function Sheet({
         behavior="padding"
         style={[styles.stage, { paddingTop: insets.top + spacing.base }]}
       >
+        {!dialog.inert && <LayerToast style={styles.toast} />}
         <Appear
           rise={64}
           {...dialog}
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  toast: { marginHorizontal: spacing.base, marginBottom: spacing.sm },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -10,10 +10,12 @@ interface Props {
   label: string;
   on: boolean;
   onChange(on: boolean): void;
+  /** Lies over the switch, whose taps pass through it. */
+  children?: ReactNode;
 }
 
 /** Material 3's switch. Paper draws the older, thinner one. */
-export function Switch({ label, on, onChange }: Props): ReactNode {
+export function Switch({ label, on, onChange, children }: Props): ReactNode {
   const slide = useGlide(on ? 1 : 0, motion.quick);
   const transform = useMemo(() => {
     const between = (...outputRange: number[]) =>
@@ -33,6 +35,7 @@ export function Switch({ label, on, onChange }: Props): ReactNode {
           style={[styles.thumb, on && styles.thumbOn, { transform }]}
         />
       </View>
+      {children}
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useAtom } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { toastAtom } from "#/atoms/toast";
@@ -9,8 +9,10 @@ import { SECOND_MS } from "#/core/time/units";
 import { useDelay } from "#/hooks/useDelay";
 
 import { colors, radius, spacing } from "../tokens";
+import { FLOATING_TEXT_SCALE } from "../typography";
 import { Appear } from "./Appear";
 import { Button } from "./Button";
+import { toastIsOverLayerAtom } from "./layers";
 import { Text } from "./Text";
 
 const SHOWN_MS = 8 * SECOND_MS;
@@ -20,14 +22,25 @@ const STILL = { animation: { scale: 0 } };
 /** Shows `toastAtom` on whichever screen is in front. */
 export function Toast(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
+  const isOverLayer = useAtomValue(toastIsOverLayerAtom);
   const isInFront = useIsFocused();
-  const dismiss = (): void => setToast(null);
-  useDelay(SHOWN_MS, dismiss, toast);
-  if (!toast || !isInFront) return null;
+  useDelay(SHOWN_MS, () => setToast(null), toast);
+  return isInFront && !isOverLayer && <Message />;
+}
 
+/** The same, over a sheet or an overlay. */
+export function LayerToast({ style }: Pick<ViewProps, "style">): ReactNode {
+  return useAtomValue(toastIsOverLayerAtom) && <Message style={style} />;
+}
+
+function Message({ style }: Pick<ViewProps, "style">): ReactNode {
+  const [toast, setToast] = useAtom(toastAtom);
+  if (!toast) return null;
+
+  const dismiss = (): void => setToast(null);
   const { text, isError, action } = toast;
   return (
-    <Appear key={text}>
+    <Appear key={text} style={style}>
       <Snackbar
         visible
         collapsable={false}
@@ -42,12 +55,17 @@ export function Toast(): ReactNode {
         contentStyle={styles.content}
       >
         <View style={styles.line}>
-          <Text role={isError ? "alert" : undefined} style={styles.text}>
+          <Text
+            role={isError ? "alert" : undefined}
+            maxFontSizeMultiplier={FLOATING_TEXT_SCALE}
+            style={styles.text}
+          >
             {text}
           </Text>
           {action && (
             <Button
               tone="text"
+              maxTextScale={FLOATING_TEXT_SCALE}
               label={action.label}
               onPress={() => {
                 dismiss();
