@@ -1,6 +1,9 @@
 import { use } from "react";
 import { AppRegistry, StatusBar } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
 
 import { App } from "#/app/App";
 import { startRoust } from "#/app/startRoust";
@@ -13,7 +16,7 @@ const starting = startRoust(createAndroidDevice());
 
 function Phone() {
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar barStyle="light-content" />
       <App store={use(starting)} />
     </SafeAreaProvider>
