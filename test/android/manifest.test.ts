@@ -92,7 +92,7 @@ test("a transfer carries the stored data and own sounds, and the cloud nothing",
     (kind) => elements(kind, rules)[0],
   );
   expect(elements("include", transfer)).toEqual([
-    '<include domain="file" path="async-storage/" />',
+    '<include domain="database" path="." />',
     '<include domain="device_file" path="sounds/" />',
   ]);
   expect(elements("include", cloud)).toEqual([]);
@@ -110,4 +110,8 @@ test("`npm run android` installs a release with the debug key, and no other rele
   expect(block(mode, types)).toContain("signingConfigs.debug");
   expect(block(mode, sources)).toContain("src/release/AndroidManifest.xml");
   expect(block("release", types)).not.toContain("debug");
+});
+
+test("an Arabic phone lays Roust's English out from left to right", () => {
+  expect(tagOf("MainApplication")).toContain('supportsRtl="false"');
 });
