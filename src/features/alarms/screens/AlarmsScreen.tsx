@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native";
 import { listedAlarmsAtom } from "#/atoms/alarms";
 import { nextCheckAtAtom } from "#/atoms/ring";
 import { storageTroubleAtom } from "#/atoms/saved";
-import type { ButtonProps } from "#/ui/components/Button";
+import { Button, type ButtonProps } from "#/ui/components/Button";
 import { EmptyState } from "#/ui/components/EmptyState";
 import { IconButton } from "#/ui/components/IconButton";
 import { CardColumn, Screen } from "#/ui/components/Screen";
