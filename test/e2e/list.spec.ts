@@ -50,6 +50,28 @@ test("after two quick deletes, Undo restores both", async ({ phone, page }) => {
   ]);
 });
 
+test("a swipe can start on the switch, and a short one presses nothing", async ({
+  phone,
+  page,
+}) => {
+  await phone.start({ alarms: [anAlarm({ label: "Gym" })] });
+  const toggle = page.getByRole("switch", { name: "Gym" });
+  async function dragLeft(target, distance) {
+    const { x, y } = await phone.centreOf(target);
+    await target.hover();
+    await page.mouse.down();
+    await page.mouse.move(x - distance, y, { steps: 8 });
+    await page.mouse.up();
+    await page.waitForTimeout(400);
+  }
+
+  await dragLeft(phone.button(/Gym/), 60);
+  await dragLeft(toggle, 60);
+  await expect(toggle).toBeChecked();
+  await dragLeft(toggle, 200);
+  await expect(phone.text("Deleted Gym")).toBeVisible();
+});
+
 test("a kill while Undo shows leaves no request", async ({ phone }) => {
   await phone.start({ alarms: [anAlarm({ label: "Gym" })] });
   await phone.swipeAway(/^Gym$/);

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { type Atom, useAtomValue, useSetAtom, useStore } from "jotai";
 import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { uses24HoursAtom } from "#/atoms/clock";
+import { useLanguage } from "#/core/i18n/useLanguage";
 import { alarmName } from "#/core/text/alarmText";
 import {
   deleteAlarmAtom,
@@ -11,11 +13,13 @@ import {
   switchAlarmAtom,
 } from "#/features/alarms/services/alarmActions";
 import type { Alarm } from "#/models/Alarm";
+import { Card } from "#/ui/components/Card";
 import { Switch } from "#/ui/components/Switch";
+import { Touchable } from "#/ui/components/Touchable";
 import { spacing } from "#/ui/tokens";
 
 import { AlarmSummary } from "./AlarmSummary";
-import { SwipeToDelete } from "./SwipeToDelete";
+import { type Swipe, SwipeToDelete } from "./SwipeToDelete";
 
 interface Props {
   alarmAtom: Atom<Alarm>;
@@ -24,28 +28,51 @@ interface Props {
 
 /** Only its contents follow the alarm, so a change sets up no gesture again. */
 export const AlarmRow = memo(({ alarmAtom, onHeight }: Props): ReactNode => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { id } = useStore().get(alarmAtom);
   const deleteAlarm = useSetAtom(deleteAlarmAtom);
+  const open = (): void => navigation.navigate("Editor", { alarmId: id });
+  // One element, so that a swipe redraws none of it.
+  const summary = <AlarmSummary alarmAtom={alarmAtom} />;
 
   return (
     <View
       onLayout={(event) => onHeight(alarmAtom, event.nativeEvent.layout.height)}
       style={styles.row}
     >
-      <SwipeToDelete
-        onPress={() => navigation.navigate("Editor", { alarmId: id })}
-        onDelete={() => deleteAlarm(id)}
-        style={styles.summary}
-        control={<AlarmSwitch alarmAtom={alarmAtom} />}
-      >
-        <AlarmSummary alarmAtom={alarmAtom} />
+      <SwipeToDelete onDelete={() => deleteAlarm(id)}>
+        {(swipe) => (
+          <Card>
+            <Touchable
+              accessibilityActions={[
+                { name: "delete", label: t("common.delete") },
+              ]}
+              onAccessibilityAction={({ nativeEvent }) => {
+                if (nativeEvent.actionName === "delete") void deleteAlarm(id);
+              }}
+              onPress={() => swipe.isUnderWay() || open()}
+              style={styles.summary}
+            >
+              {summary}
+              {swipe.sensor}
+            </Touchable>
+            <AlarmSwitch alarmAtom={alarmAtom} swipe={swipe} />
+          </Card>
+        )}
       </SwipeToDelete>
     </View>
   );
 });
 
-function AlarmSwitch({ alarmAtom }: Pick<Props, "alarmAtom">): ReactNode {
+function AlarmSwitch({
+  alarmAtom,
+  swipe,
+}: {
+  alarmAtom: Atom<Alarm>;
+  swipe: Swipe;
+}): ReactNode {
+  useLanguage();
   const navigation = useNavigation();
   const alarm = useAtomValue(alarmAtom);
   const switchAlarm = useSetAtom(switchAlarmAtom);
@@ -62,8 +89,10 @@ function AlarmSwitch({ alarmAtom }: Pick<Props, "alarmAtom">): ReactNode {
       <Switch
         label={alarmName(alarm, useAtomValue(uses24HoursAtom))}
         on={alarm.enabled}
-        onChange={change}
-      />
+        onChange={(on) => swipe.isUnderWay() || change(on)}
+      >
+        {swipe.sensor}
+      </Switch>
     </View>
   );
 }

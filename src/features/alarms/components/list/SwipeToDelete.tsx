@@ -1,47 +1,34 @@
 import { type ReactNode, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import {
-  AccessibilityInfo,
-  Animated,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from "react-native";
+import { AccessibilityInfo, Animated, StyleSheet, View } from "react-native";
 
-import { Card } from "#/ui/components/Card";
 import { Icon } from "#/ui/components/Icon";
-import { Touchable } from "#/ui/components/Touchable";
 import { colors, motion, radius, spacing } from "#/ui/tokens";
 
 import { SwipeSensor } from "./SwipeSensor";
 
 const DELETING_DISTANCE = 96;
 
-interface Props {
-  onPress(): void;
-  /** Resolves to false if the row is still there, and must spring back. */
-  onDelete(): Promise<boolean>;
-  style: StyleProp<ViewStyle>;
-  /** Lies over the card, and takes its own taps. */
-  control: ReactNode;
-  children: ReactNode;
+export interface Swipe {
+  /** Goes inside each control on which a swipe can start. */
+  sensor: ReactNode;
+  /** A mouse ends its swipe with a click, which must press nothing. */
+  isUnderWay(): boolean;
 }
 
-/** A card that opens on a tap, and goes with a swipe either way. */
-export function SwipeToDelete({
-  onPress,
-  onDelete,
-  style,
-  control,
-  children,
-}: Props): ReactNode {
-  const { t } = useTranslation();
+interface Props {
+  /** Resolves to false if the row is still there, and must spring back. */
+  onDelete(): Promise<boolean>;
+  children(swipe: Swipe): ReactNode;
+}
+
+/**
+ * The gesture library is slow to load. A sensor inside the row, unlike one
+ * around it, can be added after the first layout without mounting it again.
+ */
+export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
   const [offset] = useState(() => new Animated.Value(0));
-  // The gesture library loads once the list is laid out, and does not delay it.
   const [isLaidOut, setLaidOut] = useState(false);
   const [binShows, setBinShows] = useState(false);
-  // A mouse ends its swipe with a click.
   const isSwiping = useRef(false);
 
   function start(): void {
@@ -69,28 +56,12 @@ export function SwipeToDelete({
         </View>
       )}
       <Animated.View style={{ transform: [{ translateX: offset }] }}>
-        <Card>
-          <Touchable
-            accessibilityActions={[
-              { name: "delete", label: t("common.delete") },
-            ]}
-            onAccessibilityAction={({ nativeEvent }) => {
-              if (nativeEvent.actionName === "delete") void onDelete();
-            }}
-            onPress={() => isSwiping.current || onPress()}
-            style={style}
-          >
-            {children}
-            {isLaidOut && (
-              <SwipeSensor
-                offset={offset}
-                onStart={start}
-                onRelease={release}
-              />
-            )}
-          </Touchable>
-          {control}
-        </Card>
+        {children({
+          sensor: isLaidOut && (
+            <SwipeSensor offset={offset} onStart={start} onRelease={release} />
+          ),
+          isUnderWay: () => isSwiping.current,
+        })}
       </Animated.View>
     </View>
   );
