@@ -1,8 +1,9 @@
-import { useAtomValue } from "jotai";
+import { useStore } from "jotai";
 
 import { deviceAtom } from "#/atoms/device";
 import type { Device } from "#/core/device/Device";
 
+/** The device never changes, so nothing subscribes to it. */
 export function useDevice(): Device {
-  return useAtomValue(deviceAtom);
+  return useStore().get(deviceAtom);
 }
