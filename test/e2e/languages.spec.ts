@@ -36,7 +36,7 @@ test("a change of language reaches every open screen, and keeps a draft", async 
     words
       .join()
       .replace(/Roust|QR/g, "")
-      .match(/[a-z]+/gi),
+      .match(/[^,]*[a-z][^,]*/gi),
   ).toBeNull();
 
   await phone.tap("戻る");
