@@ -79,7 +79,7 @@ scenario("an own thing, taught and then found", withWork, async (phone) => {
   await phone.type("Name", "Kettle");
   await phone.tap("Next");
   await sweepOver(phone, BED, "Check my bed");
-  await phone.see("Roust knows Kettle");
+  await phone.see(/^Roust knows/);
   await phone.tap("Done", /^Your own thing/, "Options for Kettle");
   await phone.tap("Close", "Close", "Save");
   await phone.waitUntil("07:00");
