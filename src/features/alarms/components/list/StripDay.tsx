@@ -1,9 +1,7 @@
-import { useAtomValue } from "jotai";
+import type { TFunction } from "i18next";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { uses24HoursAtom } from "#/atoms/clock";
 import {
   clockFace,
   dateText,
@@ -33,13 +31,15 @@ export interface DayGlance extends Pick<DayRing, "leftOut"> {
 interface Props extends DayGlance {
   isToday: boolean;
   isNext: boolean;
+  // From the strip, since hooks in all seven days would slow the first screen.
+  uses24Hours: boolean;
+  t: TFunction;
   onPress(date: LocalDate): void;
 }
 
 export const StripDay = memo((props: Props): ReactNode => {
   const { date, time, leftOut, more, isToday, isNext, onPress } = props;
-  const { t } = useTranslation();
-  const uses24Hours = useAtomValue(uses24HoursAtom);
+  const { uses24Hours, t } = props;
   const fields = fieldsOf(date);
   const face = time && clockFace(time, uses24Hours);
   const marks = [
@@ -54,7 +54,7 @@ export const StripDay = memo((props: Props): ReactNode => {
       aria-label={t(`week.day.${leftOut ?? (time ? rings : "none")}`, {
         day: isToday ? t("time.today") : dateText(fields),
         time: time && timeText(time, uses24Hours),
-        count: more,
+        ...(more > 0 && { count: more }),
       })}
       onPress={() => onPress(date)}
       style={[styles.day, isNext && styles.next]}

@@ -3,8 +3,10 @@ import equal from "fast-deep-equal";
 import { atom, useAtomValue, useSetAtom } from "jotai";
 import { selectAtom } from "jotai/utils";
 import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { uses24HoursAtom } from "#/atoms/clock";
 import { deviceAtom } from "#/atoms/device";
 import { type LocalDate, localTime } from "#/core/time/wallClock";
 import { claimRoomAtom } from "#/features/alarms/services/alarmActions";
@@ -31,6 +33,8 @@ const glancesAtom = selectAtom(everyMinuteAtom, (glances) => glances, equal);
 
 /** The first ring of each of the next seven days. A day opens its sheet. */
 export function WeekStrip(): ReactNode {
+  const { t } = useTranslation();
+  const uses24Hours = useAtomValue(uses24HoursAtom);
   const navigation = useNavigation();
   const glances = useAtomValue(glancesAtom);
   const claimRoom = useSetAtom(claimRoomAtom);
@@ -57,6 +61,8 @@ export function WeekStrip(): ReactNode {
             {...glance}
             isToday={index === 0}
             isNext={glance === next}
+            uses24Hours={uses24Hours}
+            t={t}
             onPress={setOpenDate}
           />
         ))}
