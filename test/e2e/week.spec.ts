@@ -68,6 +68,10 @@ test("the day sheet moves, skips, restores and adds", async ({
   await phone.tap("Move");
   await expect(page.getByRole("alert")).toContainText("That time has passed");
   await phone.field("Hour").fill("09");
+  await phone.call("failWrites", true);
+  await phone.tap("Move");
+  await expect(page.getByRole("alert")).toContainText("Couldn’t save");
+  await phone.call("failWrites", false);
   await phone.tap("Move");
   await expect(phone.text("Moved from 07:00")).toBeVisible();
   await phone.tap("Skip Work");

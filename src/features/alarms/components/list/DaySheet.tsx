@@ -56,10 +56,7 @@ export function DaySheet({ date, onAdd, onClose }: Props): ReactNode {
               key={ring.alarm.id}
               ring={ring}
               onMove={() => setMovingId(ring.alarm.id)}
-              // The sheet would hide the toast that says why it was not saved.
-              onSkipOrRestore={async () =>
-                (await skipOrRestore(ring)) || onClose()
-              }
+              onSkipOrRestore={() => skipOrRestore(ring)}
             />
           ))}
           {rings.length > shown && (
@@ -82,13 +79,7 @@ export function DaySheet({ date, onAdd, onClose }: Props): ReactNode {
           onPress={() => setPausing(true)}
         />
       </Sheet>
-      {moving && (
-        <MoveSheet
-          ring={moving}
-          onClose={() => setMovingId(null)}
-          onNotSaved={onClose}
-        />
-      )}
+      {moving && <MoveSheet ring={moving} onClose={() => setMovingId(null)} />}
       {isPausing && (
         <PauseSheet
           from={date}

@@ -22,10 +22,9 @@ import { TimeEntry } from "../editor/TimeEntry";
 interface Props {
   ring: DayRing;
   onClose(): void;
-  onNotSaved(): void;
 }
 
-export function MoveSheet({ ring, onClose, onNotSaved }: Props): ReactNode {
+export function MoveSheet({ ring, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const uses24Hours = useAtomValue(uses24HoursAtom);
   const move = useSetAtom(moveRingAtom);
@@ -42,7 +41,6 @@ export function MoveSheet({ ring, onClose, onNotSaved }: Props): ReactNode {
     const outcome = time && (await move(ring, time));
     setHasPassed(outcome === "passed");
     if (outcome === "moved") onClose();
-    if (outcome === "notSaved") onNotSaved();
   }
 
   return (
