@@ -135,6 +135,17 @@ describe.each([
     await expectRingAt(phone, MONDAY_7H);
   });
 
+  test.each([
+    ["1970-01-01T00:00Z", "2027-01-11T23:00Z"],
+    ["2036-02-07T12:00Z", "2027-01-10T06:30Z"],
+  ])("outlives a boot at %s, then a wrong setting of %s", async (boot, set) => {
+    const phone = await evening({ repeatDays });
+    phone.reboot(0, Date.parse(boot));
+    await setTime(phone, set);
+    await setTime(phone, "2027-01-10T23:02Z");
+    await expectRingAt(phone, MONDAY_7H);
+  });
+
   test("saved in 1970 is not missed when the clock is corrected", async () => {
     const phone = await evening({ repeatDays, enabled: false });
     phone.reboot(0, 0);

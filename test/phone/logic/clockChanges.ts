@@ -6,7 +6,13 @@ import { followWallClock } from "./mirror";
 import { awaitAnswer, setLevel } from "./ringing";
 import { afterSilence } from "./ringTimers";
 import { type AlarmState, type ClockReading, dueAt, tell } from "./state";
-import { isAhead, undoMissesOfZone, undoWrongClock } from "./undo";
+import {
+  doubtReturnedTo,
+  isAhead,
+  undoMissesOfZone,
+  undoThePast,
+  undoWhatCameTooSoon,
+} from "./undo";
 
 const SMALLEST_SET_MS = 2 * SECOND_MS;
 const GUARDED_MS = 30 * MINUTE_MS;
@@ -82,14 +88,15 @@ function afterBoot(state: AlarmState, lastSeen: number): void {
     setLevel(ring, ring.volume.level);
     ring.gentleUntil = 0;
   }
-  if (
-    doubtsCorrected(state, lastSeen).some(
-      ({ isBoot }) => seen.now < lastSeen || isBoot,
-    )
-  ) {
+  const isCorrection =
+    seen.now < lastSeen
+      ? doubtReturnedTo(state)
+      : doubtsCorrected(state, lastSeen).some(({ isBoot }) => isBoot);
+  if (isCorrection) {
     afterClockSet(state, lastSeen);
     return addDoubt(state, seen.now, true);
   }
+  undoWhatCameTooSoon(state);
   addDoubt(state, lastSeen, true);
   if (seen.now >= lastSeen) return;
   moveTimers(state, (at, latestAt) => [
@@ -107,7 +114,11 @@ function afterClockSet(state: AlarmState, expected: number): void {
       ? [Math.min(moved, latestAt), null]
       : [moved, latestAt];
   });
-  corrected.forEach((doubt) => undoWrongClock(state, doubt));
+  for (const doubt of corrected)
+    if (!doubt.wentForward) undoThePast(state, doubt);
+  undoWhatCameTooSoon(state);
+  for (const entry of state.mirror)
+    entry.since = Math.min(entry.since, state.seen.now);
   doubtSetting(state, expected);
   markWhatIsAhead(state);
 }
