@@ -2,12 +2,20 @@ import { i18n } from "#/core/i18n";
 import { bestLanguage } from "#/core/i18n/translations";
 
 import type { Handset } from "../../test/phone/Handset";
+import type { PhoneLocale } from "../../test/phone/memory";
 
 const PATIENCE_MS = 300;
 
-/** "sv-SE,de-CH" as a list. Throws a RangeError if one is no language tag. */
-export function languagesIn(list: string): string[] {
-  return Intl.getCanonicalLocales(list.replaceAll("_", "-").split(/\s*,\s*/));
+/** From a list such as "sv-SE,de-CH". Throws a RangeError on a malformed tag. */
+export function localeIn(list: string): PhoneLocale {
+  const tags = list.replaceAll("_", "-").split(/\s*,\s*/);
+  const first = new Intl.Locale(tags[0] ?? "") as Intl.Locale & {
+    getWeekInfo?(): { firstDay: number };
+  };
+  return {
+    languages: Intl.getCanonicalLocales(tags),
+    firstWeekday: (first.getWeekInfo?.().firstDay ?? 0) % 7,
+  };
 }
 
 /** The browser takes its fonts, line breaks and speech from `lang`. */

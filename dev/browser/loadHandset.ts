@@ -1,7 +1,7 @@
 import { Handset } from "../../test/phone/Handset";
 import { freshMemory, type PhoneMemory } from "../../test/phone/memory";
 import type { TimeSource } from "../../test/phone/PhoneClock";
-import { languagesIn } from "./language";
+import { localeIn } from "./language";
 
 const MEMORY_KEY = "devPhone";
 
@@ -72,7 +72,7 @@ function settingsIn(query: URLSearchParams): Partial<PhoneMemory> {
     ...(atMillis && { wallOffset: atMillis - timeSource.read() }),
     ...(zone && { zone: checkedZone(zone) }),
     ...(hours && { uses24Hours: hours === "24" }),
-    ...(locale && { languages: languagesIn(locale) }),
+    ...(locale && localeIn(locale)),
   };
 }
 

@@ -6,7 +6,7 @@ import type { Handset, PhoneButton } from "../../test/phone/Handset";
 import type { AlarmRequest, Call } from "../../test/phone/logic/state";
 import type { AlarmExtras } from "../../test/phone/PhoneAssistant";
 import type { Lens } from "../camera/Lens";
-import { languagesIn } from "./language";
+import { localeIn } from "./language";
 import { checkedZone } from "./loadHandset";
 
 interface PhoneState {
@@ -72,7 +72,7 @@ export function phoneApi(
     },
     setTime: (ms) => handset.setTime(ms),
     setTimeZone: (zone) => handset.changeClock({ zone: checkedZone(zone) }),
-    setLocale: (list) => handset.setLanguages(languagesIn(list)),
+    setLocale: (list) => handset.setLocale(localeIn(list)),
     press: (button) => handset.press(button),
     lock: () => display.setLocked(true),
     unlock: () => display.setLocked(false),

@@ -7,7 +7,7 @@ import { fieldsOf } from "#/core/time/wallClock";
 import { Accelerometer } from "./Accelerometer";
 import { AlarmService } from "./AlarmService";
 import { askedCheck, type Call, sunriseOf } from "./logic/state";
-import type { PhoneMemory } from "./memory";
+import type { PhoneLocale, PhoneMemory } from "./memory";
 import { PhoneAssistant } from "./PhoneAssistant";
 import { PhoneClock, type TimeSource } from "./PhoneClock";
 import { PhoneDisplay } from "./PhoneDisplay";
@@ -105,8 +105,8 @@ export class Handset {
     this.clock.changed.emit();
   }
 
-  setLanguages(tags: string[]): void {
-    this.memory.languages = tags;
+  setLocale(locale: Partial<PhoneLocale>): void {
+    Object.assign(this.memory, locale);
     this.clock.changed.emit();
     this.changed.emit();
   }

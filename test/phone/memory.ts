@@ -29,6 +29,8 @@ export interface PhoneMemory {
   voiceRequests: VoiceRequest[];
 }
 
+export type PhoneLocale = Pick<PhoneMemory, "languages" | "firstWeekday">;
+
 export function freshMemory(overrides: Partial<PhoneMemory>): PhoneMemory {
   return {
     wallOffset: 0,

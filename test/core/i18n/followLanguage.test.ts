@@ -12,7 +12,7 @@ function following(translations) {
   const log = { error: jest.fn() };
   followLanguage({ ...handset, log }, translations);
   async function setTo(...tags) {
-    handset.setLanguages(tags);
+    handset.setLocale({ languages: tags });
     await settled();
     return t("common.save");
   }
