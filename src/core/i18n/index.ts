@@ -1,7 +1,7 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { en } from "./locales/en";
+import en from "./locales/en/translation.json";
 import { ENGLISH } from "./translations";
 
 declare module "i18next" {
@@ -17,6 +17,9 @@ void i18n.init({
   fallbackLng: ENGLISH,
   resources: { en: { translation: en } },
   initAsync: false,
+  // Said outright, these spare each look-up a guess at whether its key is prose.
+  keySeparator: ".",
+  nsSeparator: false,
   interpolation: { escapeValue: false },
 });
 

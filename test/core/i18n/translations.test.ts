@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from "node:fs";
 
-import { i18n } from "#/core/i18n";
 import { ENGLISH, TRANSLATIONS } from "#/core/i18n/translations";
 
 const LOCALES = "src/core/i18n/locales";
@@ -28,13 +27,7 @@ const flatten = (tree, path = []) =>
       );
 
 const textOf = (language) =>
-  new Map(
-    flatten(
-      language === ENGLISH
-        ? i18n.getResourceBundle(ENGLISH, "translation")
-        : JSON.parse(read(`${LOCALES}/${language}/translation.json`)),
-    ),
-  );
+  new Map(flatten(JSON.parse(read(`${LOCALES}/${language}/translation.json`))));
 
 function stringsOf(language) {
   const folder = language === ENGLISH ? "values" : `values-${language}`;
