@@ -9,3 +9,9 @@ declare module "react-native" {
     inert?: boolean;
   }
 }
+
+// Globals that its types leave out too.
+declare global {
+  function requestIdleCallback(callback: () => void): number;
+  function cancelIdleCallback(task: number): void;
+}
