@@ -44,7 +44,7 @@ export function loadHandset(): Handset {
   }
   // Android writes its mirror on another thread, so no frame waits for this.
   handset.changed.listen(() => {
-    if (isSaved) requestAnimationFrame(() => setTimeout(save));
+    if (isSaved) requestIdleCallback(save, { timeout: 250 });
     isSaved = false;
   });
   addEventListener("pagehide", save);

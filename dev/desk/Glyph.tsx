@@ -1,9 +1,9 @@
 import glyphs from "@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json";
 import type { ReactNode } from "react";
 
-import type { IconName } from "#/ui/components/Icon";
+export type GlyphName = keyof typeof glyphs;
 
-export function Glyph({ name }: { name: IconName }): ReactNode {
+export function Glyph({ name }: { name: GlyphName }): ReactNode {
   return (
     <i
       aria-hidden

@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { IconName } from "#/ui/components/Icon";
-
-import { Glyph } from "../desk/Glyph";
+import { Glyph, type GlyphName } from "../desk/Glyph";
 
 export function Group(props: {
   title: string;
@@ -17,7 +15,7 @@ export function Group(props: {
 }
 
 interface ControlProps {
-  icon?: IconName;
+  icon?: GlyphName;
   label: string;
   disabled?: boolean;
   onClick(): void;

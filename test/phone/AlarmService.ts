@@ -16,6 +16,7 @@ import {
   type ClockReading,
   emptyState,
   isSounding,
+  nextCheckAt,
   requestsOf,
 } from "./logic/state";
 import { VolumeGuard } from "./logic/VolumeGuard";
@@ -139,8 +140,12 @@ export class AlarmService {
 
   private awaitNextWakeUp(): void {
     const { state } = this;
-    const requestMs =
-      (requestsOf(state)[0]?.atMillis ?? Infinity) - state.seen.now;
+    const firstRequestAt = state.mirror.reduce(
+      (first, { next, sunriseAt }) =>
+        Math.min(first, next?.atMillis ?? first, sunriseAt ?? first),
+      nextCheckAt(state) ?? Infinity,
+    );
+    const requestMs = firstRequestAt - state.seen.now;
     const tickMs = isSounding(state)
       ? Math.min(TICK_MS, msToNextTimer(state))
       : Infinity;

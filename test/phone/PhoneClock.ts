@@ -83,7 +83,11 @@ export class PhoneClock implements Clock {
   }
 
   private nextTimer(): Timer | undefined {
-    return [...this.timers].sort((a, b) => a.dueAt - b.dueAt)[0];
+    let next: Timer | undefined;
+    for (const timer of this.timers) {
+      if (!next || timer.dueAt < next.dueAt) next = timer;
+    }
+    return next;
   }
 
   private awaitNextTimer(): void {

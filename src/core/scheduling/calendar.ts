@@ -38,6 +38,12 @@ export interface Due {
   atMillis: number;
 }
 
+/** A pause or a ring compiles an alarm again, and seldom changes its 400 dates. */
+const timedDates = new WeakMap<
+  LocalDate[],
+  { key: string; added: LocalDateTime[] }
+>();
+
 /** A one-off compiles to every day, of which only the first is rung. */
 export function calendarOf(
   schedule: Schedule,
@@ -54,10 +60,16 @@ export function calendarOf(
   const moved = Object.keys(moves).filter(
     (date) => cycle && firstCycleDate(cycle, omitted, dayOf(date)) === date,
   );
-  const added = [...new Set([...dates, ...moved])]
-    .filter((date) => !skips.has(date))
-    .sort()
-    .map((date) => `${date}T${moves[date] ?? time}`);
+  const key = JSON.stringify([time, [...skips], moves, moved]);
+  const known = timedDates.get(dates);
+  const added =
+    known?.key === key
+      ? known.added
+      : [...new Set([...dates, ...moved])]
+          .filter((date) => !skips.has(date))
+          .sort()
+          .map((date) => `${date}T${moves[date] ?? time}`);
+  timedDates.set(dates, { key, added });
   return { cycle, added, omitted: [...omitted, ...moved.map(wholeDay)] };
 }
 
