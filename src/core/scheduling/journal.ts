@@ -40,7 +40,8 @@ export function applyEvents(
 }
 
 function seenFrom(now: number, entry: JournalEntry): JournalEntry {
-  const isAhead = Date.parse(entry.seenAt) > now + CLOCK_SLACK_MS;
+  const isAhead =
+    Date.parse(entry.seenAt) > now + (entry.leftAhead ? 0 : CLOCK_SLACK_MS);
   return { ...entry, leftAhead: isAhead || undefined };
 }
 

@@ -125,7 +125,9 @@ function afterClockSet(state: AlarmState, expected: number): void {
 
 function markWhatIsAhead(state: AlarmState): void {
   for (const record of state.records) {
-    record.leftAhead = isAhead(state, record.seenAt);
+    record.leftAhead =
+      isAhead(state, record.seenAt) ||
+      (record.leftAhead && record.seenAt > state.seen.now);
   }
   tell(state, { type: "clockSet" });
 }

@@ -100,7 +100,8 @@ export class Version {
     if (!record?.enabled) return;
     const isOwn =
       record.purpose || ringOn(midnightOf(wall), record, []) === wall;
-    if (!isOwn) return;
+    // A save that never got through is answered by a later ring of the old one.
+    if (!isOwn && (missed || this.dueAt > at)) return;
     this.replan(Math.max(at, time.now - HOUR));
     if (repeats(record) || (!isOnce(record) && this.awaited !== null)) return;
     const wasOwed = this.spent === "no";
