@@ -86,6 +86,7 @@ export class ExpectedAlarm {
       record && isOnce(record) && (meant === null || wall < meant);
     if (
       this.isCertain &&
+      !this.model.cause &&
       !this.versions.some(isEarly) &&
       this.rung.at(-1)?.saves.includes(this.saves)
     ) {

@@ -98,7 +98,8 @@ export class Model {
       each.byWrongClock = false;
     }
     for (const version of this.versions) {
-      if (time.uptime - this.wrongSince < DAY) version.clockCorrected();
+      if (time.uptime - this.wrongSince < DAY)
+        version.clockCorrected(backByMs > 0);
       if (version.last?.byWrongClock) version.last = null;
       // What lies an hour behind was the wrong clock's to ring.
       if (version.dueAt <= now - HOUR && !version.timerAt) version.replan();

@@ -106,7 +106,9 @@ export class Version {
     if (repeats(record) || (!isOnce(record) && this.awaited !== null)) return;
     const wasOwed = this.spent === "no";
     this.spent = isCertain && !missed ? "yes" : "maybe";
-    this.last = wasOwed ? { wall, missed, byWrongClock: !time.isRight } : null;
+    this.last = wasOwed
+      ? { wall, at, missed, byWrongClock: !time.isRight }
+      : null;
   }
 
   /** It has rung in a zone nearby, or is a one-off too late for an earlier date. */
@@ -138,8 +140,15 @@ export class Version {
     this.reviveIf((last) => last.missed && !last.byWrongClock, 0);
   }
 
-  clockCorrected() {
-    this.reviveIf((last) => last.byWrongClock, 10 * MINUTE);
+  clockCorrected(wasAhead) {
+    const cameTooSoon = ({ wall, at }) =>
+      wasAhead
+        ? at > this.time.now + 10 * MINUTE
+        : midnightOf(wall) < midnightOf(this.meant);
+    this.reviveIf(
+      (last) => last.byWrongClock && cameTooSoon(last),
+      10 * MINUTE,
+    );
   }
 
   isListedAs(row) {
