@@ -56,7 +56,8 @@ const DEVICE_CLOCK = "Hermes keeps a stale time zone. Use the device's clock.";
 
 module.exports = [
   { ignores: ["android/", "build/", "test-results/"] },
-  // The Flow block does not run on ESLint 9, and there is no Flow here.
+  // There is no Flow here. The preset still loads that plugin, so package.json
+  // overrides it with a release that supports ESLint 9.
   ...reactNative.filter((block) => !block.plugins?.["ft-flow"]).map(alsoForMts),
   {
     plugins: { "simple-import-sort": importSort },
