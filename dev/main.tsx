@@ -10,12 +10,11 @@ import { startRoust } from "#/app/startRoust";
 import type { Device } from "#/core/device/Device";
 
 import { withFaults } from "../test/phone/faults";
-import { browserFiles } from "./browser/files";
+import { browserFiles, downloads } from "./browser/files";
 import { connectInput } from "./browser/input";
 import { markLanguage, translationFetched } from "./browser/language";
 import { loadHandset } from "./browser/loadHandset";
 import { phoneApi } from "./browser/phoneApi";
-import { downloads } from "./browser/sharing";
 import { browserSounds } from "./browser/sounds";
 import { connectSpeaker } from "./browser/speaker";
 import { browserCamera } from "./camera/browserCamera";

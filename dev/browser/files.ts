@@ -1,4 +1,5 @@
 import type { Files } from "#/core/device/Files";
+import type { Picture, Sharing } from "#/core/device/Sharing";
 
 function textOf(file: File): Promise<string> {
   const reader = new FileReader();
@@ -19,23 +20,39 @@ export function chooseFile(accept = ""): Promise<File | undefined> {
   });
 }
 
+function download(name: string, url: string): void {
+  const link = document.createElement("a");
+  link.href = url;
+  link.download = name;
+  link.click();
+}
+
 export const browserFiles: Files = {
   async choose() {
     const file = await chooseFile();
     if (!file) return null;
     return {
       bytes: file.size,
-      readText: async (maxBytes) => (file.size > maxBytes ? null : textOf(file)),
+      readText: async (maxBytes) =>
+        file.size > maxBytes ? null : textOf(file),
     };
   },
   async saveJson(name, text) {
-    const link = document.createElement("a");
-    link.href = URL.createObjectURL(
+    const url = URL.createObjectURL(
       new Blob([text], { type: "application/json" }),
     );
-    link.download = name;
-    link.click();
-    URL.revokeObjectURL(link.href);
+    download(name, url);
+    URL.revokeObjectURL(url);
     return true;
   },
+};
+
+async function downloadPicture({ name, pngBase64 }: Picture): Promise<void> {
+  download(`${name}.png`, `data:image/png;base64,${pngBase64}`);
+}
+
+/** A download stands in for both the share sheet and the printer. */
+export const downloads: Sharing = {
+  share: downloadPicture,
+  print: downloadPicture,
 };

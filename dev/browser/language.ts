@@ -4,7 +4,7 @@ import { bestLanguage } from "#/core/i18n/translations";
 import type { Handset } from "../../test/phone/Handset";
 import type { PhoneLocale } from "../../test/phone/memory";
 
-const PATIENCE_MS = 300;
+const TRANSLATION_WAIT_MS = 300;
 
 /** From a list such as "sv-SE,de-CH". Throws a RangeError on a malformed tag. */
 export function localeIn(list: string): PhoneLocale {
@@ -32,6 +32,6 @@ export async function translationFetched(handset: Handset): Promise<void> {
   if (language === i18n.language || handset.alarms.sound()) return;
   await new Promise((resolve) => {
     i18n.on("languageChanged", resolve);
-    setTimeout(resolve, PATIENCE_MS);
+    setTimeout(resolve, TRANSLATION_WAIT_MS);
   });
 }

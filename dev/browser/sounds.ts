@@ -1,5 +1,6 @@
 import type { Sounds } from "#/core/device/Sounds";
 import { SECOND_MS } from "#/core/time/units";
+import { toHex } from "#/models/fields";
 
 import type { Handset } from "../../test/phone/Handset";
 import { pickTone } from "../desk/tonePicker";
@@ -15,10 +16,7 @@ function keyOf(id: string): string {
 /** The same id as `SoundFolder.kt` gives. */
 async function idOf(audio: Blob): Promise<string> {
   const hash = await crypto.subtle.digest("SHA-256", await audio.arrayBuffer());
-  const hex = Array.from(new Uint8Array(hash, 0, 16), (byte) =>
-    byte.toString(16).padStart(2, "0"),
-  );
-  return `own-${hex.join("")}`;
+  return `own-${toHex(new Uint8Array(hash, 0, 16))}`;
 }
 
 /** Its length in milliseconds, or 0 if it will not play. */

@@ -66,7 +66,7 @@ export function connectSpeaker(handset: Handset): Feedback {
   follow();
 
   return {
-    // A desk has nothing to vibrate.
+    // A desktop browser cannot vibrate.
     haptic() {},
     audition(file, volume) {
       auditioned = { file, volume };

@@ -13,7 +13,6 @@ import { repeatPaced } from "#/core/vision/repeatPaced";
 
 import { useFrames } from "../../test/phone/useFrames";
 import type { Lens, Subject } from "./Lens";
-import { LivePicture } from "./LivePicture";
 import type { Fit, Picture } from "./scene/drawPicture";
 import { drawSubject } from "./scene/drawSubject";
 import { SCENE_SIDE } from "./scene/pen";
@@ -57,7 +56,7 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
         (cause) => void (watching && onFailure("modelFailed", cause)),
       );
     };
-    // The view before this one looks away after this one has rendered.
+    // Not `subject`, which is stale if the previous view cleared it on unmounting.
     const stopFilming = repeatPaced(periodMs, () => take(lens.state().subject));
     const stopListening = lens.glimpsed.listen((seen) => {
       // No frame of the room may come between two scripted ones.
@@ -71,7 +70,7 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
     };
   }, [lens, periodMs, fit, condition, subject]);
 
-  // Or the next quest would pass by itself.
+  // A subject left in view would pass the next quest by itself.
   useEffect(() => () => lens.lookAway(), [lens]);
 
   return (
@@ -87,4 +86,13 @@ export function Viewfinder<Reading>(props: Props<Reading>): ReactNode {
       )}
     </div>
   );
+}
+
+/** The webcam at its own pace, over the few frames that are read. */
+function LivePicture({ stream }: { stream: MediaStream }): ReactNode {
+  const video = useRef<HTMLVideoElement>(null);
+  useEffect(() => {
+    if (video.current) video.current.srcObject = stream;
+  }, [stream]);
+  return <video ref={video} autoPlay muted playsInline />;
 }

@@ -9,7 +9,7 @@ import wasmUrl from "zxing-wasm/full/zxing_full.wasm?url";
 
 import type { CodeFormat, ScannedCode } from "#/core/device/Camera";
 
-// Or it would come from a CDN.
+// By default, ZXing fetches its WebAssembly from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 
 /** ZXing's name for each format that the phone's scanner reads. */

@@ -2,7 +2,7 @@ import type { SoundId } from "#/models/Sound";
 
 import { square, struck, sweep, swell, type Voice } from "./voices";
 
-export interface Note {
+interface Note {
   start: number;
   length: number;
   voice: Voice;

@@ -1,7 +1,10 @@
-import { atom } from "jotai";
+import { atom, type Getter } from "jotai";
+import uuid from "react-native-uuid";
 
 import type { ScheduleContext } from "#/core/scheduling/upcoming";
-import { isListed } from "#/models/Alarm";
+import { toIso } from "#/core/time/units";
+import { localTime } from "#/core/time/wallClock";
+import { type Alarm, isListed, newAlarm } from "#/models/Alarm";
 
 import { clockReadingAtom } from "./clock";
 import { deviceAtom } from "./device";
@@ -39,3 +42,25 @@ export const scheduleContextAtom = atom<ScheduleContext>((get) => ({
   pause: get(savedSettingsAtom).pause,
   journal: get(journalAtom),
 }));
+
+/** A nap or a test, not yet saved, that is due after this much real time. */
+export function timedAlarm(
+  get: Getter,
+  fields: Required<Pick<Alarm, "purpose" | "label">>,
+  delayMs: number,
+): Alarm {
+  const { clock } = get(deviceAtom);
+  const now = clock.now();
+  const { hour, minute } = localTime(now + delayMs, clock);
+  return newAlarm(
+    {
+      ...fields,
+      id: uuid.v4(),
+      hour,
+      minute,
+      createdAt: toIso(now),
+      nextTriggerAt: toIso(now + delayMs),
+    },
+    get(savedSettingsAtom),
+  );
+}

@@ -21,11 +21,16 @@ export const sayNotSavedAtom = atom(null, (_get, set, error: unknown) => {
   set(toastAtom, { text: t("common.notSavedToast"), isError: true });
 });
 
-/** For a change made in one tap. A toast says so if it cannot be written. */
+/** For a change made in one tap. Resolves to false, with a toast, if it is not written. */
 export const saveSettingsAtom = atom(
   null,
-  (get, set, fields: Partial<Settings>) =>
-    get(changeSettingsAtom)((settings) => ({ ...settings, ...fields })).catch(
-      (error: unknown) => set(sayNotSavedAtom, error),
-    ),
+  async (get, set, fields: Partial<Settings>) => {
+    try {
+      await get(changeSettingsAtom)((settings) => ({ ...settings, ...fields }));
+      return true;
+    } catch (error) {
+      set(sayNotSavedAtom, error);
+      return false;
+    }
+  },
 );

@@ -54,6 +54,11 @@ export function targetIdOf(step: QuestStep): string | undefined {
     return step.thingId;
 }
 
+/** What takes the place of a step that cannot be read or run. */
+export function hardMath(id: string): StepOf<"math"> {
+  return { id, type: "math", difficulty: "hard", problemCount: 5 };
+}
+
 /** Why a step was replaced by hard math. */
 export const SWAP_REASONS = [
   "cameraDenied",

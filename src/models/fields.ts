@@ -46,3 +46,11 @@ export const instantSchema = v.pipe(
     (text) => isDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)),
   ),
 );
+
+/** Bytes as they are stored: two lower-case digits each. */
+export function toHex(bytes: Iterable<number>): string {
+  const digits = Array.from(bytes, (byte) =>
+    byte.toString(16).padStart(2, "0"),
+  );
+  return digits.join("");
+}

@@ -57,15 +57,15 @@ export async function shownApp(stored) {
 }
 
 /** The same, with an alarm of this chain ringing. */
-export async function ringing(quests, qrCodes = []) {
-  const app = await shownApp({ alarms: [anAlarm({ quests })], qrCodes });
+export async function ringing(quests, stored = {}) {
+  const app = await shownApp({ alarms: [anAlarm({ quests })], ...stored });
   await act(() => app.phone.advanceTo("2027-01-11T07:00Z"));
   return app;
 }
 
 /** The same, at its first step. */
-export async function questing(quests, qrCodes) {
-  const app = await ringing(quests, qrCodes);
+export async function questing(quests, stored) {
+  const app = await ringing(quests, stored);
   await press("Start quest");
   return app;
 }

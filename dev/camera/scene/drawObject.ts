@@ -1,7 +1,7 @@
 import type { FrameLabel } from "#/core/device/Camera";
 import { isAliasOf, OBJECT_CLASSES } from "#/models/ObjectClass";
 
-import { apart, type Pen, SCENE_SIDE, shaded } from "./pen";
+import { type Pen, SCENE_SIDE, shaded, withSavedState } from "./pen";
 
 const CHINA = ["#f6ece2", "#d8d4e0", "#85849f"];
 const STEEL = ["#e2e2ec", "#666a86"];
@@ -78,7 +78,7 @@ export function drawObject(pen: Pen, labels: FrameLabel[]): void {
     .find(Boolean);
   if (!drawing) return;
 
-  apart(pen, () => {
+  withSavedState(pen, () => {
     pen.translate(SCENE_SIDE / 2 - 160, 200);
     pen.scale(3.2, 3.2);
     pen.fillStyle = shaded(pen.createLinearGradient(30, 0, 115, 0), [

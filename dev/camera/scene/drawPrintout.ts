@@ -1,6 +1,6 @@
 import type { BarcodeSymbol } from "zxing-wasm/full";
 
-import { apart, type Pen, SCENE_SIDE, shaded } from "./pen";
+import { type Pen, SCENE_SIDE, shaded, withSavedState } from "./pen";
 
 const PAPER = 330;
 const CODE = 250;
@@ -13,7 +13,7 @@ export function drawPrintout(pen: Pen, symbol: BarcodeSymbol): void {
     if (level === 0) ink.rect(index % width, Math.floor(index / width), 1, 1);
   });
 
-  apart(pen, () => {
+  withSavedState(pen, () => {
     pen.translate(SCENE_SIDE / 2, SCENE_SIDE / 2 - 10);
     pen.rotate(-0.04);
     pen.fillStyle = "#0d0f1c50";

@@ -13,7 +13,7 @@ export function shaded(
 }
 
 /** Whatever `draw` sets on the pen ends with it. */
-export function apart(pen: Pen, draw: () => void): void {
+export function withSavedState(pen: Pen, draw: () => void): void {
   pen.save();
   draw();
   pen.restore();

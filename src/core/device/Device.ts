@@ -5,7 +5,6 @@ import type { Clock } from "./Clock";
 import type { Display } from "./Display";
 import type { Feedback } from "./Feedback";
 import type { Files } from "./Files";
-import type { Languages } from "./Languages";
 import type { Motion } from "./Motion";
 import type { Permissions } from "./Permissions";
 import type { Sharing } from "./Sharing";
@@ -17,6 +16,11 @@ export type Cancel = () => void;
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+}
+
+export interface Languages {
+  /** The phone's language list, as "de-CH". One chosen for Roust alone is first. */
+  preferred(): string[];
 }
 
 export interface Randomness {

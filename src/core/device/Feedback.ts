@@ -1,6 +1,6 @@
 import type { Cancel } from "./Device";
 
-export type Haptic = "tick" | "success" | "failure";
+type Haptic = "tick" | "success" | "failure";
 
 export interface Feedback {
   haptic(kind: Haptic): void;

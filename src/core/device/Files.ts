@@ -1,4 +1,4 @@
-export interface ChosenFile {
+interface ChosenFile {
   /** Not every source tells. */
   bytes: number | null;
   /** Gives null as soon as the file proves longer than `maxBytes`. */

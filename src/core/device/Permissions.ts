@@ -24,4 +24,4 @@ export interface Permissions {
 }
 
 /** `blocked`: the system no longer asks, so only its settings can grant it. */
-export type PromptAnswer = "granted" | "denied" | "blocked";
+type PromptAnswer = "granted" | "denied" | "blocked";

@@ -6,7 +6,7 @@ export interface PickedSound {
   bytes: number | null;
 }
 
-export interface KeptSound {
+interface KeptSound {
   /** Made from the content, so the same audio has the same id on any phone. */
   id: string;
   durationMs: number;

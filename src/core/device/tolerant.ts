@@ -6,7 +6,7 @@ import type { Cancel, Device } from "./Device";
 type Spares = { [Part in keyof Device]?: Partial<Device[Part]> };
 
 const nothing = (): void => {};
-const neverHeard = (): Cancel => nothing;
+const nothingToCancel = (): Cancel => nothing;
 
 /** What stands in when a call throws, for each call that ringing can do without. */
 const SPARES: Spares = {
@@ -20,12 +20,12 @@ const SPARES: Spares = {
     },
     uses24Hours: () => true,
     firstWeekday: () => 0,
-    onChange: neverHeard,
+    onChange: nothingToCancel,
   },
   languages: { preferred: () => [] },
-  scheduler: { canScheduleExact: () => false, onChange: neverHeard },
+  scheduler: { canScheduleExact: () => false, onChange: nothingToCancel },
   permissions: {
-    // No warning on a guess, and no quest that waits for a camera.
+    // Granted, so that nothing warns on a guess. Camera quests become hard math.
     granted: () => ({
       notifications: true,
       fullScreen: true,
@@ -37,15 +37,15 @@ const SPARES: Spares = {
     }),
   },
   display: {
-    onVisibilityChange: neverHeard,
-    onBack: neverHeard,
-    onKey: neverHeard,
+    onVisibilityChange: nothingToCancel,
+    onBack: nothingToCancel,
+    onKey: nothingToCancel,
     heartbeat: nothing,
     showOverLockScreen: nothing,
     setBrightness: nothing,
   },
-  assistant: { onRequest: neverHeard, settle: nothing },
-  feedback: { haptic: nothing, audition: neverHeard },
+  assistant: { onRequest: nothingToCancel, settle: nothing },
+  feedback: { haptic: nothing, audition: nothingToCancel },
   motion: { hasAccelerometer: () => false },
 };
 

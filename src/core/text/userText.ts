@@ -23,14 +23,18 @@ export function isTooLong(text: string, maxCharacters: number): boolean {
   return text.length > MAX_CODE_UNITS || characterCount(text) > maxCharacters;
 }
 
-/** The longest start of the text that is not too long. */
-export function cutToFit(text: string, maxCharacters: number): string {
+/** The longest start of the text that is not too long, with `ending` after it. */
+export function cutToFit(
+  text: string,
+  maxCharacters: number,
+  ending = "",
+): string {
   let start = "";
   for (const character of splitGraphemes(text)) {
-    if (isTooLong(start + character, maxCharacters)) break;
+    if (isTooLong(start + character + ending, maxCharacters)) break;
     start += character;
   }
-  return cleanText(start);
+  return cleanText(start + ending);
 }
 
 /** For a label or a name inside other text, which it must never reorder. */

@@ -1,7 +1,7 @@
 import type { FrameLabel } from "#/core/device/Camera";
 import { isAliasOf, type ObjectClass } from "#/models/ObjectClass";
 
-/** The spec's rule: this confidence, on two frames in a row. */
+/** A match is this confidence on two frames in a row. */
 export const MATCH_CONFIDENCE = 0.7;
 export const FRAMES_TO_MATCH = 2;
 

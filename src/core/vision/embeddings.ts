@@ -1,4 +1,5 @@
 import type { Look } from "#/core/device/Camera";
+import { toHex } from "#/models/fields";
 import type { Thing } from "#/models/Thing";
 
 import { calibrated } from "./confidence";
@@ -51,10 +52,8 @@ function steadyMean(views: Embedding[]): number[] {
 export function likenessOf(looks: Look[]): Likeness {
   const values = steadyMean(looks.flatMap((look) => look.embeddings));
   const scale = (ZERO_BYTE - 1) / (Math.max(...values.map(Math.abs)) || 1);
-  const digits = values.map((value) =>
-    (ZERO_BYTE + Math.round(value * scale)).toString(16).padStart(2, "0"),
-  );
-  return { model: EMBEDDER_NAME, embedding: digits.join("") };
+  const bytes = values.map((value) => ZERO_BYTE + Math.round(value * scale));
+  return { model: EMBEDDER_NAME, embedding: toHex(bytes) };
 }
 
 /** False for a thing that was taught to another embedder. */

@@ -23,7 +23,7 @@ export function inputShapeOf({ side }: ModelFile): number[] {
   return [1, side, side, 3];
 }
 
-export type Pixels = Uint8Array<ArrayBuffer> | Float32Array<ArrayBuffer>;
+type Pixels = Uint8Array<ArrayBuffer> | Float32Array<ArrayBuffer>;
 
 /** A loaded model, on whichever runtime the platform has. */
 export interface Model {

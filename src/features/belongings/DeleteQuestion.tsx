@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { namesText } from "#/core/text/listText";
 import { isolated } from "#/core/text/userText";
 import { Question } from "#/ui/components/Question";
-
-import { namesText } from "./names";
 
 interface Props {
   name: string;

@@ -1,12 +1,12 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
-
-import { t } from "#/core/i18n";
-import { listText } from "#/core/text/listText";
-import { cleanText, isTooLong } from "#/core/text/userText";
+import {
+  characterCount,
+  cleanText,
+  cutToFit,
+  isTooLong,
+} from "#/core/text/userText";
 
 export const MAX_NAME_LENGTH = 30;
-/** How many names one line of a row has room for. */
-export const NAMED_IN_A_ROW = 3;
+const LONGEST_HEADLINE_NAME = 16;
 
 export interface Named {
   name: string;
@@ -47,22 +47,10 @@ export function freeName(wanted: string, others: Named[]): string {
 }
 
 function fitted(wanted: string, ending: string): string {
-  let start = "";
-  for (const character of splitGraphemes(wanted)) {
-    const longer = start + character;
-    if (isTooLong(longer + ending, MAX_NAME_LENGTH)) break;
-    start = longer;
-  }
-  return tidyName(start + ending);
+  return tidyName(cutToFit(wanted, MAX_NAME_LENGTH, ending));
 }
 
-/** "A, B and C". With more than `limit` names, "A, B and 2 more". */
-export function namesText(names: string[], limit = Infinity): string {
-  if (names.length < 2) return names.join();
-  const first = names.slice(0, Math.min(names.length, limit) - 1);
-  const others = listText(first);
-  const count = names.length - first.length;
-  return count > 1
-    ? t("belongings.list.more", { others, count })
-    : t("belongings.list.last", { others, last: names.at(-1) });
+/** Over a viewfinder, a longer name goes in smaller type to leave the picture room. */
+export function fitsHeadline(name: string): boolean {
+  return characterCount(name) <= LONGEST_HEADLINE_NAME;
 }

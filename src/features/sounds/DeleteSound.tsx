@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { savedSettingsAtom, savedSoundsAtom } from "#/atoms/saved";
 import { GuardedRing } from "#/core/scheduling/guard";
+import { namesText } from "#/core/text/listText";
 import { ConfirmDelete } from "#/features/belongings/DeleteQuestion";
-import { namesText } from "#/features/belongings/names";
 import { alarmNamesAtom } from "#/features/belongings/users";
 import { soundOrDefault, STANDARD_SOUND } from "#/models/Sound";
 

@@ -1,7 +1,8 @@
 import { t } from "#/core/i18n";
+import { NAMED_IN_A_ROW, namesText } from "#/core/text/listText";
 import { isolated } from "#/core/text/userText";
 import { SECOND_MS } from "#/core/time/units";
-import { NAMED_IN_A_ROW, namesText } from "#/features/belongings/names";
+import { twoDigits } from "#/core/time/wallClock";
 import { type OwnSound, SOUND_IDS } from "#/models/Sound";
 
 export interface ListedSound {
@@ -37,5 +38,5 @@ export function soundNames(ids: string[], ownSounds: OwnSound[]): string {
 
 function lengthText(durationMs: number): string {
   const seconds = Math.max(1, Math.round(durationMs / SECOND_MS));
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+  return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
 }

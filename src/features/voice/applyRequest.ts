@@ -13,9 +13,16 @@ import { toIso } from "#/core/time/units";
 import { saveAlarmAtom } from "#/features/alarms/services/alarmActions";
 import { isOneOff, newAlarm } from "#/models/Alarm";
 
-import { readRequest } from "./readRequest";
-import type { Reply } from "./replies";
-import { answers } from "./reuse";
+import { type Details, readRequest } from "./readRequest";
+import { coversRequest } from "./reuse";
+
+export type Reply =
+  | { type: "set"; alarmId: string }
+  | { type: "noTime"; details: Details }
+  | {
+      type: "refused";
+      reason: "hour" | "minutes" | "days" | "tooLate" | "tooMany";
+    };
 
 /** Sets the alarm that a request asks for. Rejects if it cannot be written. */
 export const applyRequestAtom = atom(
@@ -33,7 +40,7 @@ export const applyRequestAtom = atom(
     const found = get(savedAlarmsAtom).find(
       (alarm) =>
         alarm.id === request.id ||
-        (answers(alarm, asked, context) &&
+        (coversRequest(alarm, asked, context) &&
           !get(refusedAlarmIdsAtom).includes(alarm.id)),
     );
     if (found) return { type: "set", alarmId: found.id };

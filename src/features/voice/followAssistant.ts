@@ -1,3 +1,4 @@
+import { atom } from "jotai";
 import pLimit from "p-limit";
 
 import type { Store } from "#/atoms/device";
@@ -8,8 +9,10 @@ import { t } from "#/core/i18n";
 import { createRetry } from "#/core/time/retry";
 import { MINUTE_MS } from "#/core/time/units";
 
-import { applyRequestAtom } from "./applyRequest";
-import { repliesAtom } from "./replies";
+import { applyRequestAtom, type Reply } from "./applyRequest";
+
+/** What the user has yet to be shown, by the id of its request. */
+export const repliesAtom = atom<ReadonlyMap<string, Reply>>(new Map());
 
 /**
  * Sets each alarm as soon as it is asked for, in a ring or with no screen too.

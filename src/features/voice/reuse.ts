@@ -8,7 +8,7 @@ import { type Alarm, isListed } from "#/models/Alarm";
 import type { AskedAlarm } from "./readRequest";
 
 /** Whether this alarm already does all that was asked, so that no other is needed. */
-export function answers(
+export function coversRequest(
   alarm: Alarm,
   asked: AskedAlarm,
   context: ScheduleContext,

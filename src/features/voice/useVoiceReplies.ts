@@ -9,7 +9,7 @@ import { announceAlarmAtom } from "#/features/alarms/services/alarmActions";
 import { useDevice } from "#/hooks/useDevice";
 import { MAX_ALARMS } from "#/models/Alarm";
 
-import { repliesAtom } from "./replies";
+import { repliesAtom } from "./followAssistant";
 
 const dueRepliesAtom = atom((get) =>
   get(repliesAtom).size > 0 && !get(ringFlowShowsAtom)

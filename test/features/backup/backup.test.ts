@@ -138,7 +138,7 @@ describe("Restore", () => {
     });
     const [before, settings] = [phone.alarms[0], phone.stored("settings")];
     expect(outcomeOn(phone)).toMatchObject({
-      shares: { alarms: { alreadyHere: 1 } },
+      tallies: { alarms: { alreadyHere: 1 } },
       renamed: [{ from: "Kitchen", to: "Kitchen 2" }],
       soundsToAdd: ["Brass band"],
     });
@@ -191,9 +191,9 @@ describe("Restore", () => {
     const text = edited((file) => {
       file.mornings = many(1002, (n) => ({ ...file.mornings[0], id: `m${n}` }));
     });
-    const { shares, saved, orphanedSteps } = outcomeOn(phone, text);
+    const { tallies, saved, orphanedSteps } = outcomeOn(phone, text);
 
-    expect(shares).toMatchObject({
+    expect(tallies).toMatchObject({
       alarms: { pastLimit: 4 },
       codes: { pastLimit: 2 },
       mornings: { pastLimit: 2 },

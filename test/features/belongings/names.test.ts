@@ -1,11 +1,7 @@
 import fc from "fast-check";
 
-import {
-  freeName,
-  nameFault,
-  namesText,
-  tidyName,
-} from "#/features/belongings/names";
+import { namesText } from "#/core/text/listText";
+import { freeName, nameFault, tidyName } from "#/features/belongings/names";
 
 const named = (...names) => names.map((name) => ({ name }));
 const faultOf = (typed) =>

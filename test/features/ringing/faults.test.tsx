@@ -79,7 +79,7 @@ describe("a quest becomes hard math, with a note, when it throws", () => {
     ["a frame", find("cup"), ({ camera }) => camera.view.onLabels(null)],
     ["a scan", scan(kitchen), ({ camera }) => camera.view.onScan(null)],
   ])("on %s", async (_, step, sendNonsense) => {
-    const app = await questing([step], [kitchen]);
+    const app = await questing([step], { qrCodes: [kitchen] });
     await act(async () => sendNonsense(app));
     await app.wait(0);
     expectHardMath(app.phone);

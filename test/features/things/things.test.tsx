@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { guardedAlarmIdAtom } from "#/atoms/alarms";
 
 import { anAlarm } from "../../fakes/records";
-import { press, shownApp } from "../../fakes/shownApp";
+import { press, questing, shownApp } from "../../fakes/shownApp";
 import {
   A_WALL,
   aThing,
@@ -11,7 +11,6 @@ import {
   lookAt,
   looksRound,
 } from "../../fakes/things";
-import { questingWith } from "../quests/camera/questingWith";
 
 const kettle = aThing("Kettle");
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
@@ -197,7 +196,7 @@ describe("a known thing", () => {
 
 describe("in the morning", () => {
   test("only the thing itself passes, on two frames in a row", async () => {
-    const { phone, camera } = await questingWith([findThing(kettle)], {
+    const { phone, camera } = await questing([findThing(kettle)], {
       things: [kettle],
     });
     shows("Find Kettle");
@@ -217,7 +216,7 @@ describe("in the morning", () => {
     ["was taught to another model", [{ ...kettle, model: "other" }]],
     ["is damaged", [{ ...kettle, embedding: "not numbers" }]],
   ])("a thing that %s becomes hard math", async (_, things) => {
-    const { phone, camera } = await questingWith([findThing(kettle)], {
+    const { phone, camera } = await questing([findThing(kettle)], {
       things,
     });
     expect(phone.session.swap).toBe("targetGone");

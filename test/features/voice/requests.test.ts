@@ -1,6 +1,6 @@
 import { toastAtom } from "#/atoms/toast";
 import { HOUR_MS, MINUTE_MS } from "#/core/time/units";
-import { repliesAtom } from "#/features/voice/replies";
+import { repliesAtom } from "#/features/voice/followAssistant";
 import { MAX_ALARMS } from "#/models/Alarm";
 import { FIRST_SETTINGS } from "#/models/Settings";
 

@@ -20,7 +20,7 @@ import { Text } from "#/ui/components/Text";
 import { spacing } from "#/ui/tokens";
 
 import type { Backup } from "../services/backupFile";
-import { restoration, type Share } from "../services/restoration";
+import { restoration, type Tally } from "../services/restoration";
 
 const KINDS = [
   { kind: "alarms", icon: "alarm", limit: MAX_ALARMS },
@@ -69,7 +69,7 @@ export function BackupContents({ backup }: { backup: Backup }): ReactNode {
         </Text>
       )}
       {KINDS.map((look) => (
-        <ShareRows key={look.kind} {...look} {...outcome.shares[look.kind]} />
+        <TallyRows key={look.kind} {...look} {...outcome.tallies[look.kind]} />
       ))}
       {outcome.takesSettings && (
         <Row
@@ -142,14 +142,14 @@ export function BackupContents({ backup }: { backup: Backup }): ReactNode {
   );
 }
 
-function ShareRows({
+function TallyRows({
   kind,
   icon,
   limit,
   added,
   alreadyHere,
   pastLimit,
-}: (typeof KINDS)[number] & Share): ReactNode {
+}: (typeof KINDS)[number] & Tally): ReactNode {
   const { t } = useTranslation();
   const count = added.length + alreadyHere + pastLimit;
   if (count === 0 && kind !== "alarms") return null;

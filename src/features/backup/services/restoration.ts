@@ -29,7 +29,7 @@ export const RESTORED_KEYS = [
 ] as const;
 
 /** What becomes of a file's records of one kind. */
-export interface Share<Item = unknown> {
+export interface Tally<Item = unknown> {
   added: Item[];
   alreadyHere: number;
   pastLimit: number;
@@ -38,7 +38,7 @@ export interface Share<Item = unknown> {
 export interface Restoration {
   /** What the phone holds afterwards. */
   saved: Pick<Saved, (typeof RESTORED_KEYS)[number]>;
-  shares: Record<"alarms" | "codes" | "things" | "mornings", Share>;
+  tallies: Record<"alarms" | "codes" | "things" | "mornings", Tally>;
   takesSettings: boolean;
   renamed: { from: string; to: string }[];
   /** The names of own sounds that this phone lacks. A backup holds no audio. */
@@ -56,9 +56,9 @@ export function restoration(
 ): Restoration {
   const listed = here.alarms.filter(isListed);
   const twins = twinCodeIds(backup, here);
-  const shares = {
-    alarms: share(backup.alarms, here.alarms, MAX_ALARMS - listed.length),
-    codes: share(
+  const tallies = {
+    alarms: tally(backup.alarms, here.alarms, MAX_ALARMS - listed.length),
+    codes: tally(
       backup.qrCodes.map((code) => ({
         ...code,
         id: twins.get(code.id) ?? code.id,
@@ -66,8 +66,8 @@ export function restoration(
       here.qrCodes,
       MAX_CODES - here.qrCodes.length,
     ),
-    things: share(backup.things, here.things, MAX_THINGS - here.things.length),
-    mornings: share(
+    things: tally(backup.things, here.things, MAX_THINGS - here.things.length),
+    mornings: tally(
       [...backup.mornings].reverse(),
       here.journal,
       MAX_JOURNAL_ENTRIES - here.journal.length,
@@ -94,10 +94,10 @@ export function restoration(
         : step,
     );
 
-  const qrCodes = withFreeNames(here.qrCodes, shares.codes.added);
-  const things = withFreeNames(here.things, shares.things.added);
+  const qrCodes = withFreeNames(here.qrCodes, tallies.codes.added);
+  const things = withFreeNames(here.things, tallies.things.added);
   const savedAt = backup.savedAt ? Date.parse(backup.savedAt) : 0;
-  const alarms = shares.alarms.added.map((alarm) =>
+  const alarms = tallies.alarms.added.map((alarm) =>
     revived({ ...alarm, quests: rewired(alarm.quests) }, savedAt, now, zone),
   );
   const settings = listed.length === 0 &&
@@ -118,24 +118,24 @@ export function restoration(
       qrCodes,
       things,
       settings: settings || here.settings,
-      journal: interleaved(here.journal, [...shares.mornings.added].reverse()),
+      journal: interleaved(here.journal, [...tallies.mornings.added].reverse()),
       alarms: [...here.alarms, ...alarms],
     },
-    shares,
+    tallies,
     takesSettings: Boolean(settings),
     renamed,
-    soundsToAdd: share(backup.sounds, here.sounds, MAX_OWN_SOUNDS).added.map(
+    soundsToAdd: tally(backup.sounds, here.sounds, MAX_OWN_SOUNDS).added.map(
       ({ name }) => name,
     ),
     orphanedSteps: neededIds.filter((id) => !targetIds.has(id)).length,
   };
 }
 
-function share<Item extends { id: string }>(
+function tally<Item extends { id: string }>(
   offered: Item[],
   here: { id: string }[],
   room: number,
-): Share<Item> {
+): Tally<Item> {
   const ids = new Set(here.map(({ id }) => id));
   const fresh = offered.filter(({ id }) => !ids.has(id));
   const added = fresh.slice(0, Math.max(0, room));

@@ -3,11 +3,11 @@ import uuid from "react-native-uuid";
 
 import { deviceAtom } from "#/atoms/device";
 import { changeCodesAtom, savedCodesAtom } from "#/atoms/saved";
-import { sayNotSavedAtom, toastAtom } from "#/atoms/toast";
+import { toastAtom } from "#/atoms/toast";
 import { t } from "#/core/i18n";
-import { isolated } from "#/core/text/userText";
 import { toIso } from "#/core/time/units";
-import { usersOfTargetAtom } from "#/features/belongings/users";
+import { deleteIfUnused } from "#/features/belongings/users";
+import { toHex } from "#/models/fields";
 import { type CodeContent, MAX_CODES, type QrCode } from "#/models/QrCode";
 
 const PAYLOAD_BYTES = 16;
@@ -36,8 +36,7 @@ export const registerCodeAtom = atom(
 /** The same, for a random code of Roust's own. */
 export const createCodeAtom = atom(null, async (get, set, name: string) => {
   const bytes = await get(deviceAtom).randomness.secureBytes(PAYLOAD_BYTES);
-  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0"));
-  return set(registerCodeAtom, name, { payload: `wq:${hex.join("")}` });
+  return set(registerCodeAtom, name, { payload: `wq:${toHex(bytes)}` });
 });
 
 /** The payload stays, so the printout still works. Rejects if the write fails. */
@@ -49,24 +48,4 @@ export const renameCodeAtom = atom(
     ),
 );
 
-/** Resolves to whether the code is gone. A toast says so either way. */
-export const deleteCodeAtom = atom(
-  null,
-  async (get, set, { id, name }: QrCode) => {
-    if (get(usersOfTargetAtom)(id).length > 0) {
-      set(toastAtom, { text: t("codes.inUse"), isError: true });
-      return false;
-    }
-    try {
-      await get(changeCodesAtom)((codes) =>
-        codes.filter((code) => code.id !== id),
-      );
-      const text = t("belongings.deleted", { name: isolated(name) });
-      set(toastAtom, { text });
-      return true;
-    } catch (error) {
-      set(sayNotSavedAtom, error);
-      return false;
-    }
-  },
-);
+export const deleteCodeAtom = deleteIfUnused(changeCodesAtom, "codes.inUse");

@@ -8,7 +8,7 @@ const MAX_DIGITS = 7;
 /** A digit, or one of the pad's two commands. */
 export type PadKey = number | "backspace" | "submit";
 
-export type Verdict = "right" | "wrong" | "tooLong";
+type Verdict = "right" | "wrong" | "tooLong";
 
 /** One run through a Math step's problems. */
 export interface Drill {

@@ -23,7 +23,7 @@ export function useDrill({
 }: QuestProps<StepOf<"math">>): [Drill, (key: PadKey) => void] {
   const { feedback } = useDevice();
   const store = useStore();
-  // An atom, because React may run a reducer twice, and this one draws lots.
+  // An atom, because React may run a reducer twice, and problems are random.
   const [drillAtom] = useState(() =>
     atom(startDrill(step, store.get(lastProblemAtom))),
   );

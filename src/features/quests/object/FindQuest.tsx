@@ -9,10 +9,10 @@ import type {
   Look,
   ModelViewProps,
 } from "#/core/device/Camera";
-import { characterCount } from "#/core/text/userText";
 import { SECOND_MS } from "#/core/time/units";
 import { confidenceOf } from "#/core/vision/confidence";
 import { recogniserOf } from "#/core/vision/embeddings";
+import { fitsHeadline } from "#/features/belongings/names";
 import { useDevice } from "#/hooks/useDevice";
 import type { ObjectClass } from "#/models/ObjectClass";
 import type { StepOf } from "#/models/QuestStep";
@@ -26,9 +26,6 @@ import { useDeviceCallback } from "../runner/useDeviceCallback";
 import { ConfidenceBar } from "./ConfidenceBar";
 import { findText, isThing, nameOf, targetOf } from "./targets";
 import { type SightingProps, useSighting } from "./useSighting";
-
-/** A longer name stands only over the bar, which leaves room for the picture. */
-const LONGEST_HEADLINE_NAME = 16;
 
 /** As much of a quest's props as both the runner and a trial can give. */
 interface Props extends SightingProps {
@@ -50,12 +47,15 @@ export function FindQuest(props: Props): ReactNode {
   // The runner swaps a step whose object is gone.
   if (!target) return null;
 
-  const hasLongName = characterCount(target.name) > LONGEST_HEADLINE_NAME;
   const advice = isDark ? "object.dark" : "object.aim";
   return (
     <>
       <Prompt
-        title={hasLongName ? t("object.own.findYours") : findText(target)}
+        title={
+          fitsHeadline(target.name)
+            ? findText(target)
+            : t("object.own.findYours")
+        }
         detail={t(streak > 0 ? "object.almost" : advice)}
       />
       <QuestViewfinder

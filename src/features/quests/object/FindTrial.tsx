@@ -1,12 +1,9 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSharedValue } from "react-native-reanimated";
 
-import { useDevice } from "#/hooks/useDevice";
+import { CameraTrial } from "#/features/belongings/CameraTrial";
 import type { StepOf } from "#/models/QuestStep";
-import { CameraGate } from "#/ui/camera/CameraGate";
-import { Verdict } from "#/ui/camera/Verdict";
-import { OverlayPage } from "#/ui/components/OverlayPage";
 
 import { FindQuest } from "./FindQuest";
 
@@ -19,37 +16,25 @@ interface Props {
 /** Runs the quest just as the morning will, and says how it went. */
 export function FindTrial({ step, name, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { feedback } = useDevice();
   const progress = useSharedValue(0);
-  const [hasPassed, setHasPassed] = useState(false);
-
-  function pass(): void {
-    feedback.haptic("success");
-    setHasPassed(true);
-  }
 
   return (
-    <OverlayPage title={t("object.try.action")} onClose={onClose}>
-      {hasPassed ? (
-        <Verdict
-          icon="check"
-          color="success"
-          title={t("object.try.title", { name })}
-          detail={t("object.try.detail")}
-          action={{ label: t("common.done"), onPress: onClose }}
+    <CameraTrial
+      title={t("object.try.action")}
+      passed={{
+        title: t("object.try.title", { name }),
+        detail: t("object.try.detail"),
+      }}
+      onClose={onClose}
+    >
+      {({ onPass, onFailure }) => (
+        <FindQuest
+          step={step}
+          progress={progress}
+          onComplete={onPass}
+          onUnavailable={onFailure}
         />
-      ) : (
-        <CameraGate>
-          {(onFailure) => (
-            <FindQuest
-              step={step}
-              progress={progress}
-              onComplete={pass}
-              onUnavailable={onFailure}
-            />
-          )}
-        </CameraGate>
       )}
-    </OverlayPage>
+    </CameraTrial>
   );
 }

@@ -1,12 +1,15 @@
 import type { Device } from "#/core/device/Device";
 import { MINUTE_MS } from "#/core/time/units";
 import type { QrCode } from "#/models/QrCode";
-import type { QuestStep, StepOf, SwapReason } from "#/models/QuestStep";
+import {
+  hardMath,
+  type QuestStep,
+  type StepOf,
+  type SwapReason,
+} from "#/models/QuestStep";
 import type { Thing } from "#/models/Thing";
 
 import { kindOf } from "../questKinds";
-
-const FALLBACK_PROBLEMS = 5;
 
 // Giving up has to cost more than getting up.
 export const WAY_OUT_PROBLEMS = 10;
@@ -32,7 +35,7 @@ export function hardMathFor(
   { id }: QuestStep,
   reason: SwapReason,
 ): StepOf<"math"> {
-  const problemCount =
-    reason === "gaveUp" ? WAY_OUT_PROBLEMS : FALLBACK_PROBLEMS;
-  return { id, type: "math", difficulty: "hard", problemCount };
+  return reason === "gaveUp"
+    ? { ...hardMath(id), problemCount: WAY_OUT_PROBLEMS }
+    : hardMath(id);
 }

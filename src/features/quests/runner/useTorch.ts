@@ -1,7 +1,7 @@
 import { atom, useStore } from "jotai";
 import { useState } from "react";
 
-import { openStepAtom } from "./openStep";
+import { openStepAtom } from "#/atoms/ring";
 
 const litStepAtom = atom<string | null>(null);
 

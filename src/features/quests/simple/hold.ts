@@ -6,7 +6,7 @@ const CONFIRM_WITHIN_MS = 3 * SECOND_MS;
 /** A timer this late means that a lift may still be queued behind it. */
 const STALL_MS = 50;
 
-export type HoldPhase =
+type HoldPhase =
   | "ready"
   | "holding"
   | "broken"
@@ -21,7 +21,7 @@ export interface HoldStatus {
 }
 
 /** A finger's id, or the Space key. */
-export type Contact = number | "key";
+type Contact = number | "key";
 
 export interface Hold {
   press(contact: Contact): void;

@@ -8,7 +8,6 @@ import { nextCheckAtAtom, sendRingEventAtom } from "#/atoms/ring";
 import { durationText } from "#/core/time/timeText";
 import { Note } from "#/features/quests/components/Note";
 import { QuestIcons } from "#/features/quests/components/QuestIcons";
-import { useDayAndTime } from "#/hooks/useDayAndTime";
 import { useIsCompact } from "#/hooks/useIsCompact";
 import type { RingSession } from "#/models/RingSession";
 import { Button } from "#/ui/components/Button";
@@ -17,7 +16,7 @@ import { DAYLIGHT } from "#/ui/sky/daylight";
 import { spacing } from "#/ui/tokens";
 
 import { Landscape } from "../components/Landscape";
-import { useTimeText } from "../hooks/useTimeText";
+import { useDayAndTime, useTimeText } from "../hooks/useTimeText";
 
 export function GoodMorningScreen({
   session,

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet } from "react-native";
 
@@ -20,7 +20,6 @@ import { Stars } from "#/ui/sky/Stars";
 import { radius, TOUCH_TARGET } from "#/ui/tokens";
 
 import { Landscape } from "../components/Landscape";
-import { useBrightness } from "../hooks/useBrightness";
 import { sunriseLight } from "../services/sunriseLight";
 
 const NO_BREAK_SPACE = "\u00A0";
@@ -90,6 +89,15 @@ export function SunriseScreen({
       <Stars opacity={(1 - risen) ** 2} />
     </Pressable>
   );
+}
+
+/** Holds the screen at this brightness. Unmounting gives the user's own back. */
+function useBrightness(level: number): void {
+  const { display } = useDevice();
+  useEffect(() => {
+    display.setBrightness(level);
+  }, [display, level]);
+  useEffect(() => () => display.setBrightness(null), [display]);
 }
 
 const styles = StyleSheet.create({

@@ -22,7 +22,7 @@ const NEEDED = [
   "fullScreen",
 ] as const;
 const ADVISED = ["camera", "returnAfterHome", "battery"] as const;
-/** The other two are no news unless they are in the way. */
+/** Do Not Disturb and background use are listed only while they block alarms. */
 const LISTED_IF_ALLOWED = [
   "exactAlarms",
   "notifications",

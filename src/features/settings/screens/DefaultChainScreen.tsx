@@ -12,7 +12,7 @@ import {
 } from "#/atoms/saved";
 import { toastAtom } from "#/atoms/toast";
 import { ChainBuilder } from "#/features/quests/builder/ChainBuilder";
-import { chainError } from "#/features/quests/chainError";
+import { chainError } from "#/features/quests/questKinds";
 import { useLeaveGuard } from "#/hooks/useLeaveGuard";
 import { FormScreen } from "#/ui/components/FormScreen";
 import { CardColumn } from "#/ui/components/Screen";

@@ -1,18 +1,11 @@
 import { atom } from "jotai";
-import uuid from "react-native-uuid";
 
-import { refusedAlarmIdsAtom } from "#/atoms/alarms";
-import { deviceAtom } from "#/atoms/device";
-import {
-  changeAlarmsAtom,
-  savedAlarmsAtom,
-  savedSettingsAtom,
-} from "#/atoms/saved";
+import { refusedAlarmIdsAtom, timedAlarm } from "#/atoms/alarms";
+import { changeAlarmsAtom, savedAlarmsAtom } from "#/atoms/saved";
 import { sayNotSavedAtom, toastAtom } from "#/atoms/toast";
 import { t } from "#/core/i18n";
-import { MINUTE_MS, toIso } from "#/core/time/units";
-import { localTime } from "#/core/time/wallClock";
-import { type Alarm, newAlarm } from "#/models/Alarm";
+import { MINUTE_MS } from "#/core/time/units";
+import { type Alarm } from "#/models/Alarm";
 
 export const TEST_DELAY_MS = MINUTE_MS;
 
@@ -36,22 +29,8 @@ export const cancelTestAtom = atom(null, (_get, set) =>
 );
 
 export const startTestAtom = atom(null, async (get, set) => {
-  const { clock } = get(deviceAtom);
-  const now = clock.now();
-  const dueAt = now + TEST_DELAY_MS;
-  const { hour, minute } = localTime(dueAt, clock);
-  const test = newAlarm(
-    {
-      id: uuid.v4(),
-      hour,
-      minute,
-      label: t("settings.test.label"),
-      createdAt: toIso(now),
-      purpose: "test",
-      nextTriggerAt: toIso(dueAt),
-    },
-    get(savedSettingsAtom),
-  );
+  const label = t("settings.test.label");
+  const test = timedAlarm(get, { purpose: "test", label }, TEST_DELAY_MS);
   await set(replaceTestAtom, test);
 
   // Left in storage, a refused test would be retried and ring unasked.

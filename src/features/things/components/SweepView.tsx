@@ -16,7 +16,7 @@ import { Prompt } from "#/ui/components/Prompt";
 import { Text } from "#/ui/components/Text";
 import { motion, spacing, TOUCH_TARGET } from "#/ui/tokens";
 
-import { type Flaw, LOOK_PERIOD_MS, type Sweep } from "../services/lesson";
+import { type Flaw, LOOK_PERIOD_MS, type Sweep } from "../services/sweeps";
 
 const MAX_RING_SIZE = 300;
 

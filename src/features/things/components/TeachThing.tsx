@@ -12,7 +12,7 @@ import { Verdict } from "#/ui/camera/Verdict";
 import { DiscardQuestion } from "#/ui/components/DiscardQuestion";
 import { OverlayPage } from "#/ui/components/OverlayPage";
 
-import { bedTest, learning } from "../services/lesson";
+import { bedTest, learning } from "../services/sweeps";
 import { saveThingAtom } from "../services/thingActions";
 import { SweepView } from "./SweepView";
 import { ThingNameSheet } from "./ThingNameSheet";

@@ -2,13 +2,13 @@ import { act, screen } from "@testing-library/react-native";
 
 import { aCode, find, scan } from "../../../fakes/codes";
 import { press } from "../../../fakes/shownApp";
+import { questing } from "../../../fakes/shownApp";
 import { aThing, findThing } from "../../../fakes/things";
-import { questingWith } from "./questingWith";
 
 const kitchen = aCode("Kitchen");
 const kettle = aThing("Kettle");
-const questing = (quests) =>
-  questingWith(quests, { qrCodes: [kitchen], things: [kettle] });
+const atCamera = (quests) =>
+  questing(quests, { qrCodes: [kitchen], things: [kettle] });
 
 /** Two seconds of samples at 100 Hz, with a pause after them. */
 async function sway({ phone, wait }, g, hertz) {
@@ -29,7 +29,7 @@ describe.each([
   ["an own thing", findThing(kettle)],
 ])("looking for %s", (_, step) => {
   test("works the torch", async () => {
-    const { camera } = await questing([step]);
+    const { camera } = await atCamera([step]);
     expect(camera.view.torch).toBe(false);
     await press("Torch", "switch");
     expect(camera.view.torch).toBe(true);
@@ -38,7 +38,7 @@ describe.each([
   });
 
   test("gives up on a camera with no picture after 5 seconds", async () => {
-    const { phone, camera, wait } = await questing([step]);
+    const { phone, camera, wait } = await atCamera([step]);
     await wait(4999);
     expect(screen.getByText("Opening the camera")).toBeOnTheScreen();
     await wait(1);
@@ -47,7 +47,7 @@ describe.each([
   });
 
   test("gives up on a camera that stalls later, with a note", async () => {
-    const { phone, camera, wait } = await questing([step]);
+    const { phone, camera, wait } = await atCamera([step]);
     await camera.open();
     await wait(22_000);
     await camera.stall();
@@ -62,14 +62,14 @@ describe.each([
     ["walking keeps the quest open", 0.25, 1.8, "questing"],
     ["the phone's own vibration does not", 0.6, 170, "ringing"],
   ])("%s", async (_what, g, hertz, state) => {
-    const app = await questing([step]);
+    const app = await atCamera([step]);
     await app.camera.open();
     for (let round = 0; round < 4; round++) await sway(app, g, hertz);
     expect(app.phone.session).toMatchObject({ state, swap: null });
   });
 
   test("finds the torch as it was after an idle return", async () => {
-    const { camera, wait } = await questing([step]);
+    const { camera, wait } = await atCamera([step]);
     await camera.open();
     await press("Torch", "switch");
     await wait(60_000);
@@ -80,7 +80,7 @@ describe.each([
 });
 
 test("a camera that opens in time is kept", async () => {
-  const { phone, camera, wait } = await questing([find("cup")]);
+  const { phone, camera, wait } = await atCamera([find("cup")]);
   await wait(4999);
   await camera.open();
   await wait(30_000);
@@ -88,7 +88,7 @@ test("a camera that opens in time is kept", async () => {
 });
 
 test("time out of sight does not count against the camera", async () => {
-  const { phone, wait } = await questing([find("cup")]);
+  const { phone, wait } = await atCamera([find("cup")]);
   const { display } = phone.handset;
   await wait(2000);
   act(() => display.setAppOpen(false));
@@ -103,7 +103,7 @@ test("time out of sight does not count against the camera", async () => {
 });
 
 test("a short stall costs nothing, however often it comes", async () => {
-  const { phone, camera, wait } = await questing([find("cup")]);
+  const { phone, camera, wait } = await atCamera([find("cup")]);
   for (let round = 0; round < 3; round++) {
     await camera.open();
     await camera.stall();
@@ -113,7 +113,7 @@ test("a short stall costs nothing, however often it comes", async () => {
 });
 
 test("a faulty accelerometer does not cost the camera step", async () => {
-  const { phone, camera } = await questing([scan(kitchen), find("cup")]);
+  const { phone, camera } = await atCamera([scan(kitchen), find("cup")]);
   jest.spyOn(phone.handset.motion, "onSample").mockImplementation(() => {
     throw new Error("No sensor service");
   });
@@ -126,7 +126,7 @@ test("a faulty accelerometer does not cost the camera step", async () => {
 test.each([find("cup"), findThing(kettle)])(
   "tells the camera which way is up for $objectClass",
   async (step) => {
-    const { phone, camera, wait } = await questing([step]);
+    const { phone, camera, wait } = await atCamera([step]);
     expect(camera.view).toMatchObject({ quarterTurns: 0, periodMs: 1000 });
     await wait(2000);
     act(() => phone.handset.motion.turn(3));
@@ -135,7 +135,7 @@ test.each([find("cup"), findThing(kettle)])(
 );
 
 test("a model that fails to load is reported as such", async () => {
-  const { phone, camera } = await questing([find("cup")]);
+  const { phone, camera } = await atCamera([find("cup")]);
   await camera.open();
   await camera.fail("modelFailed");
   expect(phone.session.swap).toBe("modelFailed");

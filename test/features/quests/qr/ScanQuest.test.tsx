@@ -5,7 +5,8 @@ import { questing } from "../../../fakes/shownApp";
 
 const kitchen = aCode("Kitchen");
 const hall = aCode("Hall");
-const scanning = (...codes) => questing(codes.map(scan), [kitchen, hall]);
+const scanning = (...codes) =>
+  questing(codes.map(scan), { qrCodes: [kitchen, hall] });
 
 test("only the exact payload passes", async () => {
   const { phone, camera } = await scanning(kitchen);
@@ -48,7 +49,7 @@ test("Wrong code stays through missed frames, buzzes once, and then clears", asy
 
 test("a product passes in another spelling, and its neighbour does not", async () => {
   const tea = { ...aCode("Tea"), payload: "04252614", format: "upc-e" };
-  const { phone, camera } = await questing([scan(tea)], [tea]);
+  const { phone, camera } = await questing([scan(tea)], { qrCodes: [tea] });
   await camera.showCodes({ payload: "0042100005271", format: "ean-13" });
   expect(screen.getByText("Wrong code")).toBeOnTheScreen();
   await camera.showCodes({ payload: "0042100005264", format: "ean-13" });
