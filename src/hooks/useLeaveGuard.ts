@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useRef, useState } from "react";
 
 export interface LeaveGuard {
   /** The user tried to leave with changes, and has not answered yet. */
@@ -11,16 +11,21 @@ export interface LeaveGuard {
 
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
-  const [phase, setPhase] = useState<"here" | "asking" | "leaving">("here");
+  const [asking, setAsking] = useState(false);
+  // Not state, which would draw the whole form again just before it goes.
+  const isLeaving = useRef(false);
 
-  usePreventRemove(hasChanges && phase !== "leaving", () => setPhase("asking"));
-  useEffect(() => {
-    if (phase === "leaving") navigation.goBack();
-  }, [phase, navigation]);
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isLeaving.current) navigation.dispatch(data.action);
+    else setAsking(true);
+  });
 
-  return {
-    asking: phase === "asking",
-    stay: () => setPhase("here"),
-    leave: () => setPhase("leaving"),
-  };
+  function leave(): void {
+    if (isLeaving.current) return;
+    isLeaving.current = true;
+    setAsking(false);
+    navigation.goBack();
+  }
+
+  return { asking, stay: () => setAsking(false), leave };
 }
