@@ -46,7 +46,7 @@ export function connectAlarms(
     stored: storage.slots.ringSession.value,
     saved: () => ({
       ...store.get(savedAtom),
-      // Until they are read, the list holds only what the phone has anyway.
+      // Unread, they are only copies from the mirror, which the ring reads itself.
       ...(store.get(storageTroubleAtom).unread.includes("alarms") && {
         alarms: [],
       }),

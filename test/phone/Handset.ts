@@ -1,5 +1,4 @@
-import type { KeyValueStorage } from "#/core/device/Device";
-import type { Languages } from "#/core/device/Languages";
+import type { KeyValueStorage, Languages } from "#/core/device/Device";
 import type { Permission, Permissions } from "#/core/device/Permissions";
 import { timeText } from "#/core/time/timeText";
 import { fieldsOf } from "#/core/time/wallClock";

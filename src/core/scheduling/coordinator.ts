@@ -14,7 +14,7 @@ import { plan } from "./plan";
 import { type Stock, takeStock } from "./takeStock";
 
 /** Makes new values for the keys that it names, from all that is saved. */
-export type Edit<Key extends SavedKey> = (saved: Saved) => Pick<Saved, Key>;
+type Edit<Key extends SavedKey> = (saved: Saved) => Pick<Saved, Key>;
 
 /** Keeps storage, the phone and the screen in step, one pass at a time. */
 export interface Coordinator {

@@ -10,6 +10,7 @@ import {
 } from "#/models/Alarm";
 import {
   CHAIN_LENGTH,
+  hardMath,
   type QuestStep,
   questStepSchema,
 } from "#/models/QuestStep";
@@ -72,14 +73,9 @@ export function readAlarm(json: unknown): Mended<Alarm> | null {
 /** An unreadable step becomes hard math, so that no chain gets easier by damage. */
 export function mendChain(json: unknown): QuestStep[] {
   const steps: unknown[] = Array.isArray(json) && json.length ? json : [null];
-  return steps.slice(0, CHAIN_LENGTH.max).map((step, index) =>
-    v.is(questStepSchema, step)
-      ? step
-      : {
-          id: `mended-${index}`,
-          type: "math",
-          difficulty: "hard",
-          problemCount: 5,
-        },
-  );
+  return steps
+    .slice(0, CHAIN_LENGTH.max)
+    .map((step, index) =>
+      v.is(questStepSchema, step) ? step : hardMath(`mended-${index}`),
+    );
 }

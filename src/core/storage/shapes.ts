@@ -24,7 +24,7 @@ import {
   wholeOr,
 } from "./salvage";
 
-/** A name can be given again. What it names cannot. */
+/** A code, a thing or a sound whose name is unreadable is kept under this one. */
 const UNNAMED = { name: "?", createdAt: toIso(0) };
 
 const settings: Shape<Settings> = {

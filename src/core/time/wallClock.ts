@@ -30,7 +30,12 @@ export function localTime(atMillis: number, zone: Zone): LocalTime {
 
 /** The fields of a local date, with or without its time. */
 export function fieldsOf(local: LocalDate | LocalDateTime): LocalTime {
-  return fieldsAt(Date.parse(local.includes("T") ? `${local}:00Z` : local));
+  return fieldsAt(local.includes("T") ? asIfUtc(local) : Date.parse(local));
+}
+
+/** The instant at which a clock in UTC shows this time. */
+export function asIfUtc(local: LocalDateTime): number {
+  return Date.parse(`${local}:00Z`);
 }
 
 function fieldsAt(wallMillis: number): LocalTime {
@@ -78,9 +83,14 @@ export function storedTime({ hour, minute }: TimeOfDay): string {
 
 /** A repeated time is its first instant. A skipped one moves on by the gap. */
 export function instantOf(local: LocalDateTime, zone: Zone): number {
-  const wall = Date.parse(`${local}:00Z`);
+  const wall = asIfUtc(local);
   const before = zone.offsetAt(wall - DAY_MS);
   if (zone.offsetAt(wall - before) === before) return wall - before;
   const after = zone.offsetAt(wall + DAY_MS);
   return zone.offsetAt(wall - after) === after ? wall - after : wall - before;
+}
+
+/** The last instant before this day, so that a search for later rings finds 00:00. */
+export function justBefore(date: LocalDate, zone: Zone): number {
+  return instantOf(`${date}T00:00`, zone) - 1;
 }
