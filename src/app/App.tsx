@@ -10,6 +10,7 @@ import { ThemeProvider } from "react-native-paper";
 import type { Store } from "#/atoms/device";
 import { Root } from "#/navigation/Root";
 import { DoubleTapGuard } from "#/ui/components/DoubleTapGuard";
+import { TextScale } from "#/ui/components/Text";
 import { paperTheme } from "#/ui/theme";
 import { colors } from "#/ui/tokens";
 
@@ -20,7 +21,9 @@ export function App({ store }: { store: Store }): ReactNode {
       <ThemeProvider theme={paperTheme}>
         <GestureHandlerRootView style={styles.app}>
           <DoubleTapGuard>
-            <Root />
+            <TextScale>
+              <Root />
+            </TextScale>
           </DoubleTapGuard>
         </GestureHandlerRootView>
       </ThemeProvider>

@@ -6,7 +6,7 @@ import { readBundle } from "./runtime/Engine";
 
 const MOST_MODULES = { ringing: 480, list: 730 };
 const NOT_AT_START =
-  /react-native-(reanimated|worklets|vision|nitro|fast-tflite|quick|share|qrcode)|documents\/picker|(Editor|Settings|Quest)Screen/;
+  /react-native-(reanimated|worklets|svg|vision|nitro|fast-tflite|quick|share|qrcode)|documents\/picker|(Editor|Settings|Quest)Screen/;
 
 const bundle = readBundle();
 

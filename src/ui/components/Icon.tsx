@@ -1,12 +1,11 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from "@react-native-vector-icons/material-design-icons/static";
 import type { ReactNode } from "react";
+import { StyleSheet, Text } from "react-native";
 
-import { type ColorName, colors } from "../tokens";
+import { GLYPHS } from "../glyphs";
+import type { ColorName } from "../tokens";
+import { inks } from "./Text";
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof GLYPHS;
 
 interface Props {
   name: IconName;
@@ -14,13 +13,18 @@ interface Props {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 24, color = "muted" }: Props): ReactNode {
+export function Icon({ name, size, color = "muted" }: Props): ReactNode {
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-    />
+      allowFontScaling={false}
+      style={[styles.icon, inks[color], size ? { fontSize: size } : null]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: "MaterialDesignIcons", fontSize: 24, userSelect: "none" },
+});

@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import {
+  PixelRatio,
   StyleSheet,
   Text as NativeText,
   type TextProps,
@@ -19,6 +20,14 @@ interface Props extends TextProps {
   "aria-live"?: "polite" | "assertive";
 }
 
+const ScaleContext = createContext(PixelRatio.getFontScale());
+
+/** Follows the phone's text size once, for every `Text` inside it. */
+export function TextScale({ children }: { children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return <ScaleContext value={fontScale}>{children}</ScaleContext>;
+}
+
 export function Text({
   variant = "body",
   color = "text",
@@ -28,7 +37,7 @@ export function Text({
   style,
   ...props
 }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = use(ScaleContext);
   const isCapped = typeof cap === "number" && fontScale > cap;
   const look = [
     variants[variant],
@@ -61,7 +70,7 @@ function enlarged(look: TextStyle, scale: number): TextStyle {
 
 const variants = StyleSheet.create(typography);
 
-const inks = StyleSheet.create(
+export const inks = StyleSheet.create(
   Object.fromEntries(
     Object.entries(colors).map(([name, color]) => [name, { color }]),
   ),

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
-import Svg, { Path } from "react-native-svg";
 
 import { type ColorName, colors } from "../tokens";
 import { SUN_DEPTH, SUN_OPACITY, valueAt } from "./daylight";
@@ -49,15 +48,9 @@ export function Sky({
           <MovingSky {...sun} progress={progress} />
         )}
       </View>
-      <Svg
-        width="100%"
-        height={HORIZON_CURVE + 1}
-        viewBox="0 0 100 15"
-        preserveAspectRatio="none"
-        style={styles.horizon}
-      >
-        <Path d="M0 14Q50 -14 100 14V15H0Z" fill={colors[ground]} />
-      </Svg>
+      <View style={styles.horizon}>
+        <View style={[styles.globe, { backgroundColor: colors[ground] }]} />
+      </View>
       <View
         style={[
           styles.ground,
@@ -99,7 +92,15 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   sky: { ...StyleSheet.absoluteFill, overflow: "hidden" },
-  horizon: { position: "relative" },
+  horizon: { height: HORIZON_CURVE + 1, overflow: "hidden" },
+  // The middle half of this ellipse's top falls by HORIZON_CURVE to each side.
+  globe: {
+    position: "absolute",
+    left: "-50%",
+    width: "200%",
+    height: 15 * HORIZON_CURVE,
+    borderRadius: "50%",
+  },
   // Overlaps both neighbours, so that rounding lets no line of sky through.
   ground: { marginVertical: -1 },
 });

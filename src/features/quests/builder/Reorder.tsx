@@ -40,7 +40,7 @@ export function DragHandle({
   const { t } = useTranslation();
   const { index, total, grip, onMove } = place;
   const pan = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     // Less than a scroll needs, so that the handle wins.
     minDistance: 2,
     onActivate: () => grip.pickUp(),

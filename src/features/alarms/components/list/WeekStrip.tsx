@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import equal from "fast-deep-equal";
 import { atom, useAtomValue, useSetAtom } from "jotai";
 import { selectAtom } from "jotai/utils";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -36,7 +36,8 @@ export function WeekStrip(): ReactNode {
   const { t } = useTranslation();
   const uses24Hours = useAtomValue(uses24HoursAtom);
   const navigation = useNavigation();
-  const glances = useAtomValue(glancesAtom);
+  // Neither a switch nor the ringing screen waits for seven days to be redrawn.
+  const glances = useDeferredValue(useAtomValue(glancesAtom));
   const claimRoom = useSetAtom(claimRoomAtom);
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
   const next = glances.find(({ time, leftOut }) => time && !leftOut);
