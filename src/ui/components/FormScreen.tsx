@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -41,18 +41,22 @@ export function FormScreen({
   const setToast = useSetAtom(toastAtom);
 
   // An Undo is still worth having.
-  const dropComplaint = (): void =>
-    setToast((toast) => (toast?.action ? toast : null));
+  const dropToast = useCallback(
+    () => setToast((toast) => (toast?.action ? toast : null)),
+    [setToast],
+  );
+  // News of the last save would read as if it were about this draft.
+  useEffect(dropToast, [dropToast]);
 
   function discard(): void {
-    dropComplaint();
+    dropToast();
     guard.leave();
   }
 
   async function save(): Promise<void> {
     // It would hide a complaint at the bottom of the screen.
     Keyboard.dismiss();
-    dropComplaint();
+    dropToast();
     try {
       if (await onSave()) guard.leave();
     } catch (error) {

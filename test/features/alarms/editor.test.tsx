@@ -129,6 +129,18 @@ describe("Duplicate", () => {
     expect(phone.armed()).toEqual(["2027-01-12T07:00Z", "2027-01-12T19:00Z"]);
   });
 
+  test("rings at its own time on a day that the original was moved", async () => {
+    const rotation = { start: "2027-01-12", length: 3, on: [0] };
+    const { phone } = await editing({
+      rotation,
+      moves: { "2027-01-12": "06:15" },
+    });
+    await press("Duplicate");
+    fireEvent.changeText(field("Hour"), "19");
+    await press("Save");
+    expect(phone.armed()).toEqual(["2027-01-12T06:15Z", "2027-01-12T19:00Z"]);
+  });
+
   test("is refused when the list is full", async () => {
     const others = Array.from({ length: MAX_ALARMS - 1 }, () =>
       anAlarm({ enabled: false }),

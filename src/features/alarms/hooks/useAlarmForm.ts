@@ -73,6 +73,8 @@ export function useAlarmForm(
     hasChanges: !readTime(draft.time) || differs(alarm, original.alarm),
     edit,
     editTime: (time) => setDraft((current) => withTime(current, time, context)),
-    duplicate: () => edit(identity(clock, alarm.quests)),
+    // A move is a time of day, so it would override the copy's own time.
+    duplicate: () =>
+      edit({ ...identity(clock, alarm.quests), moves: undefined }),
   };
 }

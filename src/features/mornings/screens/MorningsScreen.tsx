@@ -130,7 +130,7 @@ function ClearButton(): ReactNode {
               tone: "danger",
               onPress: clear,
             },
-            { label: t("mornings.clear.keep"), tone: "tonal", onPress: close },
+            { label: t("mornings.clear.keep"), onPress: close },
           ]}
           onClose={close}
         />

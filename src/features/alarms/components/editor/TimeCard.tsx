@@ -37,6 +37,8 @@ export function TimeCard({ form, triedToSave, needsDate }: Props): ReactNode {
   const [page, setPage] = useState<"schedule" | "newDate" | null>(
     needsDate ? "newDate" : null,
   );
+  // An alarm added for today opens at a time that may have passed.
+  const isUntouched = form.kind === "new" && !form.hasChanges && !triedToSave;
 
   return (
     <Card>
@@ -67,7 +69,7 @@ export function TimeCard({ form, triedToSave, needsDate }: Props): ReactNode {
           }
           onPress={() => setPage("schedule")}
         />
-        {readTime(form.time) && (
+        {readTime(form.time) && !isUntouched && (
           <FieldError message={errors.schedule} style={styles.error} />
         )}
       </AfterFirstFrame>

@@ -33,13 +33,14 @@ interface Props extends DayGlance {
   isNext: boolean;
   // From the strip, since hooks in all seven days would slow the first screen.
   uses24Hours: boolean;
+  isNarrow: boolean;
   t: TFunction;
   onPress(date: LocalDate): void;
 }
 
 export const StripDay = memo((props: Props): ReactNode => {
   const { date, time, leftOut, more, isToday, isNext, onPress } = props;
-  const { uses24Hours, t } = props;
+  const { uses24Hours, isNarrow, t } = props;
   const fields = fieldsOf(date);
   const face = time && clockFace(time, uses24Hours);
   const marks = [
@@ -71,7 +72,7 @@ export const StripDay = memo((props: Props): ReactNode => {
         variant="label"
         maxFontSizeMultiplier={MAX_SCALE}
         color={face && !leftOut ? "text" : "muted"}
-        style={leftOut && styles.leftOut}
+        style={[isNarrow && styles.small, leftOut && styles.leftOut]}
       >
         {face?.digits ?? "–"}
       </Text>

@@ -5,6 +5,7 @@ import { selectAtom } from "jotai/utils";
 import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { uses24HoursAtom } from "#/atoms/clock";
 import { deviceAtom } from "#/atoms/device";
@@ -35,6 +36,7 @@ const glancesAtom = selectAtom(everyMinuteAtom, (glances) => glances, equal);
 export function WeekStrip(): ReactNode {
   const { t } = useTranslation();
   const uses24Hours = useAtomValue(uses24HoursAtom);
+  const isNarrow = useSafeAreaFrame().width < 360;
   const navigation = useNavigation();
   // Neither a switch nor the ringing screen waits for seven days to be redrawn.
   const glances = useDeferredValue(useAtomValue(glancesAtom));
@@ -63,6 +65,7 @@ export function WeekStrip(): ReactNode {
             isToday={index === 0}
             isNext={glance === next}
             uses24Hours={uses24Hours}
+            isNarrow={isNarrow}
             t={t}
             onPress={setOpenDate}
           />

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -47,6 +47,9 @@ export function SchedulePage({
   const { t } = useTranslation();
   const context = useAtomValue(scheduleContextAtom);
   const [kind, chooseKind] = useScheduleKind(alarm, onChange);
+  const [wasSkipped] = useState(
+    () => needsDate && skipCount(alarm, context) > 0,
+  );
   const outlook = useOutlook(alarm);
   const changeRotation = useCallback(
     (rotation: Rotation) => onChange({ rotation }),
@@ -69,7 +72,11 @@ export function SchedulePage({
             tone="calm"
             icon="calendar-alert"
             title={t("schedule.needsDate.title")}
-            detail={t("schedule.needsDate.detail")}
+            detail={t(
+              wasSkipped
+                ? "schedule.errors.datesSkipped"
+                : "schedule.needsDate.detail",
+            )}
           />
         )}
         <Segments
