@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useAtom, useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { Snackbar } from "react-native-paper";
 
@@ -35,7 +35,9 @@ export function LayerToast({ style }: Pick<ViewProps, "style">): ReactNode {
 
 function Message({ style }: Pick<ViewProps, "style">): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
-  if (!toast) return null;
+  // It fades in anyway, so the change that it reports is drawn first.
+  const isDue = useDeferredValue(toast !== null, false);
+  if (!toast || !isDue) return null;
 
   const dismiss = (): void => setToast(null);
   const { text, isError, action } = toast;

@@ -46,8 +46,7 @@ export function AlarmList({ header }: { header: ReactNode }): ReactNode {
 
   const onHeight = useCallback(
     (row: Atom<Alarm>, height: number) => {
-      heights.measure(row, height);
-      showAnnounced();
+      if (heights.measure(row, height)) showAnnounced();
     },
     [heights, showAnnounced],
   );

@@ -9,9 +9,11 @@ export class RowHeights<Row extends object> {
   window = 0;
   private measured = new WeakMap<Row, number>();
 
-  measure(row: Row, height: number): void {
-    // A screen that is hidden behind another measures nothing.
-    if (height > 0) this.measured.set(row, height);
+  /** Returns whether this is news. A screen hidden behind another measures 0. */
+  measure(row: Row, height: number): boolean {
+    if (height === 0 || height === this.measured.get(row)) return false;
+    this.measured.set(row, height);
+    return true;
   }
 
   layout(
