@@ -3,6 +3,7 @@ import { savedCodesAtom, savedSettingsAtom } from "#/atoms/saved";
 import { FakePhone } from "../../fakes/FakePhone";
 // People have this on their phones. Add a file for a new shape; never edit it.
 import stored from "../../fixtures/stored-1.0.0.json";
+import format2 from "../../fixtures/stored-1.1.0.json";
 
 const MOVED = /rungOccurrences|missedAt|testAt/;
 const unmoved = JSON.parse(
@@ -73,4 +74,25 @@ describe("what 1.0.0 stored", () => {
       alarm: { quests: stored.alarms[0].quests },
     });
   });
+});
+
+test("what 1.1.0 stored opens whole, and rings on", async () => {
+  const phone = await opened(format2);
+  const { ringSession, ...saved } = format2;
+  expect(phone.trouble.notices).toEqual([]);
+  for (const [key, value] of Object.entries(saved)) {
+    expect(phone.stored(key)).toEqual(value);
+  }
+  expect(phone.armed()).toEqual([
+    "2027-01-11T06:20Z",
+    "2027-01-12T05:30Z",
+    "2027-01-16T09:15Z",
+    "2027-01-31T06:15Z",
+  ]);
+  expect(phone.session).toMatchObject({
+    currentStep: 1,
+    alarm: ringSession.alarm,
+  });
+  await phone.finishChain();
+  expect(phone.sound).toBeNull();
 });
