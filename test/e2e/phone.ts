@@ -8,7 +8,7 @@ export { expect };
 const MONDAY_6AM = "2027-01-11T06:00:00Z";
 
 /** Drives the app as its user does, and the phone through `window.phone`. */
-export class Phone {
+class Phone {
   constructor(readonly page) {}
 
   /** `stored` fills storage before the first start. Strings go in as they are. */

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { MINUTE_MS } from "#/core/time/units";
+
 import { anAlarm, DAILY, hold } from "../../fakes/records";
 import { activateHold, press, shownApp } from "../../fakes/shownApp";
-
-const MINUTE = 60_000;
 
 async function holdBySwitch({ wait }, seconds) {
   await activateHold();
@@ -15,15 +15,15 @@ async function atQuarterTo(fields) {
   const app = await shownApp({
     alarms: [anAlarm({ repeatDays: DAILY, ...fields })],
   });
-  await app.wait(45 * MINUTE);
+  await app.wait(45 * MINUTE_MS);
   return app;
 }
 
 async function askedIfStillUp() {
   const app = await atQuarterTo({ checkMinutes: 5 });
-  await app.wait(15 * MINUTE);
+  await app.wait(15 * MINUTE_MS);
   await act(() => app.phone.finishChain());
-  await app.wait(5 * MINUTE);
+  await app.wait(5 * MINUTE_MS);
   return app;
 }
 
@@ -50,7 +50,7 @@ test("the explanation goes when its alarm rings, so it cannot finish tomorrow's"
   const { phone, wait } = await atQuarterTo({ guarded: true });
   await press(/07:00/, "switch");
   expect(screen.getByText(/Your 07:00 alarm is locked/)).toBeOnTheScreen();
-  await wait(15 * MINUTE);
+  await wait(15 * MINUTE_MS);
   await act(() => phone.finishChain());
   await press("Done");
   expect(screen.queryByRole("button", { name: "I’m up" })).toBeNull();

@@ -3,7 +3,7 @@ import { freshlySaved } from "#/core/scheduling/saving";
 import { nextRing } from "#/core/scheduling/upcoming";
 import type { Saved } from "#/core/storage/storage";
 import { cleanText, cutToFit } from "#/core/text/userText";
-import { instantOf } from "#/core/time/wallClock";
+import { justBefore } from "#/core/time/wallClock";
 import { freeName, tidyName } from "#/features/belongings/names";
 import {
   type Alarm,
@@ -170,7 +170,7 @@ function revived(
   if (!isOneOff(alarm) || !alarm.enabled) return alarm;
 
   const { onceOn } = held;
-  const from = onceOn ? instantOf(`${onceOn}T00:00`, zone) - 1 : savedAt;
+  const from = onceOn ? justBefore(onceOn, zone) : savedAt;
   const meant = nextRing(alarm, { now: from, zone, pause: null, journal: [] });
   return meant && meant.atMillis > now
     ? { ...alarm, onceOn }

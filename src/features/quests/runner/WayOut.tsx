@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { stopwatchText } from "#/core/text/stopwatchText";
+import { stopwatchText } from "#/core/time/timeText";
 import { SECOND_MS } from "#/core/time/units";
 import { useDevice } from "#/hooks/useDevice";
 import { Appear } from "#/ui/components/Appear";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
 import { checkEndsAtAtom, sendRingEventAtom } from "#/atoms/ring";
-import { stopwatchText } from "#/core/text/stopwatchText";
+import { stopwatchText } from "#/core/time/timeText";
 import { SECOND_MS } from "#/core/time/units";
 import { NightPage } from "#/features/quests/components/NightPage";
 import { useCountdown } from "#/features/quests/runner/useCountdown";

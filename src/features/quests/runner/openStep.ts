@@ -1,1 +1,0 @@
-export { openStepAtom } from "#/atoms/ring";
