@@ -17,7 +17,10 @@ export class ExpectedRing {
   shaken = false;
   private loweredAt = -Infinity;
 
-  constructor(private time) {
+  constructor(
+    private time,
+    private count,
+  ) {
     this.startedAt = time.uptime;
   }
 
@@ -72,6 +75,7 @@ export class ExpectedRing {
   /** An idle minute takes it to full volume. */
   private catchUp() {
     if (this.idleAt <= this.time.uptime) {
+      this.count("idle returns");
       Object.assign(this, {
         level: 100,
         idleAt: undefined,

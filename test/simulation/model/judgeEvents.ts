@@ -56,7 +56,7 @@ function occurrenceOf({ occurrence: { local, atMillis } }) {
 
 function join(model, { occurrence, sequence }, fields) {
   if (model.ring) model.count("rings that overlapped another");
-  model.ring ??= new ExpectedRing(model.time);
+  model.ring ??= new ExpectedRing(model.time, model.count);
   const { id: occurrenceId, alarmId: id } = occurrence;
   const records = [...fields.records, ...(model.alarms.get(id)?.records ?? [])];
   const chains = records.map(({ quests }) => JSON.stringify(quests));
