@@ -1,5 +1,7 @@
 import {
+  DarkTheme,
   NavigationContainer,
+  type Theme,
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
@@ -17,13 +19,18 @@ import { welcomeShowsAtom } from "#/features/welcome/atoms";
 import { WelcomeScreen } from "#/features/welcome/screens/WelcomeScreen";
 import { useBackButton } from "#/hooks/useBackButton";
 import { LayerHost } from "#/ui/components/layers";
+import { colors } from "#/ui/tokens";
 
-import { navigationTheme } from "./navigationTheme";
 import type { StackRoutes } from "./routes";
 import { ScreenBoundary } from "./ScreenBoundary";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, ...colors, border: colors.track },
+};
 
 const withBoundary: ComponentProps<typeof Stack.Navigator>["screenLayout"] = ({
   route,

@@ -40,23 +40,23 @@ export function FormScreen({
   const [writeFailed, setWriteFailed] = useState(false);
   const setToast = useSetAtom(toastAtom);
 
-  // An Undo is still worth having.
-  const dropToast = useCallback(
+  // A toast that offers Undo stays.
+  const clearToast = useCallback(
     () => setToast((toast) => (toast?.action ? toast : null)),
     [setToast],
   );
   // News of the last save would read as if it were about this draft.
-  useEffect(dropToast, [dropToast]);
+  useEffect(clearToast, [clearToast]);
 
   function discard(): void {
-    dropToast();
+    clearToast();
     guard.leave();
   }
 
   async function save(): Promise<void> {
-    // It would hide a complaint at the bottom of the screen.
+    // The keyboard would hide an error at the bottom of the screen.
     Keyboard.dismiss();
-    dropToast();
+    clearToast();
     try {
       if (await onSave()) guard.leave();
     } catch (error) {

@@ -1,4 +1,4 @@
-import { stopwatchText } from "#/core/text/stopwatchText";
+import { stopwatchText } from "#/core/time/timeText";
 import { fieldsOf } from "#/core/time/wallClock";
 import { morningsAtom, usualTime } from "#/features/mornings/services/mornings";
 import {

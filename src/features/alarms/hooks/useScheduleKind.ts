@@ -13,7 +13,11 @@ export const SCHEDULE_KINDS = ["weekly", "rotation", "dates"] as const;
 
 type ScheduleKind = (typeof SCHEDULE_KINDS)[number];
 
-function kindOf({ rotation, repeatDays, dates }: Schedule): ScheduleKind {
+function scheduleKindOf({
+  rotation,
+  repeatDays,
+  dates,
+}: Schedule): ScheduleKind {
   if (rotation) return "rotation";
   return dates && repeatDays.length === 0 ? "dates" : "weekly";
 }
@@ -25,7 +29,7 @@ export function useScheduleKind(
 ): [ScheduleKind, (kind: ScheduleKind) => void] {
   const context = useAtomValue(scheduleContextAtom);
   const saved = useAtomValue(savedAlarmsAtom).find(({ id }) => id === alarm.id);
-  const [kind, setKind] = useState(kindOf(alarm));
+  const [kind, setKind] = useState(scheduleKindOf(alarm));
   const [left, setLeft] = useState<Partial<Record<ScheduleKind, Schedule>>>({});
 
   function asKind(next: ScheduleKind): Scheduled {

@@ -7,7 +7,7 @@ import type { ScheduleContext } from "#/core/scheduling/upcoming";
 import { cleanText, isTooLong } from "#/core/text/userText";
 import { MINUTE_MS, toIso } from "#/core/time/units";
 import { instantOf, storedTime } from "#/core/time/wallClock";
-import { chainError } from "#/features/quests/chainError";
+import { chainError } from "#/features/quests/questKinds";
 import {
   type AlarmDefinition,
   definitionOf,

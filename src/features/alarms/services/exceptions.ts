@@ -3,7 +3,7 @@ import { nextRing, type ScheduleContext } from "#/core/scheduling/upcoming";
 import {
   addDays,
   dateOf,
-  instantOf,
+  justBefore,
   type LocalDate,
 } from "#/core/time/wallClock";
 import { type Alarm, isOneOff, repeats } from "#/models/Alarm";
@@ -35,17 +35,20 @@ export function exceptionsOf(
       : ringsOn(skips, { ...alarm, skips: [] }, { ...context, pause: null }),
     moved: ringsOn(Object.keys(moves), alarm, context),
     ...(repeats(alarm) && {
-      pause: pauseFelt(alarm, context),
+      pause: pauseAffecting(alarm, context),
       startsOn: laterStart(alarm, context),
       extraOn: extraDay(alarm, context),
     }),
   };
 }
 
-function pauseFelt(alarm: Alarm, context: ScheduleContext): Pause | undefined {
+function pauseAffecting(
+  alarm: Alarm,
+  context: ScheduleContext,
+): Pause | undefined {
   const { pause, zone } = context;
   if (!pause) return undefined;
-  const eve = instantOf(`${pause.from}T00:00`, zone) - 1;
+  const eve = justBefore(pause.from, zone);
   const unpaused = { ...context, pause: null, now: Math.max(context.now, eve) };
   const usual = nextRing({ ...alarm, dates: [] }, unpaused);
   return usual && dateOf(usual.local) <= pause.through ? pause : undefined;

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 
-import { changeSettingsAtom, savedSettingsAtom } from "#/atoms/saved";
-import { sayNotSavedAtom, toastAtom } from "#/atoms/toast";
+import { savedSettingsAtom } from "#/atoms/saved";
+import { saveSettingsAtom, toastAtom } from "#/atoms/toast";
 import { t } from "#/core/i18n";
 import { dayName } from "#/core/text/alarmText";
 import { addDays, type LocalDate } from "#/core/time/wallClock";
@@ -30,27 +30,17 @@ export function pauseText({ from, through }: Pause, today: LocalDate): string {
   return t(from === through ? "week.pause.oneDay" : "week.pause.between", days);
 }
 
-const storePauseAtom = atom(null, async (get, set, pause: Pause | null) => {
-  try {
-    await get(changeSettingsAtom)((settings) => ({ ...settings, pause }));
-    return true;
-  } catch (error) {
-    set(sayNotSavedAtom, error);
-    return false;
-  }
-});
-
 /** Null resumes. Either way, a toast offers Undo. */
 export const setPauseAtom = atom(
   null,
   async (get, set, pause: Pause | null) => {
     const before = get(pauseAtom);
-    if (!(await set(storePauseAtom, pause))) return;
+    if (!(await set(saveSettingsAtom, { pause }))) return;
     set(toastAtom, {
       text: t(pause ? "week.pause.setToast" : "week.pause.resumedToast"),
       action: {
         label: t("common.undo"),
-        onPress: () => set(storePauseAtom, before),
+        onPress: () => set(saveSettingsAtom, { pause: before }),
       },
     });
   },

@@ -8,7 +8,7 @@ import {
 import {
   addDays,
   dateOf,
-  instantOf,
+  justBefore,
   localAt,
   type LocalDate,
 } from "#/core/time/wallClock";
@@ -59,7 +59,7 @@ export function ringOn(
   context: ScheduleContext,
 ): Due | null {
   if (awaitsDate(alarm)) return null;
-  const eve = instantOf(`${date}T00:00`, context.zone) - 1;
+  const eve = justBefore(date, context.zone);
   // Seen from a later day, a one-off would ring on that day too.
   const now = isOneOff(alarm) ? context.now : Math.max(context.now, eve);
   for (const ring of upcomingRings(alarm, { ...context, now })) {

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { clockReadingAtom } from "#/atoms/clock";
-import { stopwatchText } from "#/core/text/stopwatchText";
-import { durationText } from "#/core/time/timeText";
+import { durationText, stopwatchText } from "#/core/time/timeText";
 import { useDevice } from "#/hooks/useDevice";
 import { isMiss, type JournalEntry } from "#/models/Journal";
 import { Icon, type IconName } from "#/ui/components/Icon";

@@ -11,6 +11,7 @@ import {
 } from "#/core/time/timeText";
 import { MINUTE_MS } from "#/core/time/units";
 import {
+  asIfUtc,
   fieldsOf,
   instantOf,
   type LocalTime,
@@ -105,6 +106,6 @@ function zoneOf({ local, dueAt }: JournalEntry, here: Zone): Zone {
   const due = Date.parse(dueAt);
   if (instantOf(local, here) === due) return here;
   // A nap falls due between two minutes, and offsets are whole ones.
-  const offset = Date.parse(`${local}:00Z`) - (due - (due % MINUTE_MS));
+  const offset = asIfUtc(local) - (due - (due % MINUTE_MS));
   return { offsetAt: () => offset };
 }

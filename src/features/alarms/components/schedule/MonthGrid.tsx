@@ -106,7 +106,7 @@ export function MonthGrid({
             {week.map(cell)}
           </View>
         ))}
-      </View>{" "}
+      </View>
     </View>
   );
 }
