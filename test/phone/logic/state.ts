@@ -156,6 +156,7 @@ export function entryOf(
   state: AlarmState,
   id: string | null,
 ): Entry | undefined {
+  if (id === null) return undefined;
   return state.mirror.find(({ alarm }) => alarm.id === id);
 }
 
