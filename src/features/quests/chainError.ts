@@ -1,1 +1,0 @@
-export { chainError } from "./questKinds";
