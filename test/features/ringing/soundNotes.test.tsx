@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { find } from "../../fakes/codes";
 import { anAlarm } from "../../fakes/records";
 import { press, shownApp } from "../../fakes/shownApp";
 
@@ -75,4 +76,20 @@ test.each([
   await wait(10_000);
   expect(says(note)).toBe(true);
   expect(says(/full volume|%/i)).toBe(false);
+});
+
+test("a swap's note gives way to the idle warning, and its step is then tagged as math", async () => {
+  const { camera, wait } = await ringingWith({ quests: [find("cup")] });
+  await press("Start quest");
+  await camera.fail("cameraStalled");
+  expect(says(/The camera stopped/)).toBe(true);
+
+  await wait(50_000);
+  expect(says("Still awake?")).toBe(true);
+  expect(says(/The camera stopped/)).toBe(false);
+
+  await wait(10_000);
+  expect(says("Start quest")).toBe(true);
+  expect(says("Math")).toBe(true);
+  expect(says("Cup")).toBe(false);
 });

@@ -83,3 +83,14 @@ test("a check whose pass the phone did not hear can be held again", async () => 
   await holdBySwitch(app, 3);
   expect(app.phone.sound).toBeNull();
 });
+
+test("a ring after a missed check says why, and the next day's does not", async () => {
+  const note = () => screen.queryByText("You missed the wake-up check");
+  const { phone, wait } = await askedIfStillUp();
+  await wait(2 * MINUTE_MS);
+  expect(note()).toBeOnTheScreen();
+
+  await act(() => phone.advanceTo("2027-01-12T07:00Z"));
+  expect(screen.getByText("Start quest")).toBeOnTheScreen();
+  expect(note()).toBeNull();
+});

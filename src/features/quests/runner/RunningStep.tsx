@@ -25,8 +25,8 @@ export interface RunningStepProps {
   deaths?: number;
   /** The time of day, for the header. A preview has none. */
   time?: string;
-  /** Shown beside the quest, of which they cover nothing. */
-  notices?: ReactNode;
+  /** Shown beside the quest, of which they cover nothing. They place its swap note. */
+  notices?(swapNote: ReactNode): ReactNode;
   /** Keep it stable, or the number pad renders again. */
   onInput(): void;
   onEffort?(): void;
@@ -41,7 +41,7 @@ export function RunningStep({
   swap,
   stepMs,
   deaths = 0,
-  notices,
+  notices = (swapNote) => swapNote,
   onInput,
   onEffort = onInput,
   onComplete,
@@ -95,13 +95,14 @@ export function RunningStep({
         usesHardware={isOpen && needs !== undefined}
         notices={
           <FaultBoundary name="A quest's notices">
-            {notices}
-            {swap && (
-              <Note
-                tone="calm"
-                icon="swap-horizontal"
-                title={t(`quests.swap.${swap}`)}
-              />
+            {notices(
+              swap && (
+                <Note
+                  tone="calm"
+                  icon="swap-horizontal"
+                  title={t(`quests.swap.${swap}`)}
+                />
+              ),
             )}
           </FaultBoundary>
         }

@@ -25,7 +25,7 @@ const idleAtAtom = atom((get) => get(lastInputAtAtom) + IDLE_LIMIT_MS);
  * What the ring has to tell someone who is in the middle of a quest. The most
  * urgent comes first, and the others say less, so that a small phone fits them.
  */
-export function QuestNotices(): ReactNode {
+export function QuestNotices({ swapNote }: { swapNote: ReactNode }): ReactNode {
   const secondsToIdle = useCountdown(idleAtAtom, IDLE_WARNING_MS);
   const attempt = useAttemptNote();
   const isIdling = secondsToIdle !== null;
@@ -41,6 +41,7 @@ export function QuestNotices(): ReactNode {
         </Appear>
       )}
       {!isIdling && !attempt && !isLowered && <QuieterNote />}
+      {!isIdling && swapNote}
     </>
   );
 }

@@ -30,6 +30,16 @@ export function QuestScreen({ session }: { session: RingSession }): ReactNode {
     return false;
   }, [send]);
 
+  function notices(swapNote: ReactNode): ReactNode {
+    if (!isEarly) return <QuestNotices swapNote={swapNote} />;
+    return (
+      <>
+        <EarlyNote alarm={alarm} />
+        {swapNote}
+      </>
+    );
+  }
+
   return (
     <View style={styles.screen} onStartShouldSetResponderCapture={noteInput}>
       <QuestRunner
@@ -39,7 +49,7 @@ export function QuestScreen({ session }: { session: RingSession }): ReactNode {
         stepMs={session.stepMs}
         deaths={session.deaths}
         time={timeText(local, uses24Hours)}
-        notices={isEarly ? <EarlyNote alarm={alarm} /> : <QuestNotices />}
+        notices={notices}
         onInput={noteInput}
         onEffort={noteEffort}
         onComplete={() => send({ type: "stepCompleted", sessionId, step })}

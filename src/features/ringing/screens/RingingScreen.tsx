@@ -4,8 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { clockReadingAtom } from "#/atoms/clock";
 import { sendRingEventAtom } from "#/atoms/ring";
+import { journalAtom } from "#/atoms/saved";
+import { lastEntry } from "#/core/scheduling/journal";
 import { dateText } from "#/core/time/timeText";
 import { Note } from "#/features/quests/components/Note";
+import { hardMathFor } from "#/features/quests/runner/swap";
+import type { Alarm } from "#/models/Alarm";
 import type { RingSession } from "#/models/RingSession";
 import { Button } from "#/ui/components/Button";
 import { ClockText } from "#/ui/components/ClockText";
@@ -31,7 +35,10 @@ export function RingingScreen({
   const send = useAtomValue(sendRingEventAtom);
   const isAtFullVolume = useAtomValue(isAtFullVolumeAtom);
   const attempt = useAttemptNote();
-  const { alarm, currentStep, waiting, wentIdle } = session;
+  const { alarm, currentStep, swap, waiting, wentIdle } = session;
+  const chain = alarm.quests.map((step, index) =>
+    swap && index === currentStep ? hardMathFor(step, swap) : step,
+  );
 
   return (
     <Landscape
@@ -52,7 +59,7 @@ export function RingingScreen({
               {alarm.label}
             </Text>
           )}
-          <ChainTags chain={alarm.quests} stepsDone={currentStep} />
+          <ChainTags chain={chain} stepsDone={currentStep} />
         </>
       }
       notice={attempt && <Note {...attempt} />}
@@ -63,6 +70,7 @@ export function RingingScreen({
             label={t("ringing.start")}
             onPress={() => send({ type: "questStarted" })}
           />
+          <FailedCheckNote alarm={alarm} />
           <QuieterNote />
           <LockNote />
           {wentIdle && (
@@ -81,6 +89,22 @@ export function RingingScreen({
           )}
         </>
       }
+    />
+  );
+}
+
+/** Says why an alarm that was answered is ringing again. */
+function FailedCheckNote({ alarm }: { alarm: Alarm }): ReactNode {
+  const { t } = useTranslation();
+  const last = lastEntry(useAtomValue(journalAtom), alarm);
+  // A ring shows before the journal has it, so the last entry may be yesterday's.
+  const isThisRing = last?.local === alarm.nextLocal;
+  if (!isThisRing || last?.checks?.at(-1) !== "failed") return null;
+  return (
+    <Note
+      tone="quiet"
+      icon="eye-check-outline"
+      title={t("ringing.failedCheck")}
     />
   );
 }
