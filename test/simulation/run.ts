@@ -18,6 +18,8 @@ const isTraced = process.env.ROUST_TRACE === "1";
 const report = isTraced ? console.error : console.log;
 const trace = [];
 const onTrace = isTraced ? (line) => trace.push(line) : undefined;
+// It stops reading once it has reported a difference.
+process.stdout.on("error", () => process.exit(1));
 
 async function onProgress(lived) {
   await new Promise((sent) =>
