@@ -71,7 +71,7 @@ export function EditorScreen({ route }: Props): ReactNode {
   }
 
   const actions = (
-    <>
+    <AfterFirstFrame>
       <IconButton
         icon="content-copy"
         label={t("editor.duplicate")}
@@ -82,7 +82,7 @@ export function EditorScreen({ route }: Props): ReactNode {
         label={t("editor.delete")}
         onPress={remove}
       />
-    </>
+    </AfterFirstFrame>
   );
 
   return (
@@ -110,23 +110,25 @@ export function EditorScreen({ route }: Props): ReactNode {
             chain={alarm.quests}
             onChange={editChain}
           />
-          <WakingCard
-            soundId={alarm.soundId}
-            soundIds={alarm.soundIds}
-            volume={alarm.volume}
-            vibrate={alarm.vibrate}
-            gentleStart={alarm.gentleStart}
-            quietQuests={alarm.quietQuests}
-            preAlarmMinutes={alarm.preAlarmMinutes}
-            error={errors.volume}
-            edit={edit}
-          />
-          <StayingUpCard
-            volumeLock={alarm.volumeLock}
-            guarded={alarm.guarded}
-            checkMinutes={alarm.checkMinutes}
-            edit={edit}
-          />
+          <AfterFirstFrame>
+            <WakingCard
+              soundId={alarm.soundId}
+              soundIds={alarm.soundIds}
+              volume={alarm.volume}
+              vibrate={alarm.vibrate}
+              gentleStart={alarm.gentleStart}
+              quietQuests={alarm.quietQuests}
+              preAlarmMinutes={alarm.preAlarmMinutes}
+              error={errors.volume}
+              edit={edit}
+            />
+            <StayingUpCard
+              volumeLock={alarm.volumeLock}
+              guarded={alarm.guarded}
+              checkMinutes={alarm.checkMinutes}
+              edit={edit}
+            />
+          </AfterFirstFrame>
         </AfterFirstFrame>
       </CardColumn>
     </FormScreen>
