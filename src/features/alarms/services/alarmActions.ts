@@ -119,7 +119,7 @@ export const saveAlarmAtom = atom(
 /** Whether the alarm's dates are all over, so that switching it on would arm nothing. */
 export const needsDateAtom = atom(
   null,
-  (get, _set, alarm: Alarm) =>
+  (get, _set, alarm: AlarmDefinition) =>
     nextRing(definitionOf(alarm), get(scheduleContextAtom)) === null,
 );
 

@@ -41,15 +41,27 @@ export const soonestRingAtom = atom((get): DayRing | null => {
   return due ? { ...due, alarm } : null;
 });
 
+export interface WeekSources {
+  alarms: Alarm[];
+  today: LocalDate;
+  context: ScheduleContext;
+}
+
+export const weekSourcesAtom = atom<WeekSources>((get) => ({
+  alarms: get(savedAlarmsAtom),
+  today: get(todayAtom),
+  context: get(scheduleContextAtom),
+}));
+
+export const weekAtom = atom((get) => weekOf(get(weekSourcesAtom)));
+
 /** What is left of today, and the six days after it. */
-export const weekAtom = atom((get): Day[] => {
-  const context = get(scheduleContextAtom);
-  const today = get(todayAtom);
+export function weekOf({ alarms, today, context }: WeekSources): Day[] {
   const days = new Map<LocalDate, DayRing[]>(
     Array.from({ length: WEEK_DAYS }, (_, day) => [addDays(today, day), []]),
   );
   const ringsOf = weekReader(addDays(today, WEEK_DAYS), context);
-  for (const ring of get(savedAlarmsAtom).flatMap(ringsOf)) {
+  for (const ring of alarms.flatMap(ringsOf)) {
     if (ring.leftOut && ring.atMillis <= context.now) continue;
     days.get(dateOf(ring.local))?.push(ring);
   }
@@ -57,7 +69,7 @@ export const weekAtom = atom((get): Day[] => {
     date,
     rings: inOrder(rings),
   }));
-});
+}
 
 /** Rings at the same time keep one order, so that none moves under a finger. */
 export function inOrder(rings: DayRing[]): DayRing[] {

@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import equal from "fast-deep-equal";
 import { type Atom, useAtomValue, useSetAtom, useStore } from "jotai";
+import { selectAtom } from "jotai/utils";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,7 +14,7 @@ import {
   needsDateAtom,
   switchAlarmAtom,
 } from "#/features/alarms/services/alarmActions";
-import type { Alarm } from "#/models/Alarm";
+import { type Alarm, definitionOf } from "#/models/Alarm";
 import { Card } from "#/ui/components/Card";
 import { Switch } from "#/ui/components/Switch";
 import { Touchable } from "#/ui/components/Touchable";
@@ -74,7 +76,7 @@ function AlarmSwitch({
 }): ReactNode {
   useLanguage();
   const navigation = useNavigation();
-  const alarm = useAtomValue(alarmAtom);
+  const alarm = useAtomValue(selectAtom(alarmAtom, definitionOf, equal));
   const switchAlarm = useSetAtom(switchAlarmAtom);
   const needsDate = useSetAtom(needsDateAtom);
 

@@ -1,5 +1,6 @@
+import equal from "fast-deep-equal";
 import { type Atom, useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,7 +11,7 @@ import { isolated } from "#/core/text/userText";
 import { dateOf } from "#/core/time/wallClock";
 import { todayAtom } from "#/features/alarms/services/week";
 import { kindOf } from "#/features/quests/questKinds";
-import type { Alarm } from "#/models/Alarm";
+import { type Alarm, type AlarmDefinition, definitionOf } from "#/models/Alarm";
 import { ClockText } from "#/ui/components/ClockText";
 import { Icon, type IconName } from "#/ui/components/Icon";
 import { Text } from "#/ui/components/Text";
@@ -34,10 +35,7 @@ export function AlarmSummary({
   const ink = alarm.enabled ? "text" : "muted";
   return (
     <>
-      <View style={styles.top}>
-        <ClockText time={alarm} variant="figure" color={ink} />
-        <Traits alarm={alarm} />
-      </View>
+      <TopLine alarm={definitionOf(alarm)} ink={ink} />
       <Text color="muted">
         {alarm.label !== "" && (
           <>
@@ -53,8 +51,19 @@ export function AlarmSummary({
   );
 }
 
+/** A ring or a pause changes when every alarm is next due, and none of this. */
+const TopLine = memo(
+  ({ alarm, ink }: { alarm: AlarmDefinition; ink: ColorName }): ReactNode => (
+    <View style={styles.top}>
+      <ClockText time={alarm} variant="figure" color={ink} />
+      <Traits alarm={alarm} />
+    </View>
+  ),
+  equal,
+);
+
 /** The chain, then the options that change the morning. */
-function Traits({ alarm }: { alarm: Alarm }): ReactNode {
+function Traits({ alarm }: { alarm: AlarmDefinition }): ReactNode {
   const { t } = useTranslation();
   const { preAlarmMinutes, checkMinutes = 0 } = alarm;
   const kinds = alarm.quests.map(kindOf);

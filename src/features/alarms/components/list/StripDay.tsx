@@ -1,3 +1,4 @@
+import equal from "fast-deep-equal";
 import type { TFunction } from "i18next";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -88,7 +89,7 @@ export const StripDay = memo((props: Props): ReactNode => {
       )}
     </Touchable>
   );
-});
+}, equal);
 
 const styles = StyleSheet.create({
   day: {

@@ -1,36 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
-import equal from "fast-deep-equal";
-import { atom, useAtomValue, useSetAtom } from "jotai";
-import { selectAtom } from "jotai/utils";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { uses24HoursAtom } from "#/atoms/clock";
-import { deviceAtom } from "#/atoms/device";
 import { type LocalDate, localTime } from "#/core/time/wallClock";
 import { claimRoomAtom } from "#/features/alarms/services/alarmActions";
-import { weekAtom } from "#/features/alarms/services/week";
+import {
+  weekOf,
+  type WeekSources,
+  weekSourcesAtom,
+} from "#/features/alarms/services/week";
 import { spacing } from "#/ui/tokens";
 
 import { DaySheet } from "./DaySheet";
 import { type DayGlance, StripDay } from "./StripDay";
 
-const everyMinuteAtom = atom((get) =>
-  get(weekAtom).map(({ date, rings }): DayGlance => {
+function glancesOf(sources: WeekSources): DayGlance[] {
+  return weekOf(sources).map(({ date, rings }) => {
     const [first, ...later] = rings.filter(({ leftOut }) => !leftOut);
     const shown = first ?? rings[0];
     return {
       date,
-      time: shown && localTime(shown.atMillis, get(deviceAtom).clock),
+      time: shown && localTime(shown.atMillis, sources.context.zone),
       leftOut: shown?.leftOut,
       more: later.length,
     };
-  }),
-);
-
-const glancesAtom = selectAtom(everyMinuteAtom, (glances) => glances, equal);
+  });
+}
 
 /** The first ring of each of the next seven days. A day opens its sheet. */
 export function WeekStrip(): ReactNode {
@@ -38,8 +37,9 @@ export function WeekStrip(): ReactNode {
   const uses24Hours = useAtomValue(uses24HoursAtom);
   const isNarrow = useSafeAreaFrame().width < 360;
   const navigation = useNavigation();
-  // Neither a switch nor the ringing screen waits for seven days to be redrawn.
-  const glances = useDeferredValue(useAtomValue(glancesAtom));
+  // Neither a switch nor the ringing screen waits for the week to be worked out.
+  const sources = useDeferredValue(useAtomValue(weekSourcesAtom));
+  const glances = useMemo(() => glancesOf(sources), [sources]);
   const claimRoom = useSetAtom(claimRoomAtom);
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
   const next = glances.find(({ time, leftOut }) => time && !leftOut);
