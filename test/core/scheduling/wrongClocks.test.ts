@@ -173,6 +173,8 @@ test("a ring that was left far ahead does not hold a daily alarm back", async ()
   await phone.finishChain();
   await setTime(phone, SUNDAY_23H);
   await phone.advanceTo("2027-01-11T06:55Z");
+  await setTime(phone, "2027-01-11T06:00Z");
+  await setTime(phone, "2027-01-11T06:56Z");
   await phone.startApp();
   await expectRingAt(phone, MONDAY_7H);
 });

@@ -120,14 +120,17 @@ function afterClockSet(state: AlarmState, expected: number): void {
   for (const entry of state.mirror)
     entry.since = Math.min(entry.since, state.seen.now);
   doubtSetting(state, expected);
-  markWhatIsAhead(state);
+  markWhatIsAhead(
+    state,
+    Math.min(...corrected.map(({ sequence }) => sequence)),
+  );
 }
 
-function markWhatIsAhead(state: AlarmState): void {
+function markWhatIsAhead(state: AlarmState, takenBackFrom = Infinity): void {
   for (const record of state.records) {
-    record.leftAhead =
-      isAhead(state, record.seenAt) ||
-      (record.leftAhead && record.seenAt > state.seen.now);
+    if ((record.markedAfter ?? Infinity) < takenBackFrom) continue;
+    record.leftAhead = isAhead(state, record.seenAt);
+    record.markedAfter = record.leftAhead ? state.lastSequence : undefined;
   }
   tell(state, { type: "clockSet" });
 }

@@ -50,6 +50,7 @@ export interface RingRecord {
   sequence: number;
   leftAhead?: boolean;
   timedOut?: boolean;
+  markedAfter?: number;
 }
 
 export interface Queued {
