@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from "react";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -33,12 +33,15 @@ export const ChainBuilder = memo(({ chain, onChange }: Props): ReactNode => {
   const limit = CHAIN_LENGTH.max;
   const closeLayer = (): void => setLayer(null);
 
-  function change(edited: QuestStep[]): void {
-    if (edited.length < CHAIN_LENGTH.min) return setLayer("replace");
-    setRefusedMore(false);
-    setPreviewMs(null);
-    onChange(edited);
-  }
+  const change = useCallback(
+    (edited: QuestStep[]) => {
+      if (edited.length < CHAIN_LENGTH.min) return setLayer("replace");
+      setRefusedMore(false);
+      setPreviewMs(null);
+      onChange(edited);
+    },
+    [onChange],
+  );
 
   function add(step: QuestStep): void {
     change(layer === "replace" ? [step] : [...chain, step]);

@@ -1,5 +1,5 @@
 import { atom, useSetAtom } from "jotai";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 
@@ -20,12 +20,10 @@ interface Props {
   onChange(chain: QuestStep[]): void;
 }
 
-export function StepList({
-  chain,
-  openId,
-  onOpen,
-  onChange,
-}: Props): ReactNode {
+/** Memoised, so that opening a sheet or Preview redraws no step. */
+export const StepList = memo(Steps);
+
+function Steps({ chain, openId, onOpen, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { feedback } = useDevice();
   const [heights] = useState(() => new Map<string, number>());
