@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { colors } from "#/ui/tokens";
 
 import { sampleData } from "../dev/sampleData";
+import { zoneNamed } from "../test/phone/zones";
 import {
   button,
   type ProductionApp,
@@ -31,16 +32,12 @@ const morning: Tour = async (page, shoot) => {
 const evening: Tour = async (page, shoot) => {
   await button(page, /^06:30/).click();
   await shoot();
-  await button(page, "Close").click();
-  await page.getByRole("tab", { name: "QR Codes" }).click();
-  await button(page, /^Kitchen/).click();
+  await button(page, /^Schedule/).click();
   await shoot();
-  await button(page, "Test the printout").click();
-  await button(page, "Close").waitFor();
-  await page.waitForTimeout(500);
-  await page.evaluate(() => window.phone.showCode("another code"));
-  await shoot();
+  await button(page, "Done").click();
   await button(page, "Close").click();
+  await button(page, "Mornings").click();
+  await shoot();
   await button(page, "Back").click();
   await page.getByRole("tab", { name: "Settings" }).click();
   await shoot();
@@ -54,7 +51,7 @@ async function photograph(
 ): Promise<void> {
   const page = await app.newPage();
   const screens: string[] = [];
-  await start(page, sampleData("2027-01-11", { offsetAt: () => 0 }));
+  await start(page, sampleData("2027-01-10", zoneNamed("Europe/Berlin")));
   await tour(page, async () => {
     await page.waitForTimeout(500);
     const png = await page.screenshot({ style: "#panel { display: none }" });
