@@ -110,25 +110,23 @@ export function EditorScreen({ route }: Props): ReactNode {
             chain={alarm.quests}
             onChange={editChain}
           />
-          <AfterFirstFrame>
-            <WakingCard
-              soundId={alarm.soundId}
-              soundIds={alarm.soundIds}
-              volume={alarm.volume}
-              vibrate={alarm.vibrate}
-              gentleStart={alarm.gentleStart}
-              quietQuests={alarm.quietQuests}
-              preAlarmMinutes={alarm.preAlarmMinutes}
-              error={errors.volume}
-              edit={edit}
-            />
-            <StayingUpCard
-              volumeLock={alarm.volumeLock}
-              guarded={alarm.guarded}
-              checkMinutes={alarm.checkMinutes}
-              edit={edit}
-            />
-          </AfterFirstFrame>
+          <WakingCard
+            soundId={alarm.soundId}
+            soundIds={alarm.soundIds}
+            volume={alarm.volume}
+            vibrate={alarm.vibrate}
+            gentleStart={alarm.gentleStart}
+            quietQuests={alarm.quietQuests}
+            preAlarmMinutes={alarm.preAlarmMinutes}
+            error={errors.volume}
+            edit={edit}
+          />
+          <StayingUpCard
+            volumeLock={alarm.volumeLock}
+            guarded={alarm.guarded}
+            checkMinutes={alarm.checkMinutes}
+            edit={edit}
+          />
         </AfterFirstFrame>
       </CardColumn>
     </FormScreen>
