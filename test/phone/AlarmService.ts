@@ -8,7 +8,7 @@ import { catchUp } from "./logic/catchUp";
 import { observe } from "./logic/clockChanges";
 import { toRingStatus } from "./logic/messages";
 import { carryOut, type Order } from "./logic/orders";
-import { msToNextTimer, runTimers } from "./logic/ringTimers";
+import { msToNextTimer, noteLowered, runTimers } from "./logic/ringTimers";
 import { type Sound, soundOf } from "./logic/sound";
 import {
   type AlarmRequest,
@@ -103,6 +103,8 @@ export class AlarmService {
   /** A new process, after a boot or a force stop. */
   restart(): void {
     this.guard = new VolumeGuard(this.memory);
+    // Kotlin's file does not keep a decrease.
+    noteLowered(this.state, null);
     this.run("restart");
   }
 

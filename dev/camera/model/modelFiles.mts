@@ -50,7 +50,8 @@ export function modelFiles(): Plugin {
   if (embedder) files.set("model/embedder.tflite", embedder);
   // The runtime looks for its wasm beside the worker.
   if (files.size > 0)
-    for (const path of runtimeFiles()) files.set(`model/${basename(path)}`, path);
+    for (const path of runtimeFiles())
+      files.set(`model/${basename(path)}`, path);
 
   const define = {
     "import.meta.env.HAS_DETECTOR": Boolean(detector),

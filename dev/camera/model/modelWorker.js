@@ -6,19 +6,17 @@ importScripts("tf-core.min.js", "tf-backend-cpu.min.js", "tf-tflite.min.js");
 console.warn = console.debug;
 
 // A worker is named after its model's file.
-const loading = tflite.loadTFLiteModel(self.name, {  numThreads: 1,
-});
+const loading = tflite.loadTFLiteModel(self.name, { numThreads: 1 });
 
 async function predict({ rgb, shape }) {
   const model = await loading;
   tf.tidy(() => {
     const dataType = rgb instanceof Float32Array ? "float32" : "int32";
     const result = model.predict(tf.tensor(rgb, shape, dataType));
-    const outputs = result instanceof tf.Tensor ? [result] : Object.values(result);
+    const outputs =
+      result instanceof tf.Tensor ? [result] : Object.values(result);
     // Copies, or each view would take the runtime's whole memory along.
-    self.postMessage(
-      outputs.map((output) => output.dataSync().slice()),
-    );
+    self.postMessage(outputs.map((output) => output.dataSync().slice()));
   });
 }
 

@@ -5,11 +5,11 @@ import { nextRing, upcomingRings } from "#/core/scheduling/upcoming";
 import { DAY_MS, HOUR_MS, toIso } from "#/core/time/units";
 import { dateOn } from "#/core/time/wallClock";
 
-import { flatCalendar } from "../../simulation/trace";
 import calendars from "../../fixtures/calendars.json";
 import cases from "../../fixtures/next-trigger.json";
 import schedules from "../../fixtures/schedules.json";
 import { zoneNamed } from "../../phone/zones";
+import { flatCalendar } from "../../simulation/trace";
 
 const nextTrigger = (rule, now, zone) =>
   nextRing(rule, { now, zone, journal: [] });

@@ -24,15 +24,32 @@ export interface ModelSource {
   modelUrl(name: string): Promise<string>;
 }
 
-export function ObjectLabeller(props: ObjectLabellerProps & ModelSource): ReactNode {
-  return <ModelCamera {...props} file={DETECTOR} read={labelFrame} onRead={props.onLabels} />;
+export function ObjectLabeller(
+  props: ObjectLabellerProps & ModelSource,
+): ReactNode {
+  return (
+    <ModelCamera
+      {...props}
+      file={DETECTOR}
+      read={labelFrame}
+      onRead={props.onLabels}
+    />
+  );
 }
 
 export function ThingReader(props: ThingReaderProps & ModelSource): ReactNode {
-  return <ModelCamera {...props} file={EMBEDDER} read={embedFrame} onRead={props.onLook} />;
+  return (
+    <ModelCamera
+      {...props}
+      file={EMBEDDER}
+      read={embedFrame}
+      onRead={props.onLook}
+    />
+  );
 }
 
-interface Props<Reading> extends ModelViewProps, ModelSource, Pick<Watch<Reading>, "read" | "onRead"> {
+interface Props<Reading>
+  extends ModelViewProps, ModelSource, Pick<Watch<Reading>, "read" | "onRead"> {
   file: ModelFile;
 }
 

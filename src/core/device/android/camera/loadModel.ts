@@ -7,7 +7,10 @@ export async function loadModel(file: ModelFile, url: string): Promise<Model> {
 
   // The library would ignore an input of the wrong length, and say nothing.
   const [input] = model.inputs;
-  if (input?.dataType !== file.dataType || `${input.shape}` !== `${inputShapeOf(file)}`) {
+  if (
+    input?.dataType !== file.dataType ||
+    `${input.shape}` !== `${inputShapeOf(file)}`
+  ) {
     model.dispose();
     throw new Error(`${url} does not take the input of ${file.name}`);
   }
