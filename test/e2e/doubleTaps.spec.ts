@@ -128,16 +128,12 @@ test("a tap on a neighbour, a key, a stepper's taps and a press on the ring are 
   await phone.button("Preview").press("Enter");
   const middle = await phone.centreOf(ring);
   await phone.call("press", "back");
-  // Scrolls Preview to where the ring will come up.
-  const preview = await phone.button("Preview").boundingBox();
-  await page.mouse.move(preview.x + 20, middle.y);
-  await page.mouse.wheel(0, preview.y + preview.height / 2 - middle.y);
-  await expect
-    .poll(() =>
-      phone.button("Preview").evaluate((button) => button.matches(":hover")),
-    )
-    .toBe(true);
-  await page.mouse.click(preview.x + 20, middle.y);
+  await expect(ring).toBeHidden();
+  // The near end of Preview lies where the ring will come up.
+  const { x, y, height } = await phone.button("Preview").boundingBox();
+  const [tapX, tapY] = [x + 20, y + height / 2];
+  expect(Math.hypot(tapX - middle.x, tapY - middle.y)).toBeLessThan(100);
+  await page.mouse.click(tapX, tapY);
   await expect(ring).toBeFocused();
   await page.mouse.down();
   await phone.startTime();
