@@ -31,8 +31,10 @@ class Phone {
     await this.ready();
   }
 
-  ready() {
-    return this.page.locator("#app > *").waitFor({ state: "attached" });
+  async ready() {
+    await this.page.locator("#app > *").waitFor({ state: "attached" });
+    // Arming waits for an idle moment, which a test on a busy machine outruns.
+    await this.call("advance", 0);
   }
 
   call(method, ...values) {
