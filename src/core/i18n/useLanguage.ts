@@ -1,6 +1,18 @@
-import { useTranslation } from "react-i18next";
+import { useSyncExternalStore } from "react";
 
-/** For a component that has all its text from services, to follow the language. */
+import { i18n } from ".";
+
+function onChange(listener: () => void): () => void {
+  i18n.on("languageChanged", listener);
+  return () => i18n.off("languageChanged", listener);
+}
+
+const current = (): string => i18n.language;
+
+/**
+ * Redraws a component whose text comes from services when the language changes.
+ * It mounts far faster than `useTranslation`, so each row of a list can call it.
+ */
 export function useLanguage(): string {
-  return useTranslation().i18n.language;
+  return useSyncExternalStore(onChange, current);
 }

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { atom, useAtomValue, useStore } from "jotai";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 
 import { ringFlowShowsAtom } from "#/atoms/ring";
 import { toastAtom } from "#/atoms/toast";
+import { t } from "#/core/i18n";
 import { announceAlarmAtom } from "#/features/alarms/services/alarmActions";
 import { useDevice } from "#/hooks/useDevice";
 import { MAX_ALARMS } from "#/models/Alarm";
@@ -19,7 +19,6 @@ const dueRepliesAtom = atom((get) =>
 
 /** Shows what came of each voice request, once no ring covers the caller. */
 export function useVoiceReplies(): void {
-  const { t } = useTranslation();
   const { assistant } = useDevice();
   const navigation = useNavigation();
   const store = useStore();
@@ -42,5 +41,5 @@ export function useVoiceReplies(): void {
         store.set(toastAtom, { text, isError: true });
       }
     }
-  }, [due, assistant, navigation, store, t]);
+  }, [due, assistant, navigation, store]);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
 
 import { GLYPHS } from "../glyphs";
-import type { ColorName } from "../tokens";
+import { type ColorName, spacing } from "../tokens";
 import { inks } from "./Text";
 
 export type IconName = keyof typeof GLYPHS;
@@ -25,6 +25,25 @@ export function Icon({ name, size, color = "muted" }: Props): ReactNode {
   );
 }
 
+/** Small icons side by side, with words for them. One view draws them all. */
+export function IconRun({
+  names,
+  label,
+  color = "muted",
+}: Pick<Props, "color"> & { names: IconName[]; label: string }): ReactNode {
+  return (
+    <Text
+      role="img"
+      aria-label={label}
+      allowFontScaling={false}
+      style={[styles.icon, inks[color], styles.run]}
+    >
+      {String.fromCodePoint(...names.map((name) => GLYPHS[name]))}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   icon: { fontFamily: "MaterialDesignIcons", fontSize: 24, userSelect: "none" },
+  run: { fontSize: 20, letterSpacing: spacing.xs },
 });

@@ -4,9 +4,9 @@ import { Animated, StyleSheet, View } from "react-native";
 import { useGlide } from "#/hooks/useGlide";
 
 import { colors, motion, radius, TOUCH_TARGET } from "../tokens";
-import { Touchable } from "./Touchable";
+import { Touchable, type TouchableProps } from "./Touchable";
 
-interface Props {
+interface Props extends Pick<TouchableProps, "style"> {
   label: string;
   on: boolean;
   onChange(on: boolean): void;
@@ -15,7 +15,13 @@ interface Props {
 }
 
 /** Material 3's switch. Paper draws the older, thinner one. */
-export function Switch({ label, on, onChange, children }: Props): ReactNode {
+export function Switch({
+  label,
+  on,
+  onChange,
+  style,
+  children,
+}: Props): ReactNode {
   const slide = useGlide(on ? 1 : 0, motion.quick);
   const transform = useMemo(() => {
     const between = (...outputRange: number[]) =>
@@ -28,7 +34,7 @@ export function Switch({ label, on, onChange, children }: Props): ReactNode {
       aria-label={label}
       aria-checked={on}
       onPress={() => onChange(!on)}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <View style={[styles.track, on && styles.trackOn]}>
         <Animated.View

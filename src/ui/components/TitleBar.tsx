@@ -20,32 +20,33 @@ interface Props {
 }
 
 export function TitleBar({ title, exit, children }: Props): ReactNode {
-  const { t } = useTranslation();
   return (
     <Appbar style={styles.bar}>
-      {exit && (
-        <IconButton
-          icon={exit.kind === "back" ? "arrow-left" : "close"}
-          label={t(`common.${exit.kind}`)}
-          onPress={exit.onPress}
-          style={styles.exit}
-        />
-      )}
-      <Appbar.Content
+      {exit && <ExitButton {...exit} />}
+      {/* `Appbar.Content` would copy the whole theme each time that it mounts. */}
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.25}
         style={styles.title}
-        title={
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.25}
-          >
-            {title}
-          </Text>
-        }
-      />
+      >
+        {title}
+      </Text>
       {children}
     </Appbar>
+  );
+}
+
+function ExitButton({ kind, onPress }: Exit): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={kind === "back" ? "arrow-left" : "close"}
+      label={t(`common.${kind}`)}
+      onPress={onPress}
+      style={styles.exit}
+    />
   );
 }
 
@@ -60,5 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: "transparent",
   },
   exit: { marginLeft: -spacing.md },
-  title: { minWidth: 0, marginLeft: 0 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -25,7 +25,7 @@ export function Toast(): ReactNode {
   const isOverLayer = useAtomValue(toastIsOverLayerAtom);
   const isInFront = useIsFocused();
   useDelay(SHOWN_MS, () => setToast(null), toast);
-  return isInFront && !isOverLayer && <Message />;
+  return toast && isInFront && !isOverLayer && <Message />;
 }
 
 /** The same, over a sheet or an overlay. */

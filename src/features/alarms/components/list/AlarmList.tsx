@@ -74,7 +74,7 @@ export function AlarmList({ header }: { header: ReactNode }): ReactNode {
         }
         initialNumToRender={5}
         maxToRenderPerBatch={3}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={styles.list}
       />
       <WhileAnnounced onShown={showAnnounced} />

@@ -3,10 +3,10 @@ import equal from "fast-deep-equal";
 import { type Atom, useAtomValue, useSetAtom, useStore } from "jotai";
 import { selectAtom } from "jotai/utils";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { uses24HoursAtom } from "#/atoms/clock";
+import { t } from "#/core/i18n";
 import { useLanguage } from "#/core/i18n/useLanguage";
 import { alarmName } from "#/core/text/alarmText";
 import {
@@ -15,7 +15,6 @@ import {
   switchAlarmAtom,
 } from "#/features/alarms/services/alarmActions";
 import { type Alarm, definitionOf } from "#/models/Alarm";
-import { Card } from "#/ui/components/Card";
 import { Switch } from "#/ui/components/Switch";
 import { Touchable } from "#/ui/components/Touchable";
 import { spacing } from "#/ui/tokens";
@@ -30,7 +29,7 @@ interface Props {
 
 /** Only its contents follow the alarm, so a change sets up no gesture again. */
 export const AlarmRow = memo(({ alarmAtom, onHeight }: Props): ReactNode => {
-  const { t } = useTranslation();
+  useLanguage();
   const navigation = useNavigation();
   const { id } = useStore().get(alarmAtom);
   const deleteAlarm = useSetAtom(deleteAlarmAtom);
@@ -39,31 +38,29 @@ export const AlarmRow = memo(({ alarmAtom, onHeight }: Props): ReactNode => {
   const summary = <AlarmSummary alarmAtom={alarmAtom} />;
 
   return (
-    <View
-      onLayout={(event) => onHeight(alarmAtom, event.nativeEvent.layout.height)}
-      style={styles.row}
+    <SwipeToDelete
+      onHeight={(height) => onHeight(alarmAtom, height)}
+      onDelete={() => deleteAlarm(id)}
     >
-      <SwipeToDelete onDelete={() => deleteAlarm(id)}>
-        {(swipe) => (
-          <Card>
-            <Touchable
-              accessibilityActions={[
-                { name: "delete", label: t("common.delete") },
-              ]}
-              onAccessibilityAction={({ nativeEvent }) => {
-                if (nativeEvent.actionName === "delete") void deleteAlarm(id);
-              }}
-              onPress={() => swipe.isUnderWay() || open()}
-              style={styles.summary}
-            >
-              {summary}
-              {swipe.sensor}
-            </Touchable>
-            <AlarmSwitch alarmAtom={alarmAtom} swipe={swipe} />
-          </Card>
-        )}
-      </SwipeToDelete>
-    </View>
+      {(swipe) => (
+        <>
+          <Touchable
+            accessibilityActions={[
+              { name: "delete", label: t("common.delete") },
+            ]}
+            onAccessibilityAction={({ nativeEvent }) => {
+              if (nativeEvent.actionName === "delete") void deleteAlarm(id);
+            }}
+            onPress={() => swipe.isUnderWay() || open()}
+            style={styles.summary}
+          >
+            {summary}
+            {swipe.sensor}
+          </Touchable>
+          <AlarmSwitch alarmAtom={alarmAtom} swipe={swipe} />
+        </>
+      )}
+    </SwipeToDelete>
   );
 });
 
@@ -87,20 +84,18 @@ function AlarmSwitch({
   }
 
   return (
-    <View style={styles.switch}>
-      <Switch
-        label={alarmName(alarm, useAtomValue(uses24HoursAtom))}
-        on={alarm.enabled}
-        onChange={(on) => swipe.isUnderWay() || change(on)}
-      >
-        {swipe.sensor}
-      </Switch>
-    </View>
+    <Switch
+      label={alarmName(alarm, useAtomValue(uses24HoursAtom))}
+      on={alarm.enabled}
+      onChange={(on) => swipe.isUnderWay() || change(on)}
+      style={styles.switch}
+    >
+      {swipe.sensor}
+    </Switch>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.sm },
   summary: {
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,

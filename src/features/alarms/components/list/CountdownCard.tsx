@@ -1,5 +1,5 @@
-import { atom, useAtomValue, useSetAtom } from "jotai";
-import type { ReactNode } from "react";
+import { atom, useAtomValue, useSetAtom, useStore } from "jotai";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,14 +17,11 @@ import {
   pauseText,
   setPauseAtom,
 } from "#/features/alarms/services/pause";
-import {
-  type DayRing,
-  soonestRingAtom,
-  todayAtom,
-} from "#/features/alarms/services/week";
+import { soonestRingAtom, todayAtom } from "#/features/alarms/services/week";
 import { useDevice } from "#/hooks/useDevice";
 import { useIsCompact } from "#/hooks/useIsCompact";
-import { Button, type ButtonProps } from "#/ui/components/Button";
+import type { Pause } from "#/models/Settings";
+import { Button } from "#/ui/components/Button";
 import { Card } from "#/ui/components/Card";
 import { Icon, type IconName } from "#/ui/components/Icon";
 import { Text } from "#/ui/components/Text";
@@ -42,8 +39,7 @@ export function CountdownCard(): ReactNode {
         <NextRing />
       </View>
       <WeekStrip />
-      <CheckLine />
-      <PauseLine />
+      <Footnotes />
     </Card>
   );
 }
@@ -91,52 +87,58 @@ function NextRing(): ReactNode {
           {label ? when + t("common.separator") + isolated(label) : when}
         </Text>
       </View>
-      <RingButton ring={ring} isLocked={isLockedIn(ring.alarm, clock.now())} />
+      <RingButton isLocked={isLockedIn(ring.alarm, clock.now())} />
     </View>
   );
 }
 
 /** Skip, unless "No backing out" leaves only getting up. */
-function RingButton({
-  ring,
-  isLocked,
-}: {
-  ring: DayRing;
-  isLocked: boolean;
-}): ReactNode {
+const RingButton = memo(({ isLocked }: { isLocked: boolean }): ReactNode => {
   const { t } = useTranslation();
-  const skip = useSetAtom(skipWithUndoAtom);
-  const send = useAtomValue(sendRingEventAtom);
-  const action: ButtonProps = isLocked
-    ? {
-        icon: "run-fast",
-        label: t("alarms.upEarly"),
-        onPress: () => send({ type: "upEarly", alarmId: ring.alarm.id }),
-      }
-    : {
-        icon: "debug-step-over",
-        label: t("week.skip"),
-        onPress: () => skip(ring),
-      };
-  return <Button tone="plain" {...action} style={styles.onSky} />;
+  const store = useStore();
+
+  function act(): void {
+    const ring = store.get(soonestRingAtom);
+    if (!ring) return;
+    const send = store.get(sendRingEventAtom);
+    if (isLocked) send({ type: "upEarly", alarmId: ring.alarm.id });
+    else void store.set(skipWithUndoAtom, ring);
+  }
+
+  return (
+    <Button
+      tone="plain"
+      icon={isLocked ? "run-fast" : "debug-step-over"}
+      label={t(isLocked ? "alarms.upEarly" : "week.skip")}
+      onPress={act}
+      style={styles.onSky}
+    />
+  );
+});
+
+function Footnotes(): ReactNode {
+  const checkAt = useAtomValue(nextCheckAtAtom);
+  const pause = useAtomValue(pauseAtom);
+  return (
+    <>
+      {checkAt !== null && <CheckLine checkAt={checkAt} />}
+      {pause && <PauseLine pause={pause} />}
+    </>
+  );
 }
 
-function CheckLine(): ReactNode {
+function CheckLine({ checkAt }: { checkAt: number }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useDevice();
   const uses24Hours = useAtomValue(uses24HoursAtom);
-  const checkAt = useAtomValue(nextCheckAtAtom);
-  if (checkAt === null) return null;
   const time = timeText(localTime(checkAt, clock), uses24Hours);
   return <Line icon="eye-check-outline" text={t("alarms.checkAt", { time })} />;
 }
 
-function PauseLine(): ReactNode {
+function PauseLine({ pause }: { pause: Pause }): ReactNode {
   const { t } = useTranslation();
   const today = useAtomValue(todayAtom);
-  const pause = useAtomValue(pauseAtom);
   const setPause = useSetAtom(setPauseAtom);
-  if (!pause) return null;
   return (
     <Line icon="beach" text={pauseText(pause, today)}>
       <Button

@@ -9,20 +9,25 @@ import { countdownText } from "#/core/time/timeText";
 import { fieldsOf } from "#/core/time/wallClock";
 import { skipWithUndoAtom } from "#/features/alarms/services/dayActions";
 import { waitingNapAtom } from "#/features/alarms/services/nap";
+import type { Alarm } from "#/models/Alarm";
 import { Button } from "#/ui/components/Button";
 import { Card } from "#/ui/components/Card";
 import { ClockText } from "#/ui/components/ClockText";
 import { Text } from "#/ui/components/Text";
 import { spacing } from "#/ui/tokens";
 
-import { RowProblems } from "./RowProblems";
+import { RowNotes } from "./RowNotes";
 
 export function NapRow(): ReactNode {
+  const nap = useAtomValue(waitingNapAtom);
+  return nap && <WaitingNap nap={nap} />;
+}
+
+function WaitingNap({ nap }: { nap: Alarm }): ReactNode {
   const { t } = useTranslation();
   const context = useAtomValue(scheduleContextAtom);
   const cancel = useSetAtom(skipWithUndoAtom);
-  const nap = useAtomValue(waitingNapAtom);
-  const due = nap && storedNext(nap, context);
+  const due = storedNext(nap, context);
   if (!due) return null;
 
   const countdown = countdownText(due.atMillis - context.now);
@@ -42,7 +47,7 @@ export function NapRow(): ReactNode {
         {t("common.separator")}
         {t("alarms.ringsIn", { countdown })}
       </Text>
-      <RowProblems alarm={nap} />
+      <RowNotes alarm={nap} />
     </Card>
   );
 }

@@ -3,15 +3,15 @@ import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { closeDamageNoticeAtom, storageTroubleAtom } from "#/atoms/saved";
+import { closeDamageNoticeAtom } from "#/atoms/saved";
 import { sayNotSavedAtom } from "#/atoms/toast";
 import type { DamageNotice } from "#/core/storage/shapes";
+import type { Trouble } from "#/core/storage/storage";
 import { Notice } from "#/ui/components/Notice";
 
 /** Says what is unread until it is read, and what damage cost until that is closed. */
-export function StorageNotice(): ReactNode {
+export function StorageNotice({ notices, unread }: Trouble): ReactNode {
   const { t } = useTranslation();
-  const { notices, unread } = useAtomValue(storageTroubleAtom);
   const close = useAtomValue(closeDamageNoticeAtom);
   const sayNotSaved = useSetAtom(sayNotSavedAtom);
   const costs = new Set(notices.flatMap((notice) => costOf(notice, t)));

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 import { AccessibilityInfo, Animated, StyleSheet, View } from "react-native";
 
+import { Card } from "#/ui/components/Card";
 import { Icon } from "#/ui/components/Icon";
 import { colors, motion, radius, spacing } from "#/ui/tokens";
 
@@ -16,16 +17,21 @@ export interface Swipe {
 }
 
 interface Props {
+  onHeight(height: number): void;
   /** Resolves to false if the row is still there, and must spring back. */
   onDelete(): Promise<boolean>;
   children(swipe: Swipe): ReactNode;
 }
 
 /**
- * The gesture library is slow to load. A sensor inside the row, unlike one
- * around it, can be added after the first layout without mounting it again.
+ * A card in a list. The gesture library is slow to load, and a sensor inside the
+ * card, unlike one around it, can join after the first layout with no remount.
  */
-export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
+export function SwipeToDelete({
+  onHeight,
+  onDelete,
+  children,
+}: Props): ReactNode {
   const [offset] = useState(() => new Animated.Value(0));
   const [isLaidOut, setLaidOut] = useState(false);
   const [binShows, setBinShows] = useState(false);
@@ -48,28 +54,36 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
   }
 
   return (
-    <View onLayout={isLaidOut ? undefined : () => setLaidOut(true)}>
+    <View
+      onLayout={({ nativeEvent }) => {
+        setLaidOut(true);
+        onHeight(nativeEvent.layout.height);
+      }}
+      style={styles.row}
+    >
       {binShows && (
         <View style={styles.bin}>
           <Icon name="trash-can-outline" color="text" />
           <Icon name="trash-can-outline" color="text" />
         </View>
       )}
-      <Animated.View style={{ transform: [{ translateX: offset }] }}>
+      <Card style={{ transform: [{ translateX: offset }] }}>
         {children({
           sensor: isLaidOut && (
             <SwipeSensor offset={offset} onStart={start} onRelease={release} />
           ),
           isUnderWay: () => isSwiping.current,
         })}
-      </Animated.View>
+      </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingTop: spacing.sm },
   bin: {
     ...StyleSheet.absoluteFill,
+    top: spacing.sm,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",

@@ -3,8 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { fixPermissionAtom, grantsAtom } from "#/atoms/permissions";
-import { savedAlarmsAtom } from "#/atoms/saved";
+import { savedAlarmsAtom, storageTroubleAtom } from "#/atoms/saved";
 import { kindOf } from "#/features/quests/questKinds";
+import type { Alarm } from "#/models/Alarm";
 import { Notice } from "#/ui/components/Notice";
 import { permissionButtonText } from "#/ui/permissions/permissionLook";
 
@@ -20,38 +21,52 @@ const OBSTACLES = [
   { permission: "camera", tone: "warm", icon: "camera-off-outline" },
 ] as const;
 
-const needsCameraAtom = atom((get) =>
-  get(savedAlarmsAtom).some(
-    ({ enabled, quests }) =>
-      enabled && quests.some((step) => kindOf(step).needs === "camera"),
+function needsCamera({ enabled, quests }: Alarm): boolean {
+  return enabled && quests.some((step) => kindOf(step).needs === "camera");
+}
+
+const lacksCameraAtom = atom(
+  (get) => !get(grantsAtom).camera && get(savedAlarmsAtom).some(needsCamera),
+);
+
+const obstaclesAtom = atom((get) =>
+  OBSTACLES.filter(({ permission }) =>
+    permission === "camera"
+      ? get(lacksCameraAtom)
+      : !get(grantsAtom)[permission],
   ),
 );
 
 export function Warnings(): ReactNode {
-  const { t } = useTranslation();
-  const grants = useAtomValue(grantsAtom);
-  const fix = useSetAtom(fixPermissionAtom);
-  const needsCamera = useAtomValue(needsCameraAtom);
-  const obstacles = OBSTACLES.filter(
-    ({ permission }) =>
-      !grants[permission] && (permission !== "camera" || needsCamera),
-  );
+  const trouble = useAtomValue(storageTroubleAtom);
+  const hasTrouble = trouble.notices.length + trouble.unread.length > 0;
   return (
     <>
-      {obstacles.map(({ permission, tone, icon }) => (
-        <Notice
-          key={permission}
-          tone={tone}
-          icon={icon}
-          title={t(`warnings.${permission}.title`)}
-          detail={t(`warnings.${permission}.detail`)}
-          action={{
-            ...permissionButtonText(t("common.fix"), permission),
-            onPress: () => fix(permission),
-          }}
-        />
+      {useAtomValue(obstaclesAtom).map((obstacle) => (
+        <Warning key={obstacle.permission} {...obstacle} />
       ))}
-      <StorageNotice />
+      {hasTrouble && <StorageNotice {...trouble} />}
     </>
+  );
+}
+
+function Warning({
+  permission,
+  tone,
+  icon,
+}: (typeof OBSTACLES)[number]): ReactNode {
+  const { t } = useTranslation();
+  const fix = useSetAtom(fixPermissionAtom);
+  return (
+    <Notice
+      tone={tone}
+      icon={icon}
+      title={t(`warnings.${permission}.title`)}
+      detail={t(`warnings.${permission}.detail`)}
+      action={{
+        ...permissionButtonText(t("common.fix"), permission),
+        onPress: () => fix(permission),
+      }}
+    />
   );
 }
