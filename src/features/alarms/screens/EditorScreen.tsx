@@ -9,12 +9,12 @@ import { ChainBuilder } from "#/features/quests/builder/ChainBuilder";
 import { useLeaveGuard } from "#/hooks/useLeaveGuard";
 import { MAX_LABEL_LENGTH } from "#/models/Alarm";
 import type { QuestStep } from "#/models/QuestStep";
+import { AfterFirstFrame } from "#/ui/components/AfterFirstFrame";
 import { FormScreen } from "#/ui/components/FormScreen";
 import { IconButton } from "#/ui/components/IconButton";
 import { CardColumn } from "#/ui/components/Screen";
 import { TextField } from "#/ui/components/TextField";
 
-import { AfterFirstFrame } from "../components/editor/AfterFirstFrame";
 import { StayingUpCard } from "../components/editor/StayingUpCard";
 import { TimeCard } from "../components/editor/TimeCard";
 import { WakingCard } from "../components/editor/WakingCard";

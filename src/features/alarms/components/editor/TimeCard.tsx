@@ -12,13 +12,13 @@ import {
   withWeekdays,
 } from "#/features/alarms/services/scheduleEdits";
 import { readTime } from "#/features/alarms/services/typedTime";
+import { AfterFirstFrame } from "#/ui/components/AfterFirstFrame";
 import { Card } from "#/ui/components/Card";
 import { FieldError } from "#/ui/components/FieldError";
 import { Row } from "#/ui/components/Row";
 import { spacing } from "#/ui/tokens";
 
 import { SchedulePage } from "../schedule/SchedulePage";
-import { AfterFirstFrame } from "./AfterFirstFrame";
 import { RepeatDays } from "./RepeatDays";
 import { TimeEntry } from "./TimeEntry";
 

@@ -21,6 +21,11 @@ import { colors, radius, TOUCH_TARGET } from "#/ui/tokens";
 
 /** Larger text would leave too few days in view. The sheet has it in full. */
 const MAX_SCALE = 1.4;
+const HEIGHT_WITH_MARKS = 60;
+
+export function tallestDay(fontScale: number): number {
+  return HEIGHT_WITH_MARKS * Math.min(fontScale, MAX_SCALE);
+}
 
 export interface DayGlance extends Pick<DayRing, "leftOut"> {
   date: LocalDate;
@@ -82,7 +87,7 @@ export const StripDay = memo((props: Props): ReactNode => {
           maxFontSizeMultiplier={MAX_SCALE}
           variant="caption"
           color={quiet}
-          style={styles.small}
+          style={[styles.small, styles.marks]}
         >
           {marks.join(" ")}
         </Text>
@@ -103,5 +108,6 @@ const styles = StyleSheet.create({
   },
   next: { backgroundColor: colors.secondaryContainer },
   small: { fontSize: 12, lineHeight: 16 },
+  marks: { marginVertical: -2 },
   leftOut: { textDecorationLine: "line-through" },
 });

@@ -1,8 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import {
+  memo,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { PixelRatio, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { uses24HoursAtom } from "#/atoms/clock";
@@ -16,7 +22,7 @@ import {
 import { spacing } from "#/ui/tokens";
 
 import { DaySheet } from "./DaySheet";
-import { type DayGlance, StripDay } from "./StripDay";
+import { type DayGlance, StripDay, tallestDay } from "./StripDay";
 
 function glancesOf(sources: WeekSources): DayGlance[] {
   return weekOf(sources).map(({ date, rings }) => {
@@ -33,12 +39,22 @@ function glancesOf(sources: WeekSources): DayGlance[] {
 
 /** The first ring of each of the next seven days. A day opens its sheet. */
 export function WeekStrip(): ReactNode {
+  // Working out 200 alarms' weeks holds up no start, switch or ringing screen.
+  const sources = useDeferredValue(useAtomValue(weekSourcesAtom), null);
+  // So that the rows below never move under a finger.
+  const minHeight = tallestDay(PixelRatio.getFontScale());
+  return (
+    <View style={[styles.room, { minHeight }]}>
+      {sources && <Days sources={sources} />}
+    </View>
+  );
+}
+
+const Days = memo(({ sources }: { sources: WeekSources }): ReactNode => {
   const { t } = useTranslation();
   const uses24Hours = useAtomValue(uses24HoursAtom);
   const isNarrow = useSafeAreaFrame().width < 360;
   const navigation = useNavigation();
-  // Neither a switch nor the ringing screen waits for the week to be worked out.
-  const sources = useDeferredValue(useAtomValue(weekSourcesAtom));
   const glances = useMemo(() => glancesOf(sources), [sources]);
   const claimRoom = useSetAtom(claimRoomAtom);
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
@@ -56,6 +72,7 @@ export function WeekStrip(): ReactNode {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
         contentContainerStyle={styles.strip}
       >
         {glances.map((glance, index) => (
@@ -80,13 +97,18 @@ export function WeekStrip(): ReactNode {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  room: {
+    justifyContent: "center",
+    marginTop: -spacing.xs,
+    marginBottom: spacing.xs,
+  },
+  scroller: { flexGrow: 0 },
   strip: {
     flexGrow: 1,
     alignItems: "flex-start",
     paddingHorizontal: "2%",
-    paddingBottom: spacing.sm,
   },
 });

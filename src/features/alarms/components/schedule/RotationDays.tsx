@@ -6,11 +6,10 @@ import { inSevens } from "#/features/alarms/services/months";
 import { resized } from "#/features/alarms/services/rotations";
 import { toggled } from "#/features/alarms/services/scheduleEdits";
 import { type Rotation, ROTATION_DAYS } from "#/models/Alarm";
+import { AfterFirstFrame } from "#/ui/components/AfterFirstFrame";
 import { Text } from "#/ui/components/Text";
 import { Touchable } from "#/ui/components/Touchable";
 import { colors, radius, spacing, TOUCH_TARGET } from "#/ui/tokens";
-
-import { AfterFirstFrame } from "../editor/AfterFirstFrame";
 
 const WEEK_DAYS = 7;
 
