@@ -8,8 +8,10 @@ import type { Alarm } from "#/models/Alarm";
 import { definitionText, isDisposable, toMirror } from "./mirror";
 import { isMirrored, type PlanContext, storedNext, sunriseAt } from "./plan";
 
+const isArmed = ({ nextTriggerAt }: Alarm): boolean => nextTriggerAt !== null;
+
 export function armedIds(alarms: Alarm[]): string[] {
-  return alarms.flatMap(({ id, nextTriggerAt }) => (nextTriggerAt ? id : []));
+  return alarms.filter(isArmed).map(({ id }) => id);
 }
 
 /**
@@ -77,7 +79,7 @@ export async function arm(
       },
     );
 
-  const armed = alarms.filter(({ nextTriggerAt }) => nextTriggerAt);
+  const armed = alarms.filter(isArmed);
   const halfCancelled = unsentIds.filter(
     (id) => !context.mirror.has(id) && !armed.some((alarm) => alarm.id === id),
   );

@@ -129,9 +129,12 @@ export function createCoordinator({
     const changes = edit(current);
     const edited = { ...current, ...changes };
     const context = contextOf(edited);
+    const keys = Object.keys(changes) as SavedKey[];
+    const isContextSame = keys.every((key) => key === "alarms");
+    const settled = new Set(isContextSame ? current.alarms : []);
     const alarms = guardAndGrace(
       current.alarms,
-      plan(edited.alarms, context),
+      plan(edited.alarms, context, settled),
       context.now,
     );
 
@@ -148,7 +151,7 @@ export function createCoordinator({
     }
 
     const saved = { ...edited, alarms };
-    await storage.write(saved, Object.keys(changes) as SavedKey[]);
+    await storage.write(saved, keys);
     unsentIds = [...new Set([...unsentIds, ...cancelled])];
     return saved;
   }

@@ -38,9 +38,21 @@ export function definitionText(alarm: Alarm): string {
   return text;
 }
 
-export function contextText(alarm: Alarm, sources: MirrorSources): string {
-  const { pause } = sources.settings;
-  return JSON.stringify([soundsOf(alarm, sources), repeats(alarm) && pause]);
+const contexts = new WeakMap<Alarm, MirrorSources & { text: string }>();
+
+export function contextText(
+  alarm: Alarm,
+  { settings, sounds }: MirrorSources,
+): string {
+  const known = contexts.get(alarm);
+  if (known?.settings === settings && known.sounds === sounds)
+    return known.text;
+  const text = JSON.stringify([
+    soundsOf(alarm, { settings, sounds }),
+    repeats(alarm) && settings.pause,
+  ]);
+  contexts.set(alarm, { settings, sounds, text });
+  return text;
 }
 
 function soundsOf(

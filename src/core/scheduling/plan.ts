@@ -26,13 +26,20 @@ export interface PlanContext extends ScheduleContext, MirrorSources {
 /**
  * The alarms with their next rings filled in, and those that have none switched
  * off. One that did not change is the same object, so its row is not redrawn.
+ * The `settled` ones have been planned in this very context already.
  */
-export function plan(alarms: Alarm[], context: PlanContext): Alarm[] {
-  const planned = alarms.flatMap((stored) => {
-    const alarm = withFields(stored, { saveId: stored.saveId ?? "" });
-    const updated = withFields(alarm, scheduling(alarm, context));
-    return isDisposedOf(updated, context) ? [] : updated;
-  });
+export function plan(
+  alarms: Alarm[],
+  context: PlanContext,
+  settled?: ReadonlySet<Alarm>,
+): Alarm[] {
+  const planned = alarms
+    .map((stored) => {
+      if (settled?.has(stored)) return stored;
+      const alarm = withFields(stored, { saveId: stored.saveId ?? "" });
+      return withFields(alarm, scheduling(alarm, context));
+    })
+    .filter((alarm) => !isDisposedOf(alarm, context));
   const isSame =
     planned.length === alarms.length &&
     planned.every((alarm, index) => alarm === alarms[index]);
@@ -58,8 +65,10 @@ function scheduling(alarm: Alarm, context: PlanContext): Partial<Alarm> {
   }
   const next = nextDue(alarm, context);
   const needsDate = next && isOneOff(alarm) && !alarm.purpose;
+  const { nextTriggerAt, nextLocal } = nextFields(next);
   return {
-    ...nextFields(next),
+    nextTriggerAt,
+    nextLocal,
     nativeRequestIds: next ? requestIds(alarm, next, context) : [],
     // A one-off's switch stays on until its ring is over.
     enabled:
@@ -123,8 +132,9 @@ function isDisposedOf(alarm: Alarm, { journal }: PlanContext): boolean {
 }
 
 function withFields(alarm: Alarm, fields: Partial<Alarm>): Alarm {
-  const isSame = Object.entries(fields).every(([name, value]) =>
-    equal(alarm[name as keyof Alarm], value),
-  );
-  return isSame ? alarm : { ...alarm, ...fields };
+  let name: keyof Alarm;
+  for (name in fields) {
+    if (!equal(alarm[name], fields[name])) return { ...alarm, ...fields };
+  }
+  return alarm;
 }
