@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -87,10 +87,29 @@ export function FormScreen({
         </View>
       )}
       {children}
-      {guard.asking && (
-        <DiscardQuestion onDiscard={discard} onKeep={guard.stay} />
-      )}
+      <AskBeforeLeaving guard={guard} onDiscard={discard} />
     </Screen>
+  );
+}
+
+/** Apart from the form, since the navigator redraws whatever holds it back. */
+function AskBeforeLeaving({
+  guard,
+  onDiscard,
+}: {
+  guard: LeaveGuard;
+  onDiscard(): void;
+}): ReactNode {
+  const navigation = useNavigation();
+  const [isAsking, setAsking] = useState(false);
+  usePreventRemove(guard.hasChanges, ({ data }) => {
+    if (guard.isLeaving()) navigation.dispatch(data.action);
+    setAsking(!guard.isLeaving());
+  });
+  return (
+    isAsking && (
+      <DiscardQuestion onDiscard={onDiscard} onKeep={() => setAsking(false)} />
+    )
   );
 }
 

@@ -24,6 +24,7 @@ import {
   withFields,
   withTime,
 } from "../services/alarmDraft";
+import { withWeekdays } from "../services/scheduleEdits";
 import { readTime, type TypedTime } from "../services/typedTime";
 
 export type EditAlarm = (fields: Partial<AlarmDefinition>) => void;
@@ -36,6 +37,7 @@ export interface AlarmForm {
   hasChanges: boolean;
   edit: EditAlarm;
   editTime(time: TypedTime): void;
+  editWeekdays(days: number[]): void;
   /** Goes on with a copy of the draft. The saved alarm stays as it is. */
   duplicate(): void;
 }
@@ -63,6 +65,18 @@ export function useAlarmForm(
     (fields) => setDraft((current) => withFields(current, fields)),
     [],
   );
+  const editTime = useCallback(
+    (time: TypedTime) =>
+      setDraft((current) => withTime(current, time, context)),
+    [context],
+  );
+  const editWeekdays = useCallback(
+    (days: number[]) =>
+      setDraft((current) =>
+        withFields(current, withWeekdays(current.alarm, days)),
+      ),
+    [],
+  );
   const unsavedKind = alarm.id === original.alarm.id ? "new" : "copy";
 
   return {
@@ -72,7 +86,8 @@ export function useAlarmForm(
     errors: errorsOf(alarm, codes, things, context),
     hasChanges: !readTime(draft.time) || differs(alarm, original.alarm),
     edit,
-    editTime: (time) => setDraft((current) => withTime(current, time, context)),
+    editTime,
+    editWeekdays,
     // A move is a time of day, so it would override the copy's own time.
     duplicate: () =>
       edit({ ...identity(clock, alarm.quests), moves: undefined }),

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -15,7 +15,7 @@ interface Props {
   onChange(days: number[]): void;
 }
 
-export function RepeatDays({ days, onChange }: Props): ReactNode {
+export const RepeatDays = memo(({ days, onChange }: Props): ReactNode => {
   const { t } = useTranslation();
   const week = weekFrom(useAtomValue(firstWeekdayAtom));
 
@@ -51,7 +51,7 @@ export function RepeatDays({ days, onChange }: Props): ReactNode {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   week: { flexDirection: "row", paddingHorizontal: spacing.sm },

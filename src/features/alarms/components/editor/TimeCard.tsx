@@ -7,10 +7,7 @@ import { clockReadingAtom } from "#/atoms/clock";
 import { scheduleText } from "#/core/text/alarmText";
 import { dateOn } from "#/core/time/wallClock";
 import type { AlarmForm } from "#/features/alarms/hooks/useAlarmForm";
-import {
-  awaitsDate,
-  withWeekdays,
-} from "#/features/alarms/services/scheduleEdits";
+import { awaitsDate } from "#/features/alarms/services/scheduleEdits";
 import { readTime } from "#/features/alarms/services/typedTime";
 import { AfterFirstFrame } from "#/ui/components/AfterFirstFrame";
 import { Card } from "#/ui/components/Card";
@@ -53,10 +50,7 @@ export function TimeCard({ form, triedToSave, needsDate }: Props): ReactNode {
         {/* One stray tap on a weekday would cost the whole pattern. */}
         {!alarm.rotation && (
           <View style={styles.days}>
-            <RepeatDays
-              days={alarm.repeatDays}
-              onChange={(days) => edit(withWeekdays(alarm, days))}
-            />
+            <RepeatDays days={alarm.repeatDays} onChange={form.editWeekdays} />
           </View>
         )}
         <Row
