@@ -55,6 +55,9 @@ export function createStorage(
   const slots = Object.fromEntries(named) as Slots;
   const tried = new Set<string>();
 
+  const logFailure = (what: string) => (error: unknown) =>
+    device.log.error(`Could not read ${what}`, error);
+
   function saved(): Saved {
     const values = SAVED_KEYS.map((key) => [key, slots[key].value]);
     const stored = Object.fromEntries(values) as Saved;
@@ -96,19 +99,16 @@ export function createStorage(
       await Promise.all(keys.map((key) => slots[key].read()));
     },
     async readWhatItCan(options) {
-      const reads = named
-        .filter(([key, slot]) => !slot.isRead && key !== options?.except)
-        .map(([key, slot]) =>
-          withDeadline(
-            slot.read().catch(slot.read),
-            BRIEF_WAIT_MS,
-            device.clock,
-          ).catch((error: unknown) => {
-            tried.add(key);
-            device.log.error(`Could not read ${key}`, error);
-          }),
-        );
-      await Promise.all(reads);
+      const wanted = named.filter(
+        ([key, slot]) => !slot.isRead && key !== options?.except,
+      );
+      const reads = wanted.map(([key, slot]) =>
+        slot.read().catch(slot.read).catch(logFailure(key)),
+      );
+      await withDeadline(Promise.all(reads), BRIEF_WAIT_MS, device.clock).catch(
+        logFailure("storage"),
+      );
+      wanted.forEach(([key]) => tried.add(key));
     },
     trouble: (values) => ({
       notices: notices(values),

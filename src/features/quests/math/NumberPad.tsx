@@ -33,6 +33,7 @@ interface Props {
 export const NumberPad = memo(PadRows);
 
 function PadRows({ onKey }: Props): ReactNode {
+  const { t } = useTranslation();
   const height = clamp(
     Math.round(useSafeAreaFrame().height / 12),
     TOUCH_TARGET,
@@ -44,7 +45,12 @@ function PadRows({ onKey }: Props): ReactNode {
       {ROWS.map((keys, row) => (
         <View key={row} style={[styles.row, { gap, height }]}>
           {keys.map((key) => (
-            <Key key={key} value={key} onKey={onKey} />
+            <Key
+              key={key}
+              value={key}
+              label={typeof key === "string" ? t(`math.${key}`) : undefined}
+              onKey={onKey}
+            />
           ))}
         </View>
       ))}
@@ -52,12 +58,15 @@ function PadRows({ onKey }: Props): ReactNode {
   );
 }
 
-function Key({ value, onKey }: Props & { value: PadKey }): ReactNode {
-  const { t } = useTranslation();
+function Key({
+  value,
+  label,
+  onKey,
+}: Props & { value: PadKey; label?: string }): ReactNode {
   const isDigit = typeof value === "number";
   return (
     <Touchable
-      aria-label={isDigit ? undefined : t(`math.${value}`)}
+      aria-label={label}
       repeatable={value !== "submit"}
       onPress={() => onKey(value)}
       style={[styles.key, !isDigit && styles[value]]}

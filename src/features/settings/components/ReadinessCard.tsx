@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { grantsAtom } from "#/atoms/permissions";
-import type { Permission } from "#/core/device/Permissions";
 import { Card } from "#/ui/components/Card";
 import { Row } from "#/ui/components/Row";
 import { Text } from "#/ui/components/Text";
@@ -69,26 +68,19 @@ export function ReadinessCard(): ReactNode {
         />
       ))}
       {allowed.map((permission) => (
-        <AllowedLine key={permission} permission={permission} />
+        <View key={permission} accessible style={styles.line}>
+          <Text variant="caption" color="muted" style={styles.name}>
+            {t(`settings.permissions.${permission}`)}
+          </Text>
+          <Text variant="caption" color="success">
+            {t("settings.allowed")}
+          </Text>
+        </View>
       ))}
       <View style={styles.test}>
         <TestAlarm />
       </View>
     </Card>
-  );
-}
-
-function AllowedLine({ permission }: { permission: Permission }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View accessible style={styles.line}>
-      <Text variant="caption" color="muted" style={styles.name}>
-        {t(`settings.permissions.${permission}`)}
-      </Text>
-      <Text variant="caption" color="success">
-        {t("settings.allowed")}
-      </Text>
-    </View>
   );
 }
 

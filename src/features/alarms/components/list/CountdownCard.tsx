@@ -1,10 +1,11 @@
 import { atom, useAtomValue, useSetAtom, useStore } from "jotai";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { clockReadingAtom, uses24HoursAtom } from "#/atoms/clock";
 import { nextCheckAtAtom, sendRingEventAtom } from "#/atoms/ring";
+import { t } from "#/core/i18n";
+import { useLanguage } from "#/core/i18n/useLanguage";
 import { isLockedIn } from "#/core/scheduling/guard";
 import { whenText } from "#/core/text/alarmText";
 import { isolated } from "#/core/text/userText";
@@ -52,7 +53,7 @@ function CardSky(): ReactNode {
 }
 
 function NextRing(): ReactNode {
-  const { t } = useTranslation();
+  useLanguage();
   const { clock } = useDevice();
   const reading = useAtomValue(clockReadingAtom);
   const ring = useAtomValue(soonestRingAtom);
@@ -94,7 +95,7 @@ function NextRing(): ReactNode {
 
 /** Skip, unless "No backing out" leaves only getting up. */
 const RingButton = memo(({ isLocked }: { isLocked: boolean }): ReactNode => {
-  const { t } = useTranslation();
+  useLanguage();
   const store = useStore();
 
   function act(): void {
@@ -128,7 +129,7 @@ function Footnotes(): ReactNode {
 }
 
 function CheckLine({ checkAt }: { checkAt: number }): ReactNode {
-  const { t } = useTranslation();
+  useLanguage();
   const { clock } = useDevice();
   const uses24Hours = useAtomValue(uses24HoursAtom);
   const time = timeText(localTime(checkAt, clock), uses24Hours);
@@ -136,7 +137,7 @@ function CheckLine({ checkAt }: { checkAt: number }): ReactNode {
 }
 
 function PauseLine({ pause }: { pause: Pause }): ReactNode {
-  const { t } = useTranslation();
+  useLanguage();
   const today = useAtomValue(todayAtom);
   const setPause = useSetAtom(setPauseAtom);
   return (
