@@ -99,13 +99,12 @@ function TimedPatch({
 
   if (isExempt) return null;
   return (
-    <View aria-hidden style={styles.layer}>
-      <View
-        collapsable={false}
-        onStartShouldSetResponder={takeTap}
-        style={[styles.patch, { left: patch.left, top: patch.top }]}
-      />
-    </View>
+    <View
+      aria-hidden
+      collapsable={false}
+      onStartShouldSetResponder={takeTap}
+      style={[styles.patch, { left: patch.left, top: patch.top }]}
+    />
   );
 }
 
@@ -132,11 +131,6 @@ export function useEveryPress(): void {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  layer: {
-    ...StyleSheet.absoluteFill,
-    overflow: "hidden",
-    pointerEvents: "box-none",
-  },
   patch: {
     position: "absolute",
     width: 2 * REACH,

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { List } from "react-native-paper";
 
 import { type ColorName, radius, spacing } from "../tokens";
@@ -40,9 +40,7 @@ export function Row({
     return (
       <View style={[styles.row, styles.line]}>
         {start}
-        <View style={styles.content}>
-          <Middle {...words} />
-        </View>
+        <Middle {...words} style={styles.content} />
       </View>
     );
   }
@@ -124,9 +122,14 @@ function Item({
   );
 }
 
-function Middle({ title, detail, children }: Words): ReactNode {
+function Middle({
+  title,
+  detail,
+  children,
+  style,
+}: Words & Pick<ViewProps, "style">): ReactNode {
   return (
-    <View style={styles.middle}>
+    <View style={[styles.middle, style]}>
       <View style={[styles.words, detail !== undefined && styles.roomy]}>
         <Text>{title}</Text>
         {detail !== undefined && (

@@ -1,10 +1,13 @@
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 
 import { useGlide } from "#/hooks/useGlide";
 
 import { colors, motion, radius, TOUCH_TARGET } from "../tokens";
 import { Touchable, type TouchableProps } from "./Touchable";
+
+const OFF = { translateX: 2, scale: 2 / 3 };
+const ON = { translateX: 22, scale: 1 };
 
 interface Props extends Pick<TouchableProps, "style"> {
   label: string;
@@ -22,12 +25,6 @@ export function Switch({
   style,
   children,
 }: Props): ReactNode {
-  const slide = useGlide(on ? 1 : 0, motion.quick);
-  const transform = useMemo(() => {
-    const between = (...outputRange: number[]) =>
-      slide.interpolate({ inputRange: [0, 1], outputRange });
-    return [{ translateX: between(2, 22) }, { scale: between(2 / 3, 1) }];
-  }, [slide]);
   return (
     <Touchable
       role="switch"
@@ -37,12 +34,37 @@ export function Switch({
       style={[styles.target, style]}
     >
       <View style={[styles.track, on && styles.trackOn]}>
-        <Animated.View
-          style={[styles.thumb, on && styles.thumbOn, { transform }]}
-        />
+        <Thumb on={on} />
       </View>
       {children}
     </Touchable>
+  );
+}
+
+/** It is a plain view until its first move, since most switches never make one. */
+function Thumb({ on }: Pick<Props, "on">): ReactNode {
+  const [restsAt, setRestsAt] = useState<boolean | null>(on);
+  if (restsAt === !on) setRestsAt(null);
+  if (restsAt !== on) return <GlidingThumb on={on} />;
+  const { translateX, scale } = on ? ON : OFF;
+  const transform = [{ translateX }, { scale }];
+  return <View style={[styles.thumb, on && styles.thumbOn, { transform }]} />;
+}
+
+function GlidingThumb({ on }: Pick<Props, "on">): ReactNode {
+  const slide = useGlide(Number(on), motion.quick, Number(!on));
+  const transform = useMemo(() => {
+    const glide = (name: keyof typeof ON) =>
+      slide.interpolate({
+        inputRange: [0, 1],
+        outputRange: [OFF[name], ON[name]],
+      });
+    return [{ translateX: glide("translateX") }, { scale: glide("scale") }];
+  }, [slide]);
+  return (
+    <Animated.View
+      style={[styles.thumb, on && styles.thumbOn, { transform }]}
+    />
   );
 }
 

@@ -1,23 +1,18 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useSetAtom } from "jotai";
-import { type ReactNode, useCallback, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 
 import { toastAtom } from "#/atoms/toast";
-import { ChainBuilder } from "#/features/quests/builder/ChainBuilder";
 import { useLeaveGuard } from "#/hooks/useLeaveGuard";
-import { MAX_LABEL_LENGTH } from "#/models/Alarm";
-import type { QuestStep } from "#/models/QuestStep";
 import { AfterFirstFrame } from "#/ui/components/AfterFirstFrame";
 import { FormScreen } from "#/ui/components/FormScreen";
 import { IconButton } from "#/ui/components/IconButton";
 import { CardColumn } from "#/ui/components/Screen";
-import { TextField } from "#/ui/components/TextField";
 
-import { StayingUpCard } from "../components/editor/StayingUpCard";
+import { Options } from "../components/editor/Options";
 import { TimeCard } from "../components/editor/TimeCard";
-import { WakingCard } from "../components/editor/WakingCard";
 import { useAlarmForm } from "../hooks/useAlarmForm";
 import { useRingsIn } from "../hooks/useRingsIn";
 import {
@@ -34,7 +29,7 @@ export function EditorScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
   const { alarmId, date, preset, needsDate = false } = route.params;
   const form = useAlarmForm(alarmId, date ? { dates: [date] } : preset);
-  const { alarm, errors, edit } = form;
+  const { alarm, errors } = form;
   const ringsIn = useRingsIn(form);
   const guard = useLeaveGuard(form.hasChanges);
   const saveAlarm = useSetAtom(saveAlarmAtom);
@@ -43,10 +38,6 @@ export function EditorScreen({ route }: Props): ReactNode {
   const showToast = useSetAtom(toastAtom);
   const [triedToSave, setTriedToSave] = useState(false);
   const column = useRef<ScrollView>(null);
-  const editChain = useCallback(
-    (quests: QuestStep[]) => edit({ quests }),
-    [edit],
-  );
 
   async function save(): Promise<boolean> {
     const isWrongAtTop =
@@ -96,37 +87,7 @@ export function EditorScreen({ route }: Props): ReactNode {
       <CardColumn ref={column}>
         <TimeCard form={form} triedToSave={triedToSave} needsDate={needsDate} />
         <AfterFirstFrame>
-          <TextField
-            icon="label-outline"
-            label={t("editor.label")}
-            placeholder={t("editor.labelHint")}
-            value={alarm.label}
-            limit={MAX_LABEL_LENGTH}
-            error={errors.label}
-            onChangeText={(label) => edit({ label })}
-          />
-          <ChainBuilder
-            key={alarm.id}
-            chain={alarm.quests}
-            onChange={editChain}
-          />
-          <WakingCard
-            soundId={alarm.soundId}
-            soundIds={alarm.soundIds}
-            volume={alarm.volume}
-            vibrate={alarm.vibrate}
-            gentleStart={alarm.gentleStart}
-            quietQuests={alarm.quietQuests}
-            preAlarmMinutes={alarm.preAlarmMinutes}
-            error={errors.volume}
-            edit={edit}
-          />
-          <StayingUpCard
-            volumeLock={alarm.volumeLock}
-            guarded={alarm.guarded}
-            checkMinutes={alarm.checkMinutes}
-            edit={edit}
-          />
+          <Options form={form} />
         </AfterFirstFrame>
       </CardColumn>
     </FormScreen>

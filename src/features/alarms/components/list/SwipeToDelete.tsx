@@ -67,7 +67,7 @@ export function SwipeToDelete({
           <Icon name="trash-can-outline" color="text" />
         </View>
       )}
-      <Card style={{ transform: [{ translateX: offset }] }}>
+      <Card style={isLaidOut && { transform: [{ translateX: offset }] }}>
         {children({
           sensor: isLaidOut && (
             <SwipeSensor offset={offset} onStart={start} onRelease={release} />
