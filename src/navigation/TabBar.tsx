@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "#/ui/components/Icon";
@@ -27,29 +27,43 @@ export function TabBar({
       collapsable={false}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      {state.routes.map(({ key, name }, index) => {
-        const isOpen = index === state.index;
-        const ink = isOpen ? "text" : "muted";
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={isOpen}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <View style={[styles.pill, isOpen && styles.pillOpen]}>
-              <Icon name={ICONS[name as keyof TabRoutes]} color={ink} />
-            </View>
-            <Text variant="label" color={ink} maxFontSizeMultiplier={1.4}>
-              {descriptors[key]?.options.title}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          name={name as keyof TabRoutes}
+          title={descriptors[key]?.options.title}
+          isOpen={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
+
+interface TabProps extends Pick<BottomTabBarProps, "navigation"> {
+  name: keyof TabRoutes;
+  title: string | undefined;
+  isOpen: boolean;
+}
+
+const Tab = memo(({ name, title, isOpen, navigation }: TabProps): ReactNode => {
+  const ink = isOpen ? "text" : "muted";
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isOpen}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isOpen && styles.pillOpen]}>
+        <Icon name={ICONS[name]} color={ink} />
+      </View>
+      <Text variant="label" color={ink} maxFontSizeMultiplier={1.4}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: {

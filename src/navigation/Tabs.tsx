@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ComponentProps, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
+import { t } from "#/core/i18n";
+import { useLanguage } from "#/core/i18n/useLanguage";
 import { AlarmsScreen } from "#/features/alarms/screens/AlarmsScreen";
 import { CodesScreen } from "#/features/codes/screens/CodesScreen";
 import { SettingsScreen } from "#/features/settings/screens/SettingsScreen";
@@ -19,7 +20,7 @@ const withBoundary: ComponentProps<typeof Tab.Navigator>["screenLayout"] = ({
 }) => <ScreenBoundary name={route.name}>{children}</ScreenBoundary>;
 
 export function Tabs(): ReactNode {
-  const { t } = useTranslation();
+  useLanguage();
   useVoiceReplies();
   return (
     <Tab.Navigator

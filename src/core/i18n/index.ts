@@ -23,5 +23,5 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** For text made outside a component. Components call `useTranslation`. */
+/** For services. A component calls `useTranslation`, or this with `useLanguage`. */
 export const t = i18n.t;

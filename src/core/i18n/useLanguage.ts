@@ -10,8 +10,8 @@ function onChange(listener: () => void): () => void {
 const current = (): string => i18n.language;
 
 /**
- * Redraws a component whose text comes from services when the language changes.
- * It mounts far faster than `useTranslation`, so each row of a list can call it.
+ * Redraws the caller when the language changes, for text made with the plain `t`.
+ * It mounts far faster than `useTranslation`, so rows and the first screen use it.
  */
 export function useLanguage(): string {
   return useSyncExternalStore(onChange, current);

@@ -27,7 +27,7 @@ interface Props {
   mainAction?: ButtonProps;
   /** Floats beside the main action. */
   secondAction?: ButtonProps;
-  /** Pinned to the bottom, above the keyboard. */
+  /** Pinned to the bottom of a form, which then makes room for the keyboard. */
   footer?: ActionBarProps;
   children: ReactNode;
 }
@@ -44,6 +44,20 @@ export function Screen({
   const insets = useSafeAreaInsets();
   // A tab bar or a footer keeps clear of the home bar by itself.
   const bottom = exit && !footer ? insets.bottom : 0;
+  const body = (
+    <View style={styles.fill}>
+      {children}
+      <View style={styles.floating}>
+        {(mainAction || secondAction) && (
+          <View style={styles.actions}>
+            {secondAction && <FloatingButton tone="tonal" {...secondAction} />}
+            {mainAction && <FloatingButton {...mainAction} />}
+          </View>
+        )}
+        <Toast />
+      </View>
+    </View>
+  );
   return (
     <View
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottom }]}
@@ -51,28 +65,19 @@ export function Screen({
       <TitleBar title={title} exit={exit}>
         {headerActions}
       </TitleBar>
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The footer's room for the home bar may go under the keyboard.
-        keyboardVerticalOffset={footer ? -insets.bottom : 0}
-        style={styles.fill}
-      >
-        <View style={styles.fill}>
-          {children}
-          <View style={styles.floating}>
-            {(mainAction || secondAction) && (
-              <View style={styles.actions}>
-                {secondAction && (
-                  <FloatingButton tone="tonal" {...secondAction} />
-                )}
-                {mainAction && <FloatingButton {...mainAction} />}
-              </View>
-            )}
-            <Toast />
-          </View>
-        </View>
-        {footer && <ActionBar {...footer} />}
-      </KeyboardAvoidingView>
+      {footer ? (
+        <KeyboardAvoidingView
+          behavior="padding"
+          // The footer's room for the home bar may go under the keyboard.
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
+        >
+          {body}
+          <ActionBar {...footer} />
+        </KeyboardAvoidingView>
+      ) : (
+        body
+      )}
     </View>
   );
 }

@@ -21,11 +21,15 @@ const STILL = { animation: { scale: 0 } };
 
 /** Shows `toastAtom` on whichever screen is in front. */
 export function Toast(): ReactNode {
+  return useAtomValue(toastAtom) && <TimedToast />;
+}
+
+function TimedToast(): ReactNode {
   const [toast, setToast] = useAtom(toastAtom);
   const isOverLayer = useAtomValue(toastIsOverLayerAtom);
   const isInFront = useIsFocused();
   useDelay(SHOWN_MS, () => setToast(null), toast);
-  return toast && isInFront && !isOverLayer && <Message />;
+  return isInFront && !isOverLayer && <Message />;
 }
 
 /** The same, over a sheet or an overlay. */

@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { atom, useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { listedAlarmsAtom } from "#/atoms/alarms";
 import { nextCheckAtAtom } from "#/atoms/ring";
 import { storageTroubleAtom } from "#/atoms/saved";
+import { t } from "#/core/i18n";
+import { useLanguage } from "#/core/i18n/useLanguage";
 import { Button, type ButtonProps } from "#/ui/components/Button";
 import { EmptyState } from "#/ui/components/EmptyState";
 import { IconButton } from "#/ui/components/IconButton";
@@ -45,7 +46,7 @@ const list = (
 );
 
 export function AlarmsScreen(): ReactNode {
-  const { t } = useTranslation();
+  useLanguage();
   const navigation = useNavigation();
   const isEmpty = useAtomValue(isEmptyAtom);
   const claimRoom = useSetAtom(claimRoomAtom);
@@ -81,7 +82,7 @@ export function AlarmsScreen(): ReactNode {
 }
 
 function NoAlarms({ add, nap }: Record<"add" | "nap", ButtonProps>): ReactNode {
-  const { t } = useTranslation();
+  useLanguage();
   return (
     <CardColumn contentContainerStyle={styles.empty}>
       <Warnings />
