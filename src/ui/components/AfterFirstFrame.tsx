@@ -1,13 +1,16 @@
-import { type ReactNode, useDeferredValue } from "react";
+import { type ReactNode, startTransition, useEffect, useState } from "react";
 
 /**
  * Lets a screen open without waiting for these children, which arrive while it
- * slides in. Keep their room, or whatever lies below them will jump.
+ * slides in. One inside another comes a step later still. Keep their room, or
+ * whatever lies below them will jump.
  */
 export function AfterFirstFrame({
   children,
 }: {
   children: ReactNode;
 }): ReactNode {
-  return useDeferredValue(true, false) && children;
+  const [isDue, setDue] = useState(false);
+  useEffect(() => startTransition(() => setDue(true)), []);
+  return isDue && children;
 }

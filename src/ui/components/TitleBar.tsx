@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Appbar } from "react-native-paper";
 
 import { spacing } from "../tokens";
+import { AfterFirstFrame } from "./AfterFirstFrame";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -33,7 +34,7 @@ export function TitleBar({ title, exit, children }: Props): ReactNode {
       >
         {title}
       </Text>
-      {children}
+      {children && <AfterFirstFrame>{children}</AfterFirstFrame>}
     </Appbar>
   );
 }

@@ -62,7 +62,7 @@ export function EditorScreen({ route }: Props): ReactNode {
   }
 
   const actions = (
-    <AfterFirstFrame>
+    <>
       <IconButton
         icon="content-copy"
         label={t("editor.duplicate")}
@@ -73,7 +73,7 @@ export function EditorScreen({ route }: Props): ReactNode {
         label={t("editor.delete")}
         onPress={remove}
       />
-    </AfterFirstFrame>
+    </>
   );
 
   return (

@@ -5,6 +5,7 @@ import type { AlarmForm } from "#/features/alarms/hooks/useAlarmForm";
 import { ChainBuilder } from "#/features/quests/builder/ChainBuilder";
 import { MAX_LABEL_LENGTH } from "#/models/Alarm";
 import type { QuestStep } from "#/models/QuestStep";
+import { AfterFirstFrame } from "#/ui/components/AfterFirstFrame";
 import { TextField } from "#/ui/components/TextField";
 
 import { StayingUpCard } from "./StayingUpCard";
@@ -30,23 +31,25 @@ export function Options({ form }: { form: AlarmForm }): ReactNode {
         onChangeText={(label) => edit({ label })}
       />
       <ChainBuilder key={alarm.id} chain={alarm.quests} onChange={editChain} />
-      <WakingCard
-        soundId={alarm.soundId}
-        soundIds={alarm.soundIds}
-        volume={alarm.volume}
-        vibrate={alarm.vibrate}
-        gentleStart={alarm.gentleStart}
-        quietQuests={alarm.quietQuests}
-        preAlarmMinutes={alarm.preAlarmMinutes}
-        error={errors.volume}
-        edit={edit}
-      />
-      <StayingUpCard
-        volumeLock={alarm.volumeLock}
-        guarded={alarm.guarded}
-        checkMinutes={alarm.checkMinutes}
-        edit={edit}
-      />
+      <AfterFirstFrame>
+        <WakingCard
+          soundId={alarm.soundId}
+          soundIds={alarm.soundIds}
+          volume={alarm.volume}
+          vibrate={alarm.vibrate}
+          gentleStart={alarm.gentleStart}
+          quietQuests={alarm.quietQuests}
+          preAlarmMinutes={alarm.preAlarmMinutes}
+          error={errors.volume}
+          edit={edit}
+        />
+        <StayingUpCard
+          volumeLock={alarm.volumeLock}
+          guarded={alarm.guarded}
+          checkMinutes={alarm.checkMinutes}
+          edit={edit}
+        />
+      </AfterFirstFrame>
     </>
   );
 }
