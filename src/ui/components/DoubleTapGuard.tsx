@@ -50,11 +50,18 @@ export function DoubleTapGuard({
   children: ReactNode;
 }): ReactNode {
   const app = useRef<View>(null);
+  const corner = useRef<{ x: number; y: number }>(undefined);
   const store = useStore();
+
+  // As the finger lands, since by the time it lifts this would force a layout.
+  function findCorner(): false {
+    corner.current = app.current?.getBoundingClientRect();
+    return false;
+  }
 
   const admit = useCallback(
     ({ pageX, pageY }: Place) => {
-      const { x = 0, y = 0 } = app.current?.getBoundingClientRect() ?? {};
+      const { x = 0, y = 0 } = corner.current ?? {};
       const [left, top] = [pageX - x, pageY - y];
       const patch = store.get(patchAtom);
       // On a busy phone, the second tap can land before the patch is drawn.
@@ -68,7 +75,12 @@ export function DoubleTapGuard({
 
   return (
     <AdmitContext value={admit}>
-      <View ref={app} collapsable={false} style={styles.fill}>
+      <View
+        ref={app}
+        collapsable={false}
+        onStartShouldSetResponderCapture={findCorner}
+        style={styles.fill}
+      >
         {children}
       </View>
       <PatchLayer />

@@ -1,5 +1,5 @@
 import { atom, useAtomValue, useSetAtom, useStore } from "jotai";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { clockReadingAtom, uses24HoursAtom } from "#/atoms/clock";
@@ -18,7 +18,11 @@ import {
   pauseText,
   setPauseAtom,
 } from "#/features/alarms/services/pause";
-import { soonestRingAtom, todayAtom } from "#/features/alarms/services/week";
+import {
+  type DayRing,
+  soonestRingAtom,
+  todayAtom,
+} from "#/features/alarms/services/week";
 import { useDevice } from "#/hooks/useDevice";
 import { useIsCompact } from "#/hooks/useIsCompact";
 import type { Pause } from "#/models/Settings";
@@ -52,11 +56,15 @@ function CardSky(): ReactNode {
   return <Sky progress={daylight} sunSize={64} sunAt="81%" ground="card" />;
 }
 
+/** A switch moves first, and the countdown follows it. */
 function NextRing(): ReactNode {
+  return <Countdown ring={useDeferredValue(useAtomValue(soonestRingAtom))} />;
+}
+
+const Countdown = memo(({ ring }: { ring: DayRing | null }): ReactNode => {
   useLanguage();
   const { clock } = useDevice();
   const reading = useAtomValue(clockReadingAtom);
-  const ring = useAtomValue(soonestRingAtom);
   const isCompact = useIsCompact();
   if (!ring) {
     return (
@@ -91,7 +99,7 @@ function NextRing(): ReactNode {
       <RingButton isLocked={isLockedIn(ring.alarm, clock.now())} />
     </View>
   );
-}
+});
 
 /** Skip, unless "No backing out" leaves only getting up. */
 const RingButton = memo(({ isLocked }: { isLocked: boolean }): ReactNode => {
