@@ -89,6 +89,11 @@ module.exports = [
           "NewExpression[callee.name='Date'][arguments.length=0]",
           "MemberExpression[property.name=/^get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]",
         ].map((selector) => ({ selector, message: DEVICE_CLOCK })),
+        {
+          selector: "ImportSpecifier[imported.name='useEffectEvent']",
+          message:
+            "Under `memo`, React 19.2 never updates it. Use useLatestCallback.",
+        },
       ],
     },
   },

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { useDevice } from "./useDevice";
 
 /** The handler mounted last hears Back first, and returns true to keep it. */
 export function useBackButton(handler: () => boolean): void {
   const { display } = useDevice();
-  const onBack = useEffectEvent(handler);
-  useEffect(() => display.onBack(() => onBack()), [display]);
+  const onBack = useLatestCallback(handler);
+  useEffect(() => display.onBack(() => onBack()), [display, onBack]);
 }

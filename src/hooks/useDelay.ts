@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { useDevice } from "./useDevice";
 
@@ -9,9 +10,9 @@ export function useDelay(
   restartOn?: unknown,
 ): void {
   const { clock } = useDevice();
-  const onTime = useEffectEvent(callback);
+  const onTime = useLatestCallback(callback);
   useEffect(
     () => clock.after(delayMs, () => onTime()),
-    [clock, delayMs, restartOn],
+    [clock, delayMs, onTime, restartOn],
   );
 }

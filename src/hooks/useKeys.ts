@@ -1,4 +1,5 @@
-import { useEffectEvent, useLayoutEffect, useState } from "react";
+import { useLayoutEffect, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import type { KeyStroke } from "#/core/device/Display";
 
@@ -9,13 +10,13 @@ type KeyListener = (stroke: KeyStroke) => void;
 /** Takes these keys from the views. While it has any, it hears every key. */
 export function useKeys(taken: string[], listener: KeyListener): void {
   const { display } = useDevice();
-  const onKey = useEffectEvent(listener);
+  const onKey = useLatestCallback(listener);
   // As text, so that an equal list is no change.
   const names = taken.join();
   useLayoutEffect(() => {
     if (names === "") return undefined;
     return display.onKey(names.split(","), (stroke) => onKey(stroke));
-  }, [display, names]);
+  }, [display, names, onKey]);
 }
 
 /** Gives a view these keys while it has the focus. Returns that view's props. */

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import type { CameraFailure } from "#/core/device/Camera";
 import type { Cancel, Device } from "#/core/device/Device";
@@ -15,14 +16,14 @@ export function useFrameWatch(onFailure: (failure: CameraFailure) => void): {
   const device = useDevice();
   const [isOpen, setIsOpen] = useState(false);
   const watchdog = useRef<Watchdog>(null);
-  const giveUp = useEffectEvent(() =>
+  const giveUp = useLatestCallback(() =>
     onFailure(isOpen ? "cameraStalled" : "cameraFailed"),
   );
 
   useEffect(() => {
     watchdog.current = startWatchdog(device, () => giveUp());
     return watchdog.current.stop;
-  }, [device]);
+  }, [device, giveUp]);
 
   function onFrame(): void {
     watchdog.current?.reset();

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import type { MotionSample } from "#/core/device/Motion";
 import { uprightDetector } from "#/core/vision/handling";
@@ -7,7 +8,7 @@ import { useDevice } from "#/hooks/useDevice";
 /** A camera can do without the accelerometer, so a fault there is only logged. */
 export function useMotion(listener: (sample: MotionSample) => void): void {
   const { motion, log } = useDevice();
-  const onSample = useEffectEvent(listener);
+  const onSample = useLatestCallback(listener);
 
   useEffect(() => {
     function attempt<Result>(call: () => Result): Result | undefined {
@@ -21,7 +22,7 @@ export function useMotion(listener: (sample: MotionSample) => void): void {
       motion.onSample((sample) => attempt(() => onSample(sample))),
     );
     return () => stop && attempt(stop);
-  }, [motion, log]);
+  }, [motion, log, onSample]);
 }
 
 /** How many quarter turns clockwise put the camera's picture upright. */

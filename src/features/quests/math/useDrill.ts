@@ -1,6 +1,7 @@
 import { atom, useAtom, useStore } from "jotai";
-import { useEffectEvent, useLayoutEffect, useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import { withTiming } from "react-native-reanimated";
+import useLatestCallback from "use-latest-callback";
 
 import { useDevice } from "#/hooks/useDevice";
 import type { StepOf } from "#/models/QuestStep";
@@ -29,7 +30,7 @@ export function useDrill({
   );
   const [drill, setDrill] = useAtom(drillAtom);
 
-  const onChange = useEffectEvent(({ problem, correct, verdict }: Drill) => {
+  const onChange = useLatestCallback(({ problem, correct, verdict }: Drill) => {
     store.set(lastProblemAtom, problem);
     if (correct === step.problemCount) return onComplete();
     if (verdict) feedback.haptic(verdict === "right" ? "tick" : "failure");
@@ -38,7 +39,7 @@ export function useDrill({
       progress.set(withTiming(done, { duration: motion.calm }));
     }
   });
-  useLayoutEffect(() => onChange(drill), [drill]);
+  useLayoutEffect(() => onChange(drill), [drill, onChange]);
 
   const press = useDeviceCallback((key: PadKey) => {
     onInput();

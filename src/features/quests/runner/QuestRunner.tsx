@@ -1,11 +1,6 @@
 import { useStore } from "jotai";
-import {
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useState,
-} from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { savedCodesAtom, savedThingsAtom } from "#/atoms/saved";
 import { useDevice } from "#/hooks/useDevice";
@@ -49,10 +44,10 @@ function StepOrHardMath({ step, ...props }: RunningStepProps): ReactNode {
       device,
     ),
   );
-  const reportSwap = useEffectEvent(props.onSwap);
+  const reportSwap = useLatestCallback(props.onSwap);
   useEffect(() => {
     if (obstacle) reportSwap(obstacle);
-  }, [obstacle]);
+  }, [obstacle, reportSwap]);
 
   const swap = props.swap ?? obstacle;
   const shown = useMemo(

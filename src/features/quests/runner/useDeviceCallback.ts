@@ -1,4 +1,5 @@
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import { useState } from "react";
+import useLatestCallback from "use-latest-callback";
 
 /**
  * A stable listener for a sensor, the camera or a key. React cannot see what
@@ -8,18 +9,13 @@ export function useDeviceCallback<Values extends unknown[]>(
   listener: (...values: Values) => void,
 ): (...values: Values) => void {
   const [, rethrow] = useState<never>();
-  const latest = useRef(listener);
-  useLayoutEffect(() => {
-    latest.current = listener;
-  });
-
-  return useCallback((...values) => {
+  return useLatestCallback((...values: Values) => {
     try {
-      latest.current(...values);
+      listener(...values);
     } catch (error) {
       rethrow(() => {
         throw error;
       });
     }
-  }, []);
+  });
 }

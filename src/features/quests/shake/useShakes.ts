@@ -1,6 +1,7 @@
 import { atom, useStore } from "jotai";
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { withTiming } from "react-native-reanimated";
+import useLatestCallback from "use-latest-callback";
 
 import type { MotionSample } from "#/core/device/Motion";
 import { SECOND_MS } from "#/core/time/units";
@@ -64,13 +65,13 @@ export function useShakes({
     if (inSight) return sensor.onSample(onSample);
   }, [sensor, inSight, onSample]);
 
-  const onCount = useEffectEvent(() => {
+  const onCount = useLatestCallback(() => {
     if (shakes === shakeCount) return onComplete();
     if (shakes === 0) return;
     feedback.haptic("tick");
     progress.set(withTiming(shakes / shakeCount, { duration: motion.quick }));
   });
-  useLayoutEffect(() => onCount(), [shakes]);
+  useLayoutEffect(() => onCount(), [onCount, shakes]);
 
   return { shakes, isTooWeak: swing === "weak" };
 }

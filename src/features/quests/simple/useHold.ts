@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import {
   Easing,
   ReduceMotion,
   type SharedValue,
   withTiming,
 } from "react-native-reanimated";
+import useLatestCallback from "use-latest-callback";
 
 import { SECOND_MS } from "#/core/time/units";
 import { useDevice } from "#/hooks/useDevice";
@@ -53,13 +54,13 @@ export function useHold(
     }
   }, [phase, holdSeconds, progress]);
 
-  const onStatus = useEffectEvent(() => {
+  const onStatus = useLatestCallback(() => {
     if (phase === "finished") return onComplete();
     if (phase === "ready" || phase === "broken") return;
     feedback.haptic("tick");
     onInput?.();
   });
-  useLayoutEffect(() => onStatus(), [phase, secondsLeft]);
+  useLayoutEffect(() => onStatus(), [onStatus, phase, secondsLeft]);
 
   return [status, hold];
 }

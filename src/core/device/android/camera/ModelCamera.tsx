@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Camera } from "react-native-vision-camera";
 import {
   type TargetBarcodeFormat,
   useBarcodeScannerOutput,
 } from "react-native-vision-camera-barcode-scanner";
+import useLatestCallback from "use-latest-callback";
 
 import type {
   ModelViewProps,
@@ -59,9 +60,9 @@ const ONE_FORMAT: TargetBarcodeFormat[] = ["ean-8"];
 function ModelCamera<Reading>(props: Props<Reading>): ReactNode {
   const { file, modelUrl, periodMs, read, onFrame } = props;
   const { camera, streaming, nativeProps } = useBackCamera(props);
-  const quarterTurns = useEffectEvent(() => props.quarterTurns);
-  const onRead = useEffectEvent(props.onRead);
-  const onFailure = useEffectEvent(props.onFailure);
+  const quarterTurns = useLatestCallback(() => props.quarterTurns);
+  const onRead = useLatestCallback(props.onRead);
+  const onFailure = useLatestCallback(props.onFailure);
 
   // A stalled preview reports nothing, and still gives snapshots of its last
   // picture. Only an output hears of each frame, and a scanner needs no worklet.
@@ -85,7 +86,17 @@ function ModelCamera<Reading>(props: Props<Reading>): ReactNode {
       onRead: (reading) => onRead(reading),
       onFailure: (failure, cause) => onFailure(failure, cause),
     });
-  }, [camera, streaming, file, modelUrl, periodMs, read]);
+  }, [
+    camera,
+    streaming,
+    file,
+    modelUrl,
+    periodMs,
+    read,
+    quarterTurns,
+    onRead,
+    onFailure,
+  ]);
 
   return <Camera {...nativeProps} outputs={[pulse]} />;
 }
