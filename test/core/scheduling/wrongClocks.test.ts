@@ -205,3 +205,16 @@ test("a one-off that removed itself under a wrong clock comes back", async () =>
   expect(phone.alarms).toMatchObject([{ enabled: true }]);
   await expectRingAt(phone, MONDAY_7H);
 });
+
+test("a wake-up check outlasts a boot with the clock a year ahead", async () => {
+  const phone = await evening({ checkMinutes: 10 });
+  await expectRingAt(phone, MONDAY_7H);
+  await phone.finishChain();
+  await phone.reboot(365 * 24 * HOUR_MS);
+  await setTime(phone, "2027-01-11T07:02Z");
+
+  await phone.advance(9 * MINUTE_MS);
+  expect(phone.sound).toMatchObject({ kind: "check" });
+  await phone.advance(2 * MINUTE_MS);
+  expect(phone.sound).toMatchObject({ kind: "main", volume: 80 });
+});

@@ -8,13 +8,18 @@ import { type AlarmState, type Check, tell } from "./state";
 export const TOO_LATE_MS = HOUR_MS;
 const ASKING_MS = 2 * MINUTE_MS;
 
+export function hasLapsed({ seen }: AlarmState, check: Check): boolean {
+  return seen.now - check.atMillis >= TOO_LATE_MS;
+}
+
 export function runChecks(state: AlarmState): void {
   const { uptime, seen } = state;
   for (const check of state.checks) {
     if (state.ring) return;
     const { occurrence, alarm, round, askedUntil } = check;
-    if (seen.now - check.atMillis >= TOO_LATE_MS) {
+    if (hasLapsed(state, check)) {
       close(state, check, "lapsed");
+      state.lapsedChecks.push(check);
     } else if (askedUntil !== null && askedUntil <= uptime) {
       close(state, check, "failed");
       const sound = soundInTurn(state, alarm);

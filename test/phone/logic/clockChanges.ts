@@ -32,6 +32,7 @@ export function observe(state: AlarmState, reading: ClockReading): void {
   state.seen = reading;
   state.uptime += passedMs;
   state.doubts = state.doubts.filter((it) => it.untilUptime >= state.uptime);
+  if (!state.doubts.some(({ isBoot }) => isBoot)) state.lapsedChecks = [];
   let forcedIds: string[] = [];
   if (wasSet && doubtsCorrected(state, expected).length === 0) {
     forcedIds = guardedIds(state, expected, now);

@@ -6,6 +6,7 @@ import { STANDARD_SOUND } from "#/models/Sound";
 import { forget } from "./ringRecord";
 import {
   type AlarmState,
+  type Check,
   dueAt,
   entryOf,
   occurrenceOf,
@@ -177,8 +178,10 @@ export function planCheck(
 ): void {
   if (alarm.checkMinutes === 0 || round > MOST_CHECKS) return;
   const atMillis = state.seen.now + alarm.checkMinutes * MINUTE_MS;
+  const isOthers = (check: Check): boolean => check.alarm.id !== alarm.id;
+  state.lapsedChecks = state.lapsedChecks.filter(isOthers);
   state.checks = [
-    ...state.checks.filter((check) => check.alarm.id !== alarm.id),
+    ...state.checks.filter(isOthers),
     { occurrence, alarm, round, atMillis, latestAt: null, askedUntil: null },
   ];
 }

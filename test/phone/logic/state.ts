@@ -106,6 +106,7 @@ export interface AlarmState {
   ring: Ring | null;
   sunriseId: string | null;
   checks: Check[];
+  lapsedChecks: Check[];
   events: SchedulerEvent[];
   lastSequence: number;
   volumeBefore: number | null;
@@ -128,6 +129,7 @@ export function emptyState(seen: ClockReading): AlarmState {
     ring: null,
     sunriseId: null,
     checks: [],
+    lapsedChecks: [],
     events: [],
     lastSequence: 0,
     volumeBefore: null,

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "#/core/time/units";
 import { dateOf } from "#/core/time/wallClock";
 
-import { TOO_LATE_MS } from "./check";
+import { hasLapsed, TOO_LATE_MS } from "./check";
 import { advance } from "./mirror";
 import { forget, recordsOf, SAME_MORNING_MS } from "./ringRecord";
 import {
@@ -31,6 +31,7 @@ export function undoWhatCameTooSoon(state: AlarmState): void {
   const { now } = state.seen;
   const doubt = doubtReturnedTo(state);
   if (!doubt) return;
+  reviveChecks(state);
   state.records
     .filter((it) => it.sequence > doubt.sequence && wasTooSoon(state, it))
     .reverse()
@@ -43,6 +44,15 @@ export function undoWhatCameTooSoon(state: AlarmState): void {
     if (entry.since > now && !entry.next && !isUsedUp)
       advance(state, entry, now);
   }
+}
+
+function reviveChecks(state: AlarmState): void {
+  const { lapsedChecks, seen } = state;
+  const owed = lapsedChecks.filter(
+    (it) => !hasLapsed(state, it) && it.atMillis - seen.now <= LONGEST_TIMER_MS,
+  );
+  state.lapsedChecks = lapsedChecks.filter((it) => !owed.includes(it));
+  state.checks.push(...owed.map((it) => ({ ...it, askedUntil: null })));
 }
 
 export function undoThePast(state: AlarmState, doubt: ClockDoubt): void {

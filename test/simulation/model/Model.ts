@@ -11,6 +11,8 @@ export class Model {
   ring = null;
   /** Wake-up checks by alarm id. Each is due at a true time. */
   checks = new Map();
+  /** Those that lapsed at a boot. A setting of the clock may look like its correction. */
+  lapsedChecks = new Map();
   /** Why time has just jumped: "phoneOff", "stopped", "clock" or "zone". */
   cause = null;
   /** How long that jump kept the phone silent, as its own clock has it. */
@@ -78,6 +80,12 @@ export class Model {
     this.cause = "clock";
     if (wasRight) this.wrongSince = time.uptime;
     else if (!time.isRight) this.wrongSince = -Infinity;
+
+    for (const [id, check] of this.lapsedChecks) {
+      if (!this.checks.has(id))
+        this.checks.set(id, { ...check, at: NaN, delayMs: NaN });
+    }
+    this.lapsedChecks.clear();
 
     // What is put ahead again may ring again, but a clock at 1970 revives nothing.
     const rung = [...this.alarms.values()].flatMap((alarm) => alarm.rung);

@@ -141,6 +141,7 @@ const JUDGES = {
       raiseObjection(RINGS, `the check of ${alarmId} ${event.result} too soon`);
     }
     model.checks.delete(alarmId);
+    if (event.result === "lapsed") model.lapsedChecks.set(alarmId, check);
     model.count(`checks ${event.result}`);
     const { records, round } = check;
     if (event.result === "failed") join(model, event, { records, round });
