@@ -14,6 +14,7 @@ const LABELS: [Permission, string][] = [
   ["returnAfterHome", "Return after Home"],
   ["battery", "Unrestricted battery"],
   ["background", "Background use"],
+  ["whileUnused", "Active while unused"],
   ["doNotDisturb", "Through Do Not Disturb"],
 ];
 

@@ -3,13 +3,25 @@ import { atom } from "jotai";
 import { selectAtom } from "jotai/utils";
 
 import type { Grants, Permission } from "#/core/device/Permissions";
+import { ringsAfterLongSilence } from "#/core/scheduling/longSilence";
 
+import { scheduleContextAtom } from "./alarms";
 import { deviceAtom, injected } from "./device";
+import { savedAlarmsAtom } from "./saved";
 
 const lastReadGrantsAtom = injected<Grants>("The permissions");
 
+/** Android's stopping of unused apps counts only while it could cost a ring. */
+const neededGrantsAtom = atom((get): Grants => {
+  const grants = get(lastReadGrantsAtom);
+  const whileUnused =
+    grants.whileUnused ||
+    !ringsAfterLongSilence(get(savedAlarmsAtom), get(scheduleContextAtom));
+  return { ...grants, whileUnused };
+});
+
 export const grantsAtom = selectAtom(
-  lastReadGrantsAtom,
+  neededGrantsAtom,
   (grants) => grants,
   equal,
 );

@@ -48,6 +48,7 @@ export function freshMemory(overrides: Partial<PhoneMemory>): PhoneMemory {
       returnAfterHome: true,
       battery: true,
       background: true,
+      whileUnused: true,
       doNotDisturb: true,
     },
     locked: false,

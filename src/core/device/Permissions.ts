@@ -9,6 +9,8 @@ export type Permission =
   | "battery"
   /** Granted unless the app's battery use is set to Restricted. */
   | "background"
+  /** Granted unless Android stops the app after months without use. */
+  | "whileUnused"
   /** Granted unless Do Not Disturb is blocking alarms. */
   | "doNotDisturb";
 

@@ -33,6 +33,7 @@ const SPARES: Spares = {
       returnAfterHome: true,
       battery: true,
       background: true,
+      whileUnused: true,
       doNotDisturb: true,
     }),
   },

@@ -109,6 +109,44 @@ test("the camera warning shows only while an alarm that is on needs it", async (
   expect(phone.callsTo("permissions.prompt")).toEqual([["camera"]]);
 });
 
+const exam = { dates: ["2027-06-01"] };
+
+test.each([
+  ["a lone exam in June", true, [exam], {}],
+  ["an exam in June, after a one-off", true, [{}, exam], {}],
+  [
+    "two dates half a year apart",
+    true,
+    [{ dates: ["2027-02-01", "2027-08-01"] }],
+    {},
+  ],
+  ["a summer's pause", true, [daily], paused("2027-06-01", "2027-09-01")],
+  [
+    "a rotation from May",
+    true,
+    [{ rotation: { start: "2027-05-01", length: 8, on: [0] } }],
+    {},
+  ],
+  ["an exam in June, among daily rings", false, [daily, exam], {}],
+  ["an exam that is switched off", false, [{ ...exam, enabled: false }], {}],
+  ["an exam in three weeks", false, [{ dates: ["2027-02-01"] }], {}],
+  ["a fortnight's pause", false, [daily], paused("2027-06-01", "2027-06-14")],
+])(
+  "where Android stops unused apps, %s warns: %s",
+  async (_name, warns, alarms, stored) => {
+    const { phone, wait } = await shownApp({
+      alarms: alarms.map(anAlarm),
+      ...stored,
+    });
+    const warnings = () =>
+      screen.queryAllByText("A distant alarm may not ring");
+    expect(warnings()).toHaveLength(0);
+    await act(async () => phone.handset.setPermission("whileUnused", false));
+    await wait(0);
+    expect(warnings()).toHaveLength(Number(warns));
+  },
+);
+
 test("the card offers I’m up in place of Skip once a guarded ring is near", async () => {
   const { phone, wait } = await listOf({ guarded: true });
   expect(button("Skip")).toBeOnTheScreen();

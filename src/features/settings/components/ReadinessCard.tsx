@@ -16,12 +16,13 @@ import { TestAlarm } from "./TestAlarm";
 const NEEDED = [
   "doNotDisturb",
   "background",
+  "whileUnused",
   "exactAlarms",
   "notifications",
   "fullScreen",
 ] as const;
 const ADVISED = ["camera", "returnAfterHome", "battery"] as const;
-/** Do Not Disturb and background use are listed only while they block alarms. */
+/** The others are listed only while they could silence an alarm. */
 const LISTED_IF_ALLOWED = [
   "exactAlarms",
   "notifications",

@@ -8,6 +8,7 @@ export interface Spec extends TurboModule {
     returnAfterHome: boolean;
     battery: boolean;
     background: boolean;
+    whileUnused: boolean;
     doNotDisturb: boolean;
   };
   openSettings(permission: string): void;
