@@ -11,7 +11,7 @@ export const PERMISSION_ICONS: Record<Permission, IconName> = {
   returnAfterHome: "home-export-outline",
   battery: "battery-heart-outline",
   background: "battery-lock",
-  whileUnused: "power-sleep",
+  whileUnused: "alarm-off",
   doNotDisturb: "minus-circle-outline",
 };
 

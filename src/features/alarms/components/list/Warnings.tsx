@@ -15,7 +15,7 @@ import { StorageNotice } from "./StorageNotice";
 const OBSTACLES = [
   { permission: "doNotDisturb", tone: "danger", icon: "volume-off" },
   { permission: "background", tone: "danger", icon: "battery-lock" },
-  { permission: "whileUnused", tone: "danger", icon: "power-sleep" },
+  { permission: "whileUnused", tone: "danger", icon: "alarm-off" },
   { permission: "exactAlarms", tone: "danger", icon: "alert-outline" },
   { permission: "notifications", tone: "warm", icon: "bell-off-outline" },
   { permission: "fullScreen", tone: "warm", icon: "cellphone-lock" },

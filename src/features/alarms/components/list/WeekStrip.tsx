@@ -102,7 +102,6 @@ const Days = memo(({ sources }: { sources: WeekSources }): ReactNode => {
 const styles = StyleSheet.create({
   room: {
     justifyContent: "center",
-    marginTop: -spacing.xs,
     marginBottom: spacing.xs,
   },
   scroller: { flexGrow: 0 },
