@@ -2,7 +2,12 @@ import equal from "fast-deep-equal";
 
 import { type MirrorEntry, requestId } from "#/core/device/AlarmScheduler";
 import { MINUTE_MS } from "#/core/time/units";
-import { dateOf, instantOf, localAt } from "#/core/time/wallClock";
+import {
+  dateOf,
+  instantOf,
+  localAt,
+  type LocalDateTime,
+} from "#/core/time/wallClock";
 import { type Alarm, isOneOff } from "#/models/Alarm";
 import { isMiss } from "#/models/Journal";
 
@@ -87,7 +92,8 @@ function nextDue(alarm: Alarm, context: PlanContext): Due | null {
   if (!held && alarm.spent) return null;
 
   const last = lastEntry(journal, alarm);
-  if (!held && last && isOneOff(alarm)) return null;
+  if (!held && last && isOneOff(alarm) && !wasMovedPast(alarm, last.local))
+    return null;
   const awaited = held?.next ?? storedNext(alarm, context);
   if (alarm.purpose) return awaited;
   // An overdue ring stays put, for the phone to ring or report as missed.
@@ -97,6 +103,14 @@ function nextDue(alarm: Alarm, context: PlanContext): Due | null {
     !(last && !last.leftAhead && last.local >= awaited.local);
   const after = isOwed ? awaited.atMillis - 1 : now;
   return nextRing(alarm, { ...context, now: after });
+}
+
+/** The phone never heard of the move, and rang at the old time. */
+function wasMovedPast(
+  { nextLocal = "" }: Alarm,
+  rungAt: LocalDateTime,
+): boolean {
+  return dateOf(nextLocal) === dateOf(rungAt) && nextLocal > rungAt;
 }
 
 /** The ring that the alarm was waiting for when it was last planned. */

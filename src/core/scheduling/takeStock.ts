@@ -1,10 +1,14 @@
-import type { MirrorEntry, RingStatus } from "#/core/device/AlarmScheduler";
+import type {
+  MirrorEntry,
+  RingStatus,
+  SchedulerEvent,
+} from "#/core/device/AlarmScheduler";
 import type { Device } from "#/core/device/Device";
 import type { Saved, SavedKey, Storage } from "#/core/storage/storage";
 import type { Alarm } from "#/models/Alarm";
 
 import { applyEvents } from "./journal";
-import { fromMirror, isDisposable } from "./mirror";
+import { fromMirror, isDisposable, nextFields } from "./mirror";
 import { plan, type PlanContext } from "./plan";
 
 /** How things stand at the start of a pass. Nothing of it is written yet. */
@@ -47,18 +51,25 @@ export function takeStock(
   });
 
   const stored = storage.saved();
-  const journal = applyEvents(
-    stored.journal,
-    status?.events ?? [],
-    stored.alarms,
-  );
+  const events = status?.events ?? [];
+  const journal = applyEvents(stored.journal, events, stored.alarms);
+  const revived = events.reduce(withRingGivenBack, stored.alarms);
   const recovered = onlyOnThePhone(entries ?? [], stored, storage);
-  const known = recovered.length
-    ? [...stored.alarms, ...recovered]
-    : stored.alarms;
+  const known = recovered.length ? [...revived, ...recovered] : revived;
   const alarms = plan(known, contextOf({ ...stored, journal }));
   const current = { ...stored, journal, alarms };
   return { current, readKeys, hasMirror: entries !== null, contextOf };
+}
+
+/** An alarm waits again for a ring that is undone, even if the phone's copy is stale. */
+function withRingGivenBack(alarms: Alarm[], event: SchedulerEvent): Alarm[] {
+  if (event.type !== "undone") return alarms;
+  const { occurrence } = event;
+  return alarms.map((alarm) =>
+    alarm.id === occurrence.alarmId && alarm.spent
+      ? { ...alarm, ...nextFields(occurrence), enabled: true, spent: undefined }
+      : alarm,
+  );
 }
 
 /** Those that storage has lost, or that removed themselves under a wrong clock. */

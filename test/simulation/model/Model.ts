@@ -89,7 +89,11 @@ export class Model {
 
     // What is put ahead again may ring again, but a clock at 1970 revives nothing.
     const rung = [...this.alarms.values()].flatMap((alarm) => alarm.rung);
-    rung.forEach((each) => (each.isCertain = false));
+    for (const each of rung) {
+      each.isCertain = false;
+      // Going forward again looks like the correction of having gone back.
+      if (each.wasLeftAhead && backByMs < 0) each.undone = false;
+    }
     for (const version of this.versions) {
       const mayRevive = backByMs > 0 && backByMs < 365 * DAY;
       if (version.spent === "yes" && mayRevive) version.spent = "maybe";
@@ -101,13 +105,14 @@ export class Model {
       }
     }
     if (!time.isRight || this.stoppedAt !== null) return;
+    const isCorrection = time.uptime - this.wrongSince < DAY;
     for (const each of rung.filter(({ byWrongClock }) => byWrongClock)) {
       each.undone = Math.min(each.at, each.seenAt) > now + 10 * MINUTE;
+      each.wasLeftAhead = !isCorrection;
       each.byWrongClock = false;
     }
     for (const version of this.versions) {
-      if (time.uptime - this.wrongSince < DAY)
-        version.clockCorrected(backByMs > 0);
+      if (isCorrection) version.clockCorrected(backByMs > 0);
       if (version.last?.byWrongClock) version.last = null;
       // What lies an hour behind was the wrong clock's to ring.
       if (version.dueAt <= now - HOUR && !version.timerAt) version.replan();
