@@ -218,3 +218,32 @@ test("a wake-up check outlasts a boot with the clock a year ahead", async () => 
   await phone.advance(2 * MINUTE_MS);
   expect(phone.sound).toMatchObject({ kind: "main", volume: 80 });
 });
+
+describe("a dated alarm", () => {
+  const dates = ["2027-01-11", "2027-01-20"];
+
+  test("keeps its later date, though the clock was ahead for days", async () => {
+    const phone = await evening({ dates });
+    await setTime(phone, "2030-01-01T12:00Z");
+    await phone.advance(72 * HOUR_MS);
+    expect(phone.alarms[0].enabled).toBe(false);
+    await setTime(phone, "2027-01-13T23:00Z");
+    expect(phone.alarms[0].enabled).toBe(true);
+    await expectRingAt(phone, "2027-01-20T07:00Z");
+  });
+
+  test("stays off when the clock goes back, once its last date has rung", async () => {
+    const phone = await evening({ dates: ["2027-01-11"] });
+    await expectRingAt(phone, MONDAY_7H);
+    await phone.finishChain();
+    await setTime(phone, "2027-01-01T00:00Z");
+    expect(phone.armed()).toEqual([]);
+  });
+
+  test("that was missed stays off in 1970", async () => {
+    const phone = await evening({ dates });
+    await setTime(phone, "2027-02-01T12:00Z");
+    await setTime(phone, "1970-01-01T00:00Z");
+    expect(phone.armed()).toEqual([]);
+  });
+});

@@ -9,6 +9,7 @@ import { type AlarmState, type ClockReading, dueAt, tell } from "./state";
 import {
   doubtReturnedTo,
   isAhead,
+  reviveDates,
   undoMissesOfZone,
   undoThePast,
   undoWhatCameTooSoon,
@@ -46,6 +47,7 @@ export function observe(state: AlarmState, reading: ClockReading): void {
   if (wasSet || zoneChanged) keepLocks(state, expected);
   if (rebooted) afterBoot(state, expected);
   if (wasSet) afterClockSet(state, expected);
+  if (rebooted || wasSet) reviveDates(state);
   if (zoneChanged) undoMissesOfZone(state);
   if (rebooted || wasSet || zoneChanged) followWallClock(state);
 

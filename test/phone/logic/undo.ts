@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from "#/core/time/units";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "#/core/time/units";
 import { dateOf } from "#/core/time/wallClock";
 
 import { hasLapsed, TOO_LATE_MS } from "./check";
@@ -8,6 +8,7 @@ import {
   type AlarmState,
   type ClockDoubt,
   dueIn,
+  type Entry,
   entryOf,
   type RingRecord,
   tell,
@@ -15,6 +16,7 @@ import {
 
 const CLOCK_SLACK_MS = 10 * MINUTE_MS;
 const LONGEST_TIMER_MS = 2 * HOUR_MS;
+const YEAR_MS = 365 * DAY_MS;
 
 export function isAhead(state: AlarmState, atMillis: number): boolean {
   return atMillis > state.seen.now + CLOCK_SLACK_MS;
@@ -53,6 +55,21 @@ function reviveChecks(state: AlarmState): void {
   );
   state.lapsedChecks = lapsedChecks.filter((it) => !owed.includes(it));
   state.checks.push(...owed.map((it) => ({ ...it, askedUntil: null })));
+}
+
+export function reviveDates(state: AlarmState): void {
+  const { now } = state.seen;
+  for (const entry of state.mirror) {
+    const { id, onceOn, purpose } = entry.alarm;
+    if (entry.next || onceOn || purpose !== "alarm") continue;
+    const rungAt = recordsOf(state, id)
+      .filter(({ missed }) => !missed)
+      .map((record) => instantNow(state, record));
+    const revived: Entry = { ...entry };
+    advance(state, revived, Math.max(now, ...rungAt));
+    if (revived.next && revived.next.atMillis <= now + YEAR_MS)
+      Object.assign(entry, revived);
+  }
 }
 
 export function undoThePast(state: AlarmState, doubt: ClockDoubt): void {
