@@ -5,7 +5,6 @@ import { nextRing, type ScheduleContext } from "./upcoming";
 
 /** Android stops an app after "a few months" unused. No rotation is this long. */
 const LONG_MS = 60 * DAY_MS;
-const STEP_MS = 15 * DAY_MS;
 
 /** Whether some ring comes after months with none, in which nothing opens Roust. */
 export function ringsAfterLongSilence(
@@ -15,17 +14,28 @@ export function ringsAfterLongSilence(
   const armed = alarms.filter((alarm) => alarm.nextTriggerAt && !alarm.purpose);
   // Beyond the last date that anything names, schedules only repeat.
   const lastDate = armed
-    .flatMap(({ dates = [], rotation }) => [...dates, rotation?.start ?? ""])
+    .flatMap(({ dates = [], skips = [], rotation }) =>
+      dates.concat(skips, rotation?.start ?? []),
+    )
     .reduce((a, b) => (a > b ? a : b), context.pause?.through ?? "");
 
-  for (let now = context.now; now < Date.parse(lastDate); now += STEP_MS) {
-    const waitFor = (alarm: Alarm): number => {
-      const isOver = isOneOff(alarm) && now > context.now;
-      const ring = isOver ? null : nextRing(alarm, { ...context, now });
-      return (ring?.atMillis ?? Infinity) - now;
-    };
-    if (armed.some((alarm) => waitFor(alarm) <= LONG_MS)) continue;
-    return armed.some((alarm) => waitFor(alarm) < Infinity);
+  function anyRing(after: number, through: number): number | null {
+    for (const alarm of armed) {
+      if (isOneOff(alarm) && after > context.now) continue;
+      const ring = nextRing(alarm, { ...context, now: after });
+      if (ring && ring.atMillis <= through) return ring.atMillis;
+    }
+    return null;
+  }
+
+  let usedAt = context.now;
+  while (usedAt < Date.parse(lastDate)) {
+    const limit = usedAt + LONG_MS;
+    // The far half comes first, so that daily rings pass a month at a time.
+    const ringAt =
+      anyRing(usedAt + LONG_MS / 2, limit) ?? anyRing(usedAt, limit);
+    if (ringAt === null) return anyRing(limit, Infinity) !== null;
+    usedAt = ringAt;
   }
   return false;
 }

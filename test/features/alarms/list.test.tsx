@@ -127,6 +127,29 @@ test.each([
     [{ rotation: { start: "2027-05-01", length: 8, on: [0] } }],
     {},
   ],
+  [
+    "two dates 61 days apart",
+    true,
+    [{ dates: ["2027-01-14", "2027-03-16"] }],
+    {},
+  ],
+  [
+    "a skip that doubles a long rotation",
+    true,
+    [
+      {
+        rotation: { start: "2027-01-12", length: 42, on: [0] },
+        skips: ["2027-04-06"],
+      },
+    ],
+    {},
+  ],
+  [
+    "two dates 59 days apart",
+    false,
+    [{ dates: ["2027-01-14", "2027-03-14"] }],
+    {},
+  ],
   ["an exam in June, among daily rings", false, [daily, exam], {}],
   ["an exam that is switched off", false, [{ ...exam, enabled: false }], {}],
   ["an exam in three weeks", false, [{ dates: ["2027-02-01"] }], {}],

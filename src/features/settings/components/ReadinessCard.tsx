@@ -16,10 +16,10 @@ import { TestAlarm } from "./TestAlarm";
 const NEEDED = [
   "doNotDisturb",
   "background",
-  "whileUnused",
   "exactAlarms",
   "notifications",
   "fullScreen",
+  "whileUnused",
 ] as const;
 const ADVISED = ["camera", "returnAfterHome", "battery"] as const;
 /** The others are listed only while they could silence an alarm. */

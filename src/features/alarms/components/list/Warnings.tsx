@@ -11,14 +11,14 @@ import { permissionButtonText } from "#/ui/permissions/permissionLook";
 
 import { StorageNotice } from "./StorageNotice";
 
-/** Most serious first: unheard, late, unseen, seen only as a notification, harder. */
+/** Most serious first: unheard, late, unseen, seen only as a notification, far off, harder. */
 const OBSTACLES = [
   { permission: "doNotDisturb", tone: "danger", icon: "volume-off" },
   { permission: "background", tone: "danger", icon: "battery-lock" },
-  { permission: "whileUnused", tone: "danger", icon: "alarm-off" },
   { permission: "exactAlarms", tone: "danger", icon: "alert-outline" },
   { permission: "notifications", tone: "warm", icon: "bell-off-outline" },
   { permission: "fullScreen", tone: "warm", icon: "cellphone-lock" },
+  { permission: "whileUnused", tone: "warm", icon: "alarm-off" },
   { permission: "camera", tone: "warm", icon: "camera-off-outline" },
 ] as const;
 
