@@ -191,6 +191,17 @@ export async function follow(phone, route, words) {
     else await phone.button(step).last().dispatchEvent("click");
   }
   await sees(words)(phone);
+  await phone.page.evaluate(drawnInFull);
+}
+
+/** Runs in the page. Some screens are drawn in steps, and it is idle only after the last. */
+async function drawnInFull() {
+  const size = () => document.querySelectorAll("#app *").length;
+  for (let before = 0; before !== size();) {
+    before = size();
+    await new Promise(requestAnimationFrame);
+    await new Promise((idle) => requestIdleCallback(idle, { timeout: 500 }));
+  }
 }
 
 /** Starts afresh, as each later reload will too. */
