@@ -7,5 +7,5 @@ import { useDevice } from "./useDevice";
 export function useBackButton(handler: () => boolean): void {
   const { display } = useDevice();
   const onBack = useLatestCallback(handler);
-  useEffect(() => display.onBack(() => onBack()), [display, onBack]);
+  useEffect(() => display.onBack(onBack), [display, onBack]);
 }

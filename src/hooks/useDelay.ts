@@ -12,7 +12,7 @@ export function useDelay(
   const { clock } = useDevice();
   const onTime = useLatestCallback(callback);
   useEffect(
-    () => clock.after(delayMs, () => onTime()),
+    () => clock.after(delayMs, onTime),
     [clock, delayMs, onTime, restartOn],
   );
 }

@@ -15,7 +15,7 @@ export function useKeys(taken: string[], listener: KeyListener): void {
   const names = taken.join();
   useLayoutEffect(() => {
     if (names === "") return undefined;
-    return display.onKey(names.split(","), (stroke) => onKey(stroke));
+    return display.onKey(names.split(","), onKey);
   }, [display, names, onKey]);
 }
 

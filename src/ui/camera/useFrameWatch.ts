@@ -21,7 +21,7 @@ export function useFrameWatch(onFailure: (failure: CameraFailure) => void): {
   );
 
   useEffect(() => {
-    watchdog.current = startWatchdog(device, () => giveUp());
+    watchdog.current = startWatchdog(device, giveUp);
     return watchdog.current.stop;
   }, [device, giveUp]);
 

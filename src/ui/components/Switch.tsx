@@ -43,9 +43,10 @@ export function Switch({
 
 /** It is a plain view until its first move, since most switches never make one. */
 function Thumb({ on }: Pick<Props, "on">): ReactNode {
-  const [restsAt, setRestsAt] = useState<boolean | null>(on);
-  if (restsAt === !on) setRestsAt(null);
-  if (restsAt !== on) return <GlidingThumb on={on} />;
+  const [wasOnAtFirst] = useState(on);
+  const [hasMoved, setMoved] = useState(false);
+  if (!hasMoved && on !== wasOnAtFirst) setMoved(true);
+  if (hasMoved) return <GlidingThumb on={on} />;
   const { translateX, scale } = on ? ON : OFF;
   const transform = [{ translateX }, { scale }];
   return <View style={[styles.thumb, on && styles.thumbOn, { transform }]} />;

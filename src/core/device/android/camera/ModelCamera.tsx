@@ -83,8 +83,8 @@ function ModelCamera<Reading>(props: Props<Reading>): ReactNode {
         quarterTurns: quarterTurns(),
       }),
       read,
-      onRead: (reading) => onRead(reading),
-      onFailure: (failure, cause) => onFailure(failure, cause),
+      onRead,
+      onFailure,
     });
   }, [
     camera,

@@ -1,6 +1,7 @@
 import { atom, useAtomValue, useSetAtom, useStore } from "jotai";
 import { memo, type ReactNode, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { clockReadingAtom, uses24HoursAtom } from "#/atoms/clock";
 import { nextCheckAtAtom, sendRingEventAtom } from "#/atoms/ring";
@@ -66,6 +67,7 @@ const Countdown = memo(({ ring }: { ring: DayRing | null }): ReactNode => {
   const { clock } = useDevice();
   const reading = useAtomValue(clockReadingAtom);
   const isCompact = useIsCompact();
+  const shownRing = useLatestCallback(() => ring);
   if (!ring) {
     return (
       <View>
@@ -96,34 +98,45 @@ const Countdown = memo(({ ring }: { ring: DayRing | null }): ReactNode => {
           {label ? when + t("common.separator") + isolated(label) : when}
         </Text>
       </View>
-      <RingButton isLocked={isLockedIn(ring.alarm, clock.now())} />
+      <RingButton
+        isLocked={isLockedIn(ring.alarm, clock.now())}
+        shownRing={shownRing}
+      />
     </View>
   );
 });
 
+interface RingButtonProps {
+  isLocked: boolean;
+  /** A function, so that a new ring does not redraw the button. */
+  shownRing(): DayRing | null;
+}
+
 /** Skip, unless "No backing out" leaves only getting up. */
-const RingButton = memo(({ isLocked }: { isLocked: boolean }): ReactNode => {
-  useLanguage();
-  const store = useStore();
+const RingButton = memo(
+  ({ isLocked, shownRing }: RingButtonProps): ReactNode => {
+    useLanguage();
+    const store = useStore();
 
-  function act(): void {
-    const ring = store.get(soonestRingAtom);
-    if (!ring) return;
-    const send = store.get(sendRingEventAtom);
-    if (isLocked) send({ type: "upEarly", alarmId: ring.alarm.id });
-    else void store.set(skipWithUndoAtom, ring);
-  }
+    function act(): void {
+      const ring = shownRing();
+      if (!ring) return;
+      const send = store.get(sendRingEventAtom);
+      if (isLocked) send({ type: "upEarly", alarmId: ring.alarm.id });
+      else void store.set(skipWithUndoAtom, ring);
+    }
 
-  return (
-    <Button
-      tone="plain"
-      icon={isLocked ? "run-fast" : "debug-step-over"}
-      label={t(isLocked ? "alarms.upEarly" : "week.skip")}
-      onPress={act}
-      style={styles.onSky}
-    />
-  );
-});
+    return (
+      <Button
+        tone="plain"
+        icon={isLocked ? "run-fast" : "debug-step-over"}
+        label={t(isLocked ? "alarms.upEarly" : "week.skip")}
+        onPress={act}
+        style={styles.onSky}
+      />
+    );
+  },
+);
 
 function Footnotes(): ReactNode {
   const checkAt = useAtomValue(nextCheckAtAtom);

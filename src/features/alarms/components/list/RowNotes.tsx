@@ -16,6 +16,7 @@ export function RowNotes({ alarm }: { alarm: Alarm }): ReactNode {
   const language = useLanguage();
   const linesAtom = useMemo(() => {
     const everyMinute = atom((get) => ({
+      // The lines are in this language, so another needs a new atom.
       language,
       notes: notesOf(alarm, get),
       problems: problemsOf(alarm, get),
