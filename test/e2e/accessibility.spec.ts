@@ -4,7 +4,7 @@ import { expect, test } from "./phone";
 import { AREAS, open } from "./screens";
 
 // The smallest phone, where the most has to scroll.
-test.use({ viewport: { width: 320, height: 568 }, reducedMotion: "reduce" });
+test.use({ viewport: { width: 320, height: 568 } });
 
 for (const { area, screens } of AREAS) {
   test(`axe finds nothing serious in ${area}`, async ({ phone, page }) => {

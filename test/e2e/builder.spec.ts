@@ -84,6 +84,7 @@ const POINTERS = {
 
 for (const [name, pointerOn] of Object.entries(POINTERS)) {
   test(`a ${name} drags steps into a new order`, async ({ phone, page }) => {
+    await page.emulateMedia({ reducedMotion: "no-preference" });
     const [first, second, third] = [hold(), math(), shake()];
     await edit(phone, first, second, third);
     await phone.text("Shake 10 times").click();
@@ -108,6 +109,17 @@ for (const [name, pointerOn] of Object.entries(POINTERS)) {
     expect(await save(phone)).toEqual([third, second, first]);
   });
 }
+
+test("with motion, a sheet rises until all of it shows", async ({
+  phone,
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: "no-preference" });
+  await edit(phone, hold());
+  await phone.tap("Add quest");
+  await expect(page.getByRole("dialog")).toHaveCSS("opacity", "1");
+  await expect(page.getByRole("dialog")).toBeInViewport({ ratio: 1 });
+});
 
 test("the arrow keys and the Move buttons reorder too", async ({
   phone,

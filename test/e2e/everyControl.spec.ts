@@ -1,8 +1,6 @@
 import { expect, test } from "./phone";
 import { AREAS, follow, open } from "./screens";
 
-test.use({ reducedMotion: "reduce" });
-
 const TAKES_FAST_TAPS =
   /^(\d|Backspace|(Fewer|More) .*|(Previous|Next) month)$/;
 /** These are held or dragged. They take every press, and a tap does nothing. */

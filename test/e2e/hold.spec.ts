@@ -1,6 +1,8 @@
 import { anAlarm, hold } from "../fakes/records";
 import { expect, test } from "./phone";
 
+test.use({ reducedMotion: "no-preference" });
+
 /** Real touches, each given as its distance above the ring's centre. */
 async function atTheRing(phone, page, quests = [hold(10)]) {
   await phone.start({ alarms: [anAlarm({ quests })] });

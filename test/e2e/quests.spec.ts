@@ -11,6 +11,8 @@ import {
 } from "./sleeper";
 import { scaleText } from "./textScale";
 
+test.use({ reducedMotion: "no-preference" });
+
 const WAY_OUT = "I can’t do this";
 
 async function wakeTo(phone, ...quests) {

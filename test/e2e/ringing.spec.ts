@@ -1,6 +1,8 @@
 import { anAlarm, hold } from "../fakes/records";
 import { expect, test } from "./phone";
 
+test.use({ reducedMotion: "no-preference" });
+
 test("check 1: a first alarm, two minutes ahead, rings aloud on time", async ({
   phone,
   page,

@@ -1,6 +1,8 @@
 import { anAlarm } from "../fakes/records";
 import { expect, test } from "./phone";
 
+test.use({ reducedMotion: "no-preference" });
+
 const alarms = [anAlarm({ label: "Gym", preAlarmMinutes: 20 })];
 
 test("check 9: a 10-minute sunrise starts at T−10, and the alarm rings at T", async ({
