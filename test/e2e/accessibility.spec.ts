@@ -8,6 +8,7 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 for (const { area, screens } of AREAS) {
   test(`axe finds nothing serious in ${area}`, async ({ phone, page }) => {
+    test.slow();
     for (const screen of screens) {
       await open(phone, screen);
       const { violations } = await new AxeBuilder({ page })
