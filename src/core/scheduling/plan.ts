@@ -107,9 +107,11 @@ function nextDue(alarm: Alarm, context: PlanContext): Due | null {
 
 /** The phone never heard of the move, and rang at the old time. */
 function wasMovedPast(
-  { nextLocal = "" }: Alarm,
+  { nextLocal = "", purpose }: Alarm,
   rungAt: LocalDateTime,
 ): boolean {
+  // A timer cannot be moved. Its local time changes with the clock and the zone.
+  if (purpose) return false;
   return dateOf(nextLocal) === dateOf(rungAt) && nextLocal > rungAt;
 }
 

@@ -4,6 +4,7 @@ import {
   saveAlarmAtom,
   switchAlarmAtom,
 } from "#/features/alarms/services/alarmActions";
+import { startNapAtom } from "#/features/alarms/services/nap";
 
 import { FakePhone, settled } from "../../fakes/FakePhone";
 import { anAlarm } from "../../fakes/records";
@@ -135,5 +136,16 @@ test("a repair that keeps failing does not bring back a silenced sunrise", async
   await phone.advance(1000);
   expect(phone.sound.kind).toBe("pre");
   await phone.send({ type: "sunriseTapped" });
+  expect(phone.sound).toBeNull();
+});
+
+test("a nap answered in another zone, on a full disk, does not come back", async () => {
+  const phone = await FakePhone.started();
+  await phone.act(startNapAtom, 20);
+  phone.handset.failWrites(true);
+  phone.handset.changeClock({ zone: "America/Sao_Paulo" });
+  await phone.advanceTo("2027-01-11T06:20Z");
+  await phone.finishChain();
+  await phone.advanceTo("2027-01-11T06:30Z");
   expect(phone.sound).toBeNull();
 });
