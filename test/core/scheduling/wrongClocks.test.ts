@@ -247,3 +247,13 @@ describe("a dated alarm", () => {
     expect(phone.armed()).toEqual([]);
   });
 });
+
+test("a ring that is undone takes its lapsed wake-up check along", async () => {
+  const phone = await evening({ checkMinutes: 10 });
+  await setTime(phone, MONDAY_7H);
+  await phone.finishChain();
+  await phone.reboot(3 * HOUR_MS);
+  await setTime(phone, "2027-01-11T02:00Z");
+  await setTime(phone, "2027-01-11T06:00Z");
+  expect(phone.handset.alarms.state.checks).toEqual([]);
+});

@@ -139,7 +139,8 @@ export function undo(
   for (const queued of state.ring?.queue ?? []) {
     if (queued.occurrence.id === id) queued.undone = true;
   }
-  state.checks = state.checks.filter((check) => check.occurrence.id !== id);
+  for (const list of ["checks", "lapsedChecks"] as const)
+    state[list] = state[list].filter((check) => check.occurrence.id !== id);
   tell(state, { type: "undone", occurrence });
 
   const entry = entryOf(state, occurrence.alarmId);
