@@ -116,6 +116,9 @@ export class Model {
       if (version.last?.byWrongClock) version.last = null;
       // What lies an hour behind was the wrong clock's to ring.
       if (version.dueAt <= now - HOUR && !version.timerAt) version.replan();
+      // It may have jumped far past this one, which then waits for its own date.
+      if (version.dueAt <= now && backByMs > 0 && version.awaitsEarlierDate)
+        version.replan();
     }
   }
 

@@ -117,10 +117,14 @@ export class Version {
       this.hasRung({ wall: this.awaited, at: this.dueAt }, (it) => !it.undone)
     )
       return true;
+    return this.awaitsEarlierDate && this.dueAt <= this.time.now - HOUR;
+  }
+
+  /** It is a one-off that a flight lets ring before its date. */
+  get awaitsEarlierDate() {
     return (
       isOnce(this.record) &&
       !this.timerAt &&
-      this.dueAt <= this.time.now - HOUR &&
       (this.meant === null || midnightOf(this.awaited) < midnightOf(this.meant))
     );
   }

@@ -18,6 +18,8 @@ export async function sleep(life) {
       alarm.dueAt,
       alarm.records[0].preAlarmMinutes * MINUTE,
     ]);
+  // The sunrise of an alarm in doubt may be in another's way, and then be withdrawn.
+  const isAllCertain = [...model.alarms.values()].every((it) => it.isCertain);
   const stops = model.time.isRight
     ? [...model.upcoming, ...sunrises.map(([, at, leadMs]) => at - leadMs)]
     : life.handset.alarms.requests().map(({ atMillis }) => atMillis);
@@ -31,7 +33,12 @@ export async function sleep(life) {
 
   const begins = ([alarm, at, leadMs]) =>
     at - leadMs === life.now && alarm.dueAt === at;
-  if (model.time.isRight && sunrises.some(begins) && !phone.sound) {
+  if (
+    isAllCertain &&
+    model.time.isRight &&
+    sunrises.some(begins) &&
+    !phone.sound
+  ) {
     raiseObjection(RINGS, `${sunrises.find(begins)[0].id} had no sunrise`);
   }
 }
