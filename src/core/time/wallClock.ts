@@ -64,8 +64,13 @@ export function dayOf(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
+/** Every alarm asks for the same few days, and formatting one is slow. */
+const knownDates = new Map<number, LocalDate>();
+
 export function dateOn(day: number): LocalDate {
-  return dateOf(toIso(day * DAY_MS));
+  const date = knownDates.get(day) ?? dateOf(toIso(day * DAY_MS));
+  knownDates.set(day, date);
+  return date;
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {
