@@ -37,9 +37,11 @@ const evening: Tour = async (page, shoot) => {
   await button(page, "Done").click();
   await button(page, "Close").click();
   await button(page, "Mornings").click();
+  await page.mouse.move(0, 0);
   await shoot();
   await button(page, "Back").click();
   await page.getByRole("tab", { name: "Settings" }).click();
+  await page.mouse.move(0, 0);
   await shoot();
 };
 
