@@ -182,6 +182,17 @@ scenario("a warning, and its Fix", withWork, async (phone) => {
   assert.equal(phone.handset.memory.grants.notifications, true);
 });
 
+scenario(
+  "damage, and its notice",
+  { ...withWork, qrCodes: 7 },
+  async (phone) => {
+    await phone.see(/Some saved data could not be read/);
+    await phone.tap("OK");
+    assert.deepEqual(phone.stored("damage"), []);
+    assert.deepEqual(phone.armed(), ["2027-01-11T07:00"]);
+  },
+);
+
 scenario("a screen that fails", withWork, async (phone) => {
   const { global, problems } = phone.app.engine;
   const { padStart } = global.String.prototype;
